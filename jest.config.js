@@ -3,7 +3,6 @@ const UNTRANSPILED_PACKAGES =
 
 module.exports = {
   preset: 'react-native',
-  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
   testMatch: ['**/test/**/*.test.{js,jsx}'],
   transform: { '\\.(js|jsx|ts|tsx)$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES})/)`],
