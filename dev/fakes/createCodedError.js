@@ -1,0 +1,3 @@
+export function createCodedError(code) {
+  return Object.assign(new Error(`Fake service call failed: code=${code}`), { code });
+}

@@ -1,0 +1,10 @@
+export function createFakeHaptics() {
+  const feedbackKinds = [];
+  return {
+    triggerFeedback(kind) {
+      feedbackKinds.push(kind);
+    },
+
+    getTriggeredFeedback: () => feedbackKinds.slice(),
+  };
+}
