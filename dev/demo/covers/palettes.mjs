@@ -1,0 +1,22 @@
+// Each palette is a background, a primary color, a secondary color, an accent and a highlight.
+export const PALETTES = [
+  ['#c9dcd2', '#1f5148', '#5c9681', '#ec7a4f', '#fbf4e2'],
+  ['#f4dfd0', '#d8402f', '#f09a9d', '#27306b', '#fff6ea'],
+  ['#3d1a12', '#f5b335', '#d9552a', '#8f2f1f', '#fbe6c0'],
+  ['#14323f', '#e9784a', '#3f8a8c', '#f2b880', '#f6e7c1'],
+  ['#d6de78', '#27365c', '#4f9483', '#ea6a8b', '#fbf9e6'],
+  ['#f1bd3c', '#1d1c21', '#df5430', '#1f6f78', '#fdf3dc'],
+  ['#f5b7ab', '#15563f', '#e2583e', '#7a1f33', '#fff1df'],
+  ['#f2e5c6', '#1f44a0', '#7ea6d8', '#dd3b2a', '#fffaf0'],
+  ['#5c2452', '#f59b5b', '#c74a6b', '#2f1436', '#fde3c0'],
+  ['#e2573a', '#fbe2b7', '#8e2430', '#24202e', '#f7ae6b'],
+  ['#28452f', '#e3be52', '#6e9150', '#d9693c', '#f4edcf'],
+  ['#cbbbe6', '#3a2a7c', '#8168c4', '#f2704f', '#fdf0dc'],
+  ['#1746b8', '#f9d9c4', '#f1674b', '#0d2260', '#ffc845'],
+  ['#121519', '#52b8a5', '#22606a', '#e8c55a', '#e9f1e4'],
+  ['#26232b', '#df4436', '#7c2a35', '#e9a23b', '#f0e4d0'],
+  ['#8ec5d2', '#fdf3df', '#1b5b7a', '#ee6b3d', '#f9d268'],
+  ['#e9dcc5', '#b4532c', '#d99b5b', '#33403a', '#fbf5e8'],
+  ['#0e5c5c', '#f7c4a5', '#ee7b5b', '#08363d', '#fdf0d5'],
+  ['#1f2858', '#ee9db0', '#5866b8', '#f06a55', '#fbe8c8'],
+];
