@@ -1,0 +1,87 @@
+import { foldText } from '../text/foldText';
+import { forEachInSlices } from '../timeSlicing';
+import { parseArtist } from './artistCredits';
+import { memoizeByString } from './collections';
+import { normalizeWords } from './normalizeWords';
+
+const ISRC_NOISE_PATTERN = /[^A-Z0-9]/g;
+const PLACEHOLDER_ISRC_PATTERN = /^(?:[0XZ]*|NA|NONE|NULL|UNKNOWN|UNDEFINED)$/;
+const CJK_RANGE_START = '\u3040';
+
+function normalizeIsrc(isrc) {
+  const code = isrc.toUpperCase().replace(ISRC_NOISE_PATTERN, '');
+  return PLACEHOLDER_ISRC_PATTERN.test(code) ? '' : code;
+}
+
+function getFirstToken(text) {
+  const spaceIndex = text.indexOf(' ');
+  return spaceIndex === -1 ? text : text.slice(0, spaceIndex);
+}
+
+// In Chinese, Japanese and Korean, where spacing varies, the first character serves as the word.
+function getFirstWord(text) {
+  const words = normalizeWords(foldText(text));
+  return words >= CJK_RANGE_START ? words[0] : getFirstToken(words);
+}
+
+/**
+ * Finds the few songs that can have a duplicate, so that only their titles need a full parse.
+ * Resolves to `titleCandidates`, the `{ songIndex, artist }` of each song that shares an artist
+ * name and the first word of its title with another, and `isrcPairs`, the song indexes that share
+ * an ISRC. `onSongVisited(songIndex)` reports progress.
+ */
+export async function findCandidates(songs, onSongVisited) {
+  const titleCandidates = [];
+  const isrcPairs = [];
+  const isTitleCandidate = new Uint8Array(songs.length);
+  const firstIndexByIsrc = new Map();
+  const getTokenWord = memoizeByString(getFirstWord);
+  const getFirstIndexByWord = memoizeByString(() => new Map());
+  const getArtist = memoizeByString(artistText => {
+    const { mainNames, guestNames } = parseArtist(artistText);
+    const wordIndexes = [...mainNames, ...guestNames].map(getFirstIndexByWord);
+    return { mainNames, guestNames, wordIndexes: mainNames.length > 0 ? wordIndexes : [] };
+  });
+
+  function addTitleCandidate(songIndex) {
+    if (!isTitleCandidate[songIndex]) {
+      isTitleCandidate[songIndex] = 1;
+      titleCandidates.push({ songIndex, artist: getArtist(songs[songIndex].artist) });
+    }
+  }
+
+  function indexTitle({ title, artist }, songIndex) {
+    const firstWord = getTokenWord(getFirstToken(title)) || getFirstWord(title);
+    getArtist(artist).wordIndexes.forEach(firstIndexByWord => {
+      const firstIndex = firstIndexByWord.get(firstWord);
+      if (firstIndex === undefined) {
+        firstIndexByWord.set(firstWord, songIndex);
+      } else {
+        addTitleCandidate(firstIndex);
+        addTitleCandidate(songIndex);
+      }
+    });
+  }
+
+  function indexIsrc(isrc, songIndex) {
+    const firstIndex = firstIndexByIsrc.get(isrc);
+    if (firstIndex !== undefined) {
+      isrcPairs.push([firstIndex, songIndex]);
+    } else if (isrc !== '') {
+      firstIndexByIsrc.set(isrc, songIndex);
+    }
+  }
+
+  await forEachInSlices(songs, (song, songIndex) => {
+    if (song.inLibrary !== false) {
+      if (song.title && song.artist) {
+        indexTitle(song, songIndex);
+      }
+      if (song.isrc) {
+        indexIsrc(normalizeIsrc(song.isrc), songIndex);
+      }
+    }
+    onSongVisited(songIndex);
+  });
+  return { titleCandidates, isrcPairs };
+}

@@ -1,0 +1,92 @@
+import { forEachInSlices, yieldIfSliceElapsed } from '../timeSlicing';
+import { appendToMap } from './collections';
+import { createDisjointSets } from './disjointSets';
+import { findBestCopy } from './findBestCopy';
+import { findCandidates } from './findCandidates';
+import { matchTitles } from './matchTitles';
+
+const PROGRESS_INTERVAL = 2048;
+
+// The share of a scan's time that visiting every song takes.
+const CANDIDATE_PROGRESS_SHARE = 0.7;
+
+function createGroup(matchKind, songIds, identifyingSongIds) {
+  const id = `${matchKind}:${identifyingSongIds.join(',')}`;
+  return { id, songIds, matchKind, resolvedKeepId: null };
+}
+
+function getSortedIds(songs) {
+  return songs.map(song => song.id).sort();
+}
+
+/** Resolves to an array of works, each an array of recordings, each an array of songs. */
+async function collectWorks(songs, songIndexes, { recordings, works }) {
+  // Copies of one recording are one work too, whatever their titles say.
+  await forEachInSlices(songIndexes, index => works.mergeSets(recordings.findRoot(index), index));
+
+  const copiesByRecording = new Map();
+  const recordingsByWork = new Map();
+  await forEachInSlices(songIndexes, index => {
+    const copies = appendToMap(copiesByRecording, recordings.findRoot(index), songs[index]);
+    if (copies.length === 1) {
+      appendToMap(recordingsByWork, works.findRoot(index), copies);
+    }
+  });
+  return Array.from(recordingsByWork.values());
+}
+
+async function createGroups(works, getPlaylistCount) {
+  const identicalGroups = [];
+  const alternateGroups = [];
+  const addIdenticalGroup = copies => {
+    const songIds = getSortedIds(copies);
+    identicalGroups.push(createGroup('identical', songIds, songIds));
+  };
+  const getBestId = copies =>
+    copies.length === 1 ? copies[0].id : findBestCopy(copies, { getPlaylistCount }).songId;
+
+  const addGroups = recordings => {
+    recordings.filter(copies => copies.length > 1).forEach(addIdenticalGroup);
+    if (recordings.length > 1) {
+      // The best copy changes with play counts, so the group's id uses each recording's lowest id.
+      const lowestIds = recordings.map(copies => getSortedIds(copies)[0]).sort();
+      alternateGroups.push(createGroup('alternate', recordings.map(getBestId).sort(), lowestIds));
+    }
+  };
+  await forEachInSlices(works, addGroups, 16);
+  return [...(await sortById(identicalGroups)), ...(await sortById(alternateGroups))];
+}
+
+async function sortById(groups) {
+  await yieldIfSliceElapsed();
+  return groups.sort((left, right) => (left.id < right.id ? -1 : 1));
+}
+
+/**
+ * Resolves to the DuplicateGroup records of `songs`, identical groups first. Neither the groups
+ * nor their ids depend on the order of `songs`. An alternate group holds the best copy of each
+ * recording, chosen with `getPlaylistCount(songId)`. `onProgress` receives a fraction from 0 to 1.
+ */
+export async function findDuplicateGroups(songs, { onProgress, getPlaylistCount } = {}) {
+  const { titleCandidates, isrcPairs } = await findCandidates(songs, songIndex => {
+    if (songIndex % PROGRESS_INTERVAL === 0) {
+      onProgress?.((CANDIDATE_PROGRESS_SHARE * songIndex) / songs.length);
+    }
+  });
+  onProgress?.(CANDIDATE_PROGRESS_SHARE);
+
+  const sets = {
+    recordings: createDisjointSets(songs.length),
+    works: createDisjointSets(songs.length),
+  };
+  const matchedIndexes = new Set(await matchTitles(songs, titleCandidates, sets));
+  await forEachInSlices(isrcPairs, ([firstIndex, secondIndex]) => {
+    sets.recordings.mergeSets(firstIndex, secondIndex);
+    matchedIndexes.add(firstIndex).add(secondIndex);
+  });
+
+  const works = await collectWorks(songs, Array.from(matchedIndexes), sets);
+  const groups = await createGroups(works, getPlaylistCount);
+  onProgress?.(1);
+  return groups;
+}
