@@ -53,9 +53,8 @@ export function drawPlanet({ primary, secondary, accent, highlight }, variant) {
     transformElements(
       `rotate(${-24 + variant * 3} 50 50)`,
       strokePath('M8 50A42 11 0 0 1 92 50', highlight, 2.5),
-      drawCircle(50, 50, 25, primary),
-      clipElements(getCirclePath(50, 50, 25), fillPath('M0 0H100V100H58Q74 50 50 20Z', secondary)),
-      clipElements(getCirclePath(50, 50, 25), drawCircle(42, 44, 26, primary)),
+      drawCircle(50, 50, 25, secondary),
+      clipElements(getCirclePath(50, 50, 25.2), drawCircle(44, 42, 27, primary)),
       strokePath('M8 50A42 11 0 0 0 92 50', highlight, 2.5),
     ),
     drawCircle(80, 81, 4.5, accent),
@@ -136,7 +135,7 @@ export function drawSkyline({ primary, secondary, accent, highlight }, variant) 
   return [
     drawCircle(64, 36, 23, primary),
     times(7, index =>
-      drawRectangle(index * 15 - 4, 44 + ((index * 11 + variant * 7) % 22), 15.5, 60, secondary),
+      drawRectangle(index * 15 - 4, 38 + ((index * 19 + variant * 7) % 31), 15.5, 70, secondary),
     ),
     times(5, index => {
       const top = 56 + ((index * 17 + variant * 5) % 26);

@@ -1,6 +1,7 @@
 import { format, getYear, subMonths, subYears } from 'date-fns';
 import { countBy, groupBy, uniq } from 'lodash-es';
 import { createDemoLibrary } from '../../../../dev/demo/createDemoLibrary';
+import { findDuplicateGroups } from '../../../../src/domain/duplicates/findDuplicateGroups';
 
 const CURRENT_TIME = new Date(2027, 0, 11, 12).getTime();
 const { songs, playlists } = createDemoLibrary(CURRENT_TIME);
@@ -94,4 +95,10 @@ test('puts catalog-only songs in playlists', () => {
 
 test('repeats a song in one playlist', () => {
   expect(playlists.filter(({ songIds }) => uniq(songIds).length < songIds.length)).toHaveLength(1);
+});
+
+test('contains 9 identical and 5 alternate duplicate groups', async () => {
+  const groups = await findDuplicateGroups(librarySongs);
+
+  expect(countBy(groups, 'matchKind')).toEqual({ identical: 9, alternate: 5 });
 });
