@@ -1,0 +1,3 @@
+export * from './FloatingHeader';
+export * from './FloatingTabBar';
+export * from './useTabScreenPadding';

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import { layout } from '../../theme';
+import { PressableScale } from './PressableScale';
+
+/** Without `onValueChange` the control is decorative, for use inside a row that is the button. */
+export function ToggleTarget({ value, onValueChange, label, children, style, ...pressableProps }) {
+  if (!onValueChange) {
+    return (
+      <View aria-hidden style={style}>
+        {children}
+      </View>
+    );
+  }
+  return (
+    <PressableScale
+      aria-label={label}
+      aria-checked={value}
+      onPress={() => onValueChange(!value)}
+      style={[styles.target, style]}
+      {...pressableProps}
+    >
+      {children}
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    minWidth: layout.minTouchTarget,
+    minHeight: layout.minTouchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,81 @@
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText, Button, IconBadge } from '../components/ui';
+import { radii, spacing, useTheme } from '../theme';
+
+/** `actions` are Button props, top to bottom. The first defaults to `primary`, the rest to `text`. */
+export function Dialog({
+  isVisible,
+  onClose,
+  icon,
+  title,
+  message,
+  actions = [],
+  children,
+  testID,
+}) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const cardStyle = {
+    marginTop: insets.top + spacing.lg,
+    marginBottom: insets.bottom + spacing.lg,
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+  };
+
+  return (
+    <Modal
+      visible={isVisible}
+      onRequestClose={onClose}
+      animationType="fade"
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.container, { backgroundColor: colors.scrim }]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View onAccessibilityEscape={onClose} style={[styles.card, cardStyle]} testID={testID}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {icon && <IconBadge icon={icon} size={48} />}
+            <View style={styles.texts}>
+              <AppText role="heading" variant="section">
+                {title}
+              </AppText>
+              {Boolean(message) && (
+                <AppText variant="lead" color="textSecondary">
+                  {message}
+                </AppText>
+              )}
+            </View>
+            {children}
+            <View style={styles.actions}>
+              {actions.map((action, index) => (
+                <Button key={index} variant={index === 0 ? 'primary' : 'text'} {...action} />
+              ))}
+            </View>
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.screen,
+  },
+  card: { flexShrink: 1, width: '100%', maxWidth: 380, borderWidth: 1, borderRadius: radii.sheet },
+  content: { gap: spacing.lg, padding: spacing.screen, paddingBottom: spacing.lg },
+  texts: { gap: spacing.sm },
+  actions: { gap: spacing.sm, marginTop: spacing.xs },
+});

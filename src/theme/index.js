@@ -1,0 +1,7 @@
+export * from './motion';
+export * from './palettes';
+export * from './sleevePalettes';
+export * from './ThemeProvider';
+export * from './tokens';
+export * from './useAnimatedTarget';
+export * from './useLoopProgress';
