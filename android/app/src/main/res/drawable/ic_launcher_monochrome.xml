@@ -7,7 +7,7 @@
     <group android:translateX="256" android:translateY="256">
         <group android:pivotX="512" android:pivotY="800" android:rotation="-13">
             <path
-                android:pathData="M385,249h-39a67,67 0,0 0,-67 67v215"
+                android:pathData="M385,249h-39a67,67 0,0 0,-67 67v300"
                 android:strokeColor="#ffffff"
                 android:strokeLineCap="round"
                 android:strokeWidth="34" />

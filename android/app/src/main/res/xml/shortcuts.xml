@@ -1,14 +1,13 @@
 <shortcuts xmlns:android="http://schemas.android.com/apk/res/android">
-    <!-- A feature that matches no shortcut opens the app; it must never sort out a song. -->
     <capability android:name="actions.intent.OPEN_APP_FEATURE">
+        <shortcut-fulfillment>
+            <parameter android:name="feature" />
+        </shortcut-fulfillment>
+        <!-- A feature that matches no shortcut opens the app; it must never sort out a song. -->
         <intent
             android:action="android.intent.action.VIEW"
             android:targetClass="app.tunesift.MainActivity"
-            android:targetPackage="app.tunesift">
-            <parameter
-                android:name="feature"
-                android:key="feature" />
-        </intent>
+            android:targetPackage="app.tunesift" />
     </capability>
 
     <shortcut
