@@ -1,5 +1,8 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
 import { dependencies } from '../../package.json';
-import { hasFile, MAIN_DIRECTORY, readText, readXml } from './androidProject';
+import { MAIN_DIRECTORY, readXml } from './support/androidProject';
+import { readFile, ROOT_DIRECTORY } from './support/repositoryFiles';
 
 const [manifest] = readXml(`${MAIN_DIRECTORY}/AndroidManifest.xml`).manifest;
 const [application] = manifest.application;
@@ -11,7 +14,7 @@ const findComponent = name => components.find(component => getName(component) ==
 function listLibraryPermissions() {
   return Object.keys(dependencies)
     .map(name => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
-    .filter(hasFile)
+    .filter(manifestPath => existsSync(path.join(ROOT_DIRECTORY, manifestPath)))
     .flatMap(manifestPath => readXml(manifestPath).manifest[0]['uses-permission'] ?? []);
 }
 
@@ -58,7 +61,7 @@ describe('components', () => {
     .filter(name => name.startsWith('.'));
 
   test.each(appClassNames)('%s names a Kotlin class', className => {
-    const source = readText(
+    const source = readFile(
       `${MAIN_DIRECTORY}/java/app/tunesift${className.replaceAll('.', '/')}.kt`,
     );
 

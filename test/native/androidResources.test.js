@@ -1,10 +1,11 @@
 import path from 'node:path';
 import { name as moduleName } from '../../app.json';
 import { version } from '../../package.json';
-import { listFiles, MAIN_DIRECTORY, readText, readXml } from './androidProject';
+import { MAIN_DIRECTORY, readXml } from './support/androidProject';
+import { listFiles, readFile } from './support/repositoryFiles';
 
 const RESOURCE_DIRECTORY = `${MAIN_DIRECTORY}/res`;
-const resourcePaths = listFiles(RESOURCE_DIRECTORY, '.xml');
+const resourcePaths = listFiles(`${RESOURCE_DIRECTORY}/*.xml`);
 
 /** Returns the `type/name` of each resource that the file defines. */
 function listResourceIds(resourcePath) {
@@ -19,21 +20,21 @@ function listResourceIds(resourcePath) {
 
 function listReferencedIds(filePaths, pattern) {
   return filePaths.flatMap(filePath =>
-    [...readText(filePath).matchAll(pattern)].map(([, type, name]) => `${type}/${name}`),
+    [...readFile(filePath).matchAll(pattern)].map(([, type, name]) => `${type}/${name}`),
   );
 }
 
 describe('resources', () => {
   const definedIds = resourcePaths.flatMap(listResourceIds);
 
-  test.each(listFiles('android/app/src', '.xml'))('%s is well-formed', filePath => {
+  test.each(listFiles('android/app/src/*.xml'))('%s is well-formed', filePath => {
     expect(() => readXml(filePath)).not.toThrow();
   });
 
   test('defines each resource that XML references', () => {
     // AppCompat supplies the resources with the abc_ prefix.
     const referencedIds = listReferencedIds(
-      listFiles(MAIN_DIRECTORY, '.xml'),
+      listFiles(`${MAIN_DIRECTORY}/*.xml`),
       /@(\w+)\/(?!abc_)(\w+)/g,
     );
 
@@ -41,7 +42,10 @@ describe('resources', () => {
   });
 
   test('defines each resource that Kotlin references', () => {
-    const referencedIds = listReferencedIds(listFiles(MAIN_DIRECTORY, '.kt'), /\bR\.(\w+)\.(\w+)/g);
+    const referencedIds = listReferencedIds(
+      listFiles(`${MAIN_DIRECTORY}/*.kt`),
+      /\bR\.(\w+)\.(\w+)/g,
+    );
 
     expect(definedIds).toEqual(expect.arrayContaining(referencedIds));
   });
@@ -57,7 +61,7 @@ describe('resources', () => {
   });
 
   test('draws the launcher icon in the colours of app-icon.svg', () => {
-    const listColors = filePath => readText(filePath).match(/#[\da-f]{6}/g);
+    const listColors = filePath => readFile(filePath).match(/#[\da-f]{6}/g);
     const [{ color: colors }] = readXml(`${RESOURCE_DIRECTORY}/values/colors.xml`).resources;
     const backgroundColor = colors.find(({ name }) => name === 'icon_background')['#text'];
 
@@ -69,14 +73,14 @@ describe('resources', () => {
 });
 
 describe('build configuration', () => {
-  const buildScript = readText('android/app/build.gradle');
+  const buildScript = readFile('android/app/build.gradle');
 
   test('uses the version of package.json as versionName', () => {
     expect(buildScript).toContain(`versionName "${version}"`);
   });
 
   test('renders the component that app.json names', () => {
-    expect(readText(`${MAIN_DIRECTORY}/java/app/tunesift/MainActivity.kt`)).toContain(
+    expect(readFile(`${MAIN_DIRECTORY}/java/app/tunesift/MainActivity.kt`)).toContain(
       `getMainComponentName(): String = "${moduleName}"`,
     );
   });
@@ -84,9 +88,9 @@ describe('build configuration', () => {
   test('packages the fonts at the asset path that React Native reads', () => {
     const [, assetDirectory] = buildScript.match(/assets\.srcDir "(.+)"/);
 
-    const fontPaths = listFiles(path.posix.join('android/app', assetDirectory, 'fonts'), '.ttf');
+    const fontPaths = listFiles(path.posix.join('android/app', assetDirectory, 'fonts/*.ttf'));
 
-    expect(fontPaths).toEqual(listFiles('assets', '.ttf'));
+    expect(fontPaths).toEqual(listFiles('assets/*.ttf'));
   });
 
   test('names dev/index as the entry of the dev build type only', () => {
