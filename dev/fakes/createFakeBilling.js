@@ -1,6 +1,6 @@
+import { createEmitter } from '../../src/domain/createEmitter';
 import { createCallSimulator } from './createCallSimulator';
 import { createCodedError } from './createCodedError';
-import { createEmitter } from './createEmitter';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const DURATION_MS_BY_PERIOD = { month: 30 * DAY_MS, year: 365 * DAY_MS };

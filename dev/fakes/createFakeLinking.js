@@ -1,4 +1,4 @@
-import { createEmitter } from './createEmitter';
+import { createEmitter } from '../../src/domain/createEmitter';
 
 export const SETTINGS_URL = 'app-settings:';
 

@@ -1,7 +1,7 @@
+import { createEmitter } from '../../src/domain/createEmitter';
 import { yieldIfSliceElapsed } from '../../src/domain/timeSlicing';
 import { createCallSimulator } from './createCallSimulator';
 import { createCodedError } from './createCodedError';
-import { createEmitter } from './createEmitter';
 import { createLibraryContent, EXTERNAL_ID_PREFIX, isInLibrary } from './createLibraryContent';
 import { LIBRARY_PLATFORMS } from './libraryPlatforms';
 

@@ -1,4 +1,4 @@
-import { createEmitter } from './createEmitter';
+import { createEmitter } from '../../src/domain/createEmitter';
 
 const PREVIEW_DURATION_MS = 30000;
 

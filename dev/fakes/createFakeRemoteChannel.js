@@ -1,9 +1,8 @@
+import { createEmitter } from '../../src/domain/createEmitter';
 import { createCallSimulator } from './createCallSimulator';
 import { createCodedError } from './createCodedError';
-import { createEmitter } from './createEmitter';
 
-// 128 bits in unpadded base64url.
-const MIN_KEY_LENGTH = 22;
+const PAIRING_KEY_PATTERN = /^[0-9a-f]{64}$/i;
 
 export function createFakeRemoteChannel({ platform = 'ios' } = {}) {
   const callSimulator = createCallSimulator();
@@ -52,7 +51,7 @@ export function createFakeRemoteChannel({ platform = 'ios' } = {}) {
     getStatus: () => status,
     pairDevice({ id, name, key }) {
       requirePlatform('ios');
-      if (key.length < MIN_KEY_LENGTH) {
+      if (!PAIRING_KEY_PATTERN.test(key)) {
         throw createCodedError('invalid_key');
       }
       unpairDevice(id);

@@ -1,4 +1,4 @@
-import { createEmitter } from './createEmitter';
+import { createEmitter } from '../../src/domain/createEmitter';
 
 /** A boolean that starts `true` and notifies its listeners of each change. */
 export function createObservableFlag() {
