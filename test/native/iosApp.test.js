@@ -1,4 +1,5 @@
 import appConfig from '../../app.json';
+import { PRODUCT_IDS } from '../../src/services/createBilling';
 import { listFiles, readFile } from './support/repositoryFiles';
 import { readInfoPlist } from './support/xcodeProject';
 
@@ -50,4 +51,12 @@ test('builds the demo scheme only in Debug', () => {
 
 test('keeps the dev entry out of the main scheme', () => {
   expect(readFile(`${SCHEME_DIRECTORY}/Tunesift.xcscheme`)).not.toContain('dev/index');
+});
+
+test('offers the product ids of the billing service in the StoreKit configuration', () => {
+  const { subscriptionGroups } = JSON.parse(readFile('ios/Tunesift/Billing/Products.storekit'));
+
+  expect(subscriptionGroups[0].subscriptions.map(({ productID }) => productID)).toEqual(
+    PRODUCT_IDS,
+  );
 });
