@@ -38,6 +38,8 @@ export function describeCopy(song, songIndex, artist, title, isGeneric) {
     songIndex,
     baseTitle: title.baseTitle,
     isGeneric,
+    spelling: title.spelling,
+    album: song.album,
     durationMs: song.durationMs > 0 ? song.durationMs : null,
     sourceName: title.sourceName,
     leadNames,

@@ -4,16 +4,24 @@ import { parseArtist } from './artistCredits';
 import { memoizeByString } from './collections';
 import { normalizeWords } from './normalizeWords';
 
-const ISRC_NOISE_PATTERN = /[^A-Z0-9]/g;
+const ISRC_LENGTH = 12;
+const ISRC_SEPARATOR_PATTERN = /[\s./-]/g;
 const PLACEHOLDER_ISRC_PATTERN = /^(?:[0XZ]*|NA|NONE|NULL|UNKNOWN|UNDEFINED)$/;
-const CJK_RANGE_START = '\u3040';
 
 function normalizeIsrc(isrc) {
-  const code = isrc.toUpperCase().replace(ISRC_NOISE_PATTERN, '');
-  return PLACEHOLDER_ISRC_PATTERN.test(code) ? '' : code;
+  const code = isrc.length === ISRC_LENGTH ? isrc : isrc.replace(ISRC_SEPARATOR_PATTERN, '');
+  return code.toUpperCase();
+}
+
+function startsWithCjk(text) {
+  return text >= '\u3040' && text < '\ud800';
 }
 
 function getFirstToken(text) {
+  if (startsWithCjk(text)) {
+    // The second character may be a combining dakuten.
+    return text.slice(0, 2);
+  }
   const spaceIndex = text.indexOf(' ');
   return spaceIndex === -1 ? text : text.slice(0, spaceIndex);
 }
@@ -21,7 +29,7 @@ function getFirstToken(text) {
 // In Chinese, Japanese and Korean, where spacing varies, the first character serves as the word.
 function getFirstWord(text) {
   const words = normalizeWords(foldText(text));
-  return words >= CJK_RANGE_START ? words[0] : getFirstToken(words);
+  return startsWithCjk(words) ? words[0] : getFirstToken(words);
 }
 
 /**
@@ -65,10 +73,10 @@ export async function findCandidates(songs, onSongVisited) {
 
   function indexIsrc(isrc, songIndex) {
     const firstIndex = firstIndexByIsrc.get(isrc);
-    if (firstIndex !== undefined) {
-      isrcPairs.push([firstIndex, songIndex]);
-    } else if (isrc !== '') {
+    if (firstIndex === undefined) {
       firstIndexByIsrc.set(isrc, songIndex);
+    } else if (!PLACEHOLDER_ISRC_PATTERN.test(isrc)) {
+      isrcPairs.push([firstIndex, songIndex]);
     }
   }
 

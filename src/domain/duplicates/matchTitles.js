@@ -4,6 +4,7 @@ import { appendToMap, memoizeByString } from './collections';
 import { describeCopy, getNamesKey } from './describeCopy';
 import { parseSegment } from './parseSegment';
 import { isGenericTitle, parseTitle } from './parseTitle';
+import { createWorkTitleGetter } from './workTitles';
 
 // Parsing a title can take 0.1 ms on a phone.
 const CHECK_INTERVAL = 32;
@@ -72,28 +73,12 @@ async function mergeIdenticalCopies(copies, recordings) {
       }
     });
   };
-  await forEachInSlices(collisions, mergeByDuration, 1);
+  await forEachInSlices(collisions, mergeByDuration, 8);
   return copies.filter(copy => !copy.isGeneric && !untimedTwins.has(copy));
 }
 
-// One title in two films is two songs, and a copy that names no film could be either.
-function createWorkTitleGetter(copies) {
-  const sourceNameByTitle = new Map();
-  const ambiguousTitles = new Set();
-  copies
-    .filter(copy => copy.sourceName !== '')
-    .forEach(({ baseTitle, sourceName }) => {
-      if ((sourceNameByTitle.get(baseTitle) ?? sourceName) !== sourceName) {
-        ambiguousTitles.add(baseTitle);
-      }
-      sourceNameByTitle.set(baseTitle, sourceName);
-    });
-  return ({ baseTitle, sourceName }) =>
-    ambiguousTitles.has(baseTitle) ? `${baseTitle}|${sourceName}` : baseTitle;
-}
-
 async function mergeVersions(copies, works) {
-  const getWorkTitle = createWorkTitleGetter(copies);
+  const getWorkTitle = await createWorkTitleGetter(copies);
   const { mergeByKey, mergeIfKeyExists } = createKeyMerger(works);
   await forEachInSlices(copies, copy => {
     const workTitle = getWorkTitle(copy);

@@ -2,26 +2,33 @@ import { foldText } from '../text/foldText';
 import { splitAtFeaturing, splitNames } from './artistCredits';
 import { normalizeWords } from './normalizeWords';
 import { findPartNumber, NUMBER } from './partNumbers';
-import { findSourceName, isVersionTag } from './versionTags';
+import { findSourceName, findSubtitleBeforeTag, isVersionTag } from './versionTags';
 import { compileTerms } from './vocabulary/compileTerms';
-import { GUEST_PREFIX_TERMS, NON_NAME_TERMS } from './vocabulary/titleTerms';
+import {
+  GUEST_PREFIX_TERMS,
+  GUEST_PREPOSITION_TERMS,
+  NON_NAME_TERMS,
+} from './vocabulary/titleTerms';
 
+const BEFORE_NAME = `[./:]? (?!(?:${compileTerms(NON_NAME_TERMS)}|${NUMBER})(?: |$))`;
 const GUEST_PREFIX_PATTERN = new RegExp(
-  `^${compileTerms(GUEST_PREFIX_TERMS)}[./:]? (?!(?:${compileTerms(NON_NAME_TERMS)}|${NUMBER})\\b)`,
+  `^(?:${compileTerms(GUEST_PREFIX_TERMS)}|(${compileTerms(GUEST_PREPOSITION_TERMS)}))${BEFORE_NAME}`,
 );
 const PRODUCER_PATTERN = /^prod(?:uced by|\.| by)? ?\b/;
 const MOVEMENT_PATTERN = /^(?:[ivx]+\.|no\. ?\d+) /;
 
 const EMPTY_SEGMENT = { titleWords: '', tagWords: '', sourceName: '', guestNames: [] };
 
-/** Parses the first segment of a title, which is never a version tag. */
+/** Parses the first segment of a title, which is never a tag. `spelling` keeps its punctuation. */
 export function parseMainSegment(segment) {
-  const [text, guestText] = splitAtFeaturing(foldText(segment));
+  const foldedText = foldText(segment);
+  const [text, guestText] = splitAtFeaturing(foldedText);
   if (guestText === '' || text === '') {
-    return { titleWords: normalizeWords(foldText(segment)), guestNames: [] };
+    return { spelling: foldedText, titleWords: normalizeWords(foldedText), guestNames: [] };
   }
   const partNumber = findPartNumber(normalizeWords(guestText));
   return {
+    spelling: text.trim(),
     titleWords: `${normalizeWords(text)} ${partNumber}`.trim(),
     guestNames: splitNames(guestText),
   };
@@ -43,10 +50,11 @@ export function parseSegment(segment) {
     return { titleWords: '', tagWords: `from ${sourceName}`, sourceName, guestNames };
   }
   if (!MOVEMENT_PATTERN.test(text) && isVersionTag(text, words)) {
-    return { titleWords: findPartNumber(words), tagWords: words, sourceName, guestNames };
+    const titleWords = findSubtitleBeforeTag(text) || findPartNumber(words);
+    return { titleWords, tagWords: words, sourceName, guestNames };
   }
-  const guestPrefix = GUEST_PREFIX_PATTERN.exec(text)?.[0];
-  if (guestPrefix) {
+  const [guestPrefix, preposition = ''] = GUEST_PREFIX_PATTERN.exec(text) ?? [];
+  if (guestPrefix && segment.startsWith(preposition)) {
     return { ...EMPTY_SEGMENT, guestNames: splitNames(text.slice(guestPrefix.length)) };
   }
   if (PRODUCER_PATTERN.test(text)) {

@@ -11,6 +11,8 @@ export const isGenericTitle = createPhraseMatcher(
   `(?:${NUMBER}|${compileTerms(GENERIC_QUALIFIER_TERMS)})`,
 );
 
+const NUMBERED_DETAIL_PATTERN = /^(?!no |nr )\D+ \d+$/;
+
 const hasTag = segment => Boolean(segment?.tagWords);
 
 // "(Live) [Oslo 1999]" and "(Demo) [Reel 2] - Remaster" describe the version further.
@@ -22,20 +24,20 @@ function isTagDetail(segments, index) {
     return false;
   }
   const isDetail = isAfterTag
-    ? isBeforeTag || containsYear(titleWords)
+    ? (isBeforeTag && NUMBERED_DETAIL_PATTERN.test(titleWords)) || containsYear(titleWords)
     : titleWords.length === 4 && containsYear(titleWords);
   return isDetail && findPartNumber(titleWords) === '' && !isGenericTitle(titleWords);
 }
 
 /**
  * Parses `title` into the normalized `baseTitle` that all versions of a song share, its `tags`
- * (`{ label, words }`), the `sourceName` of a soundtrack song and its `guestNames`.
+ * (`{ label, words }`), `spelling`, `guestNames` and the `sourceName` of a soundtrack song.
  * A scan passes a memoized `getSegment`, because the same tags recur across a library.
  */
 export function parseTitle(title, getSegment = parseSegment) {
   const [mainText = '', ...segmentTexts] = splitTitle(title);
-  const { titleWords, guestNames } = parseMainSegment(mainText);
-  const parsedTitle = { baseTitle: titleWords, tags: [], sourceName: '', guestNames };
+  const { spelling, titleWords, guestNames } = parseMainSegment(mainText);
+  const parsedTitle = { baseTitle: titleWords, spelling, tags: [], sourceName: '', guestNames };
 
   segmentTexts.map(getSegment).forEach((segment, index, segments) => {
     const label = segmentTexts[index];

@@ -3,9 +3,13 @@ const CLOSING_BRACKETS = ')]}>）］】〉〕';
 
 // A bracket, a spaced dash or bar, a tilde, or the first hyphen of "Title-Live ver.-".
 const DELIMITER_PATTERN = /([()[\]{}<>（）［］【】〈〉〔〕~〜～－]|\s[-‐–—―|]+|-(?=\s|[^-]+-$))/;
+const DELIMITER_CHARACTER_PATTERN = /[()[\]{}<>（）［］【】〈〉〔〕~〜～－‐–—―|-]/;
 
 /** Splits `title` at top-level brackets and dashes: "A (B) - C" gives `['A', 'B', 'C']`. */
 export function splitTitle(title) {
+  if (!DELIMITER_CHARACTER_PATTERN.test(title)) {
+    return [title.trim()];
+  }
   const segments = [''];
   let depth = 0;
   title.split(DELIMITER_PATTERN).forEach((token, index) => {

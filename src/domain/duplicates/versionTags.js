@@ -1,26 +1,33 @@
 import { normalizeWords } from './normalizeWords';
+import { containsYear, NUMBER } from './partNumbers';
 import { compileTerms, createPhraseMatcher } from './vocabulary/compileTerms';
 import * as terms from './vocabulary/versionTags';
 
 const YEAR = '(?:19|20)\\d\\d';
-const NON_LATIN_CHARACTER = '[\\u0e00-\\uffff]';
 
 const TAG_PATTERNS = [
   new RegExp(`^${compileTerms(terms.FIRST_WORD_TERMS)}(?: |$)`),
-  new RegExp(`(?:^| )${compileTerms(terms.ANYWHERE_TERMS)}(?! of )(?: |$)`),
-  new RegExp(`(?:^| )${compileTerms(terms.LAST_WORD_TERMS)}(?: \\d+| [ivx]+)*$`),
-  new RegExp(`^live .*(?:${YEAR}|\\b\\d\\d$|tour)|${YEAR}.* live$|(?:^| )take \\d+$`),
+  new RegExp(`(?:^| )${compileTerms(terms.ANYWHERE_TERMS)}(?: |$)`),
+  new RegExp(`(?:^| )${compileTerms(terms.LAST_WORD_TERMS)}(?:(?: ${NUMBER})*| .*${YEAR})$`),
+  new RegExp(
+    `^(?:live|directo) .*(?:${YEAR}|\\b\\d\\d$|tour)|${YEAR}.* live$|(?:^| )take ${NUMBER}$`,
+  ),
 ];
-const NON_LATIN_PATTERN = new RegExp(NON_LATIN_CHARACTER);
+const NON_LATIN_PATTERN = /[\u0e00-\uffff]/;
 const UNSPACED_TAG_PATTERN = new RegExp(
   `${compileTerms(terms.UNSPACED_TERMS)}|${compileTerms(terms.UNSPACED_SUFFIXES)}$`,
 );
 // "Live / Oslo" and "Live @ The Roxy", but not "Live Forever".
 const PUNCTUATED_LIVE_PATTERN = /^live ?(?:[,/:;@]|- )|[,/;] ?live$/;
 
-const isStandaloneTag = createPhraseMatcher(
-  compileTerms(terms.STANDALONE_TERMS),
-  `(?:\\d+|${compileTerms(terms.QUALIFIER_TERMS)})`,
+const SUBTITLE_PATTERN = new RegExp(`(?:^| )${compileTerms(terms.SUBTITLE_TERMS)}(?: |$)`);
+const CLAUSE_SEPARATOR_PATTERN = /[,;/]/;
+
+const QUALIFIER = `(?:\\d+|${compileTerms(terms.QUALIFIER_TERMS)})`;
+const isStandaloneTag = createPhraseMatcher(compileTerms(terms.STANDALONE_TERMS), QUALIFIER);
+const isUnnamedTag = createPhraseMatcher(
+  compileTerms(terms.STANDALONE_TERMS, terms.ANYWHERE_TERMS),
+  QUALIFIER,
 );
 
 const SOURCE_PREFIX_PATTERN = new RegExp(`^${compileTerms(terms.SOURCE_PREFIX_TERMS)} `);
@@ -30,12 +37,23 @@ const QUOTATION_PATTERN = /["«《「『](.+)["»》」』]| '(.+)'(?: |$)/;
 
 /** Tests whether a title segment, given folded and as normalized words, names a version. */
 export function isVersionTag(foldedText, words) {
-  return (
+  const hasTagTerm =
     isStandaloneTag(words) ||
     PUNCTUATED_LIVE_PATTERN.test(foldedText) ||
     TAG_PATTERNS.some(pattern => pattern.test(words)) ||
-    (NON_LATIN_PATTERN.test(words) && UNSPACED_TAG_PATTERN.test(words))
-  );
+    (NON_LATIN_PATTERN.test(words) && UNSPACED_TAG_PATTERN.test(words));
+  return hasTagTerm && !SUBTITLE_PATTERN.test(words);
+}
+
+/** Returns the subtitle that shares a segment with a tag ("dawn" of "dawn / live"), or `''`. */
+export function findSubtitleBeforeTag(foldedText) {
+  const clauses = foldedText.split(CLAUSE_SEPARATOR_PATTERN).map(normalizeWords);
+  const tagIndex = clauses.findIndex(words => isVersionTag(words, words));
+  const subtitle = tagIndex > 0 ? clauses.slice(0, tagIndex).join(' ') : '';
+  // In "A, B & C Remix" the commas separate the remixers.
+  return subtitle !== '' && !containsYear(subtitle) && isUnnamedTag(clauses[tagIndex])
+    ? subtitle
+    : '';
 }
 
 /** Returns the normalized film or series that a title segment names as its source, or `''`. */

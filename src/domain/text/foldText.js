@@ -28,24 +28,29 @@ const REPLACEMENTS = {
   '―': '-',
   '−': '-',
   '〜': '~',
-  // NFKC splits the acute accent (´, typed as an apostrophe) and the Thai vowel sara am.
-  ' \u0301': "'",
-  '\u0e4d\u0e32': '\u0e33',
 };
 
+// NFKC splits the acute accent (´, typed as an apostrophe) and the Thai vowel sara am.
+const RECOMPOSITIONS = { ' \u0301': "'", '\u0e4d\u0e32': '\u0e33' };
+
 // Latin and Greek letters only: in other scripts a mark makes a different letter (й, が, की).
-const ACCENTED_LETTERS = '[\\u00c0-\\u024f\\u0370-\\u03ff\\u1e00-\\u1fff]';
-const COMBINING_ACCENTS = '[\\u0300-\\u036f]';
+const ACCENTED_LETTERS = '\\u00c0-\\u024f\\u0370-\\u03b0\\u03ca-\\u03ff\\u1e00-\\u1fff';
+const COMBINING_ACCENTS = '\\u0300-\\u036f';
+const FOLDABLE_CHARACTER = `[${Object.keys(REPLACEMENTS).join('')}${ACCENTED_LETTERS}${COMBINING_ACCENTS}]`;
 const FOLDABLE_PATTERN = new RegExp(
-  [...Object.keys(REPLACEMENTS), ACCENTED_LETTERS, COMBINING_ACCENTS].join('|'),
+  [...Object.keys(RECOMPOSITIONS), FOLDABLE_CHARACTER].join('|'),
   'g',
 );
-const COMBINING_ACCENT_PATTERN = new RegExp(COMBINING_ACCENTS, 'g');
+const COMBINING_ACCENT_PATTERN = new RegExp(`[${COMBINING_ACCENTS}]`, 'g');
+
+const foldedCharacters = new Map(Object.entries({ ...REPLACEMENTS, ...RECOMPOSITIONS }));
 
 function foldCharacter(character) {
-  return (
-    REPLACEMENTS[character] ?? character.normalize('NFD').replace(COMBINING_ACCENT_PATTERN, '')
-  );
+  if (!foldedCharacters.has(character)) {
+    const baseLetter = character.normalize('NFD').replace(COMBINING_ACCENT_PATTERN, '');
+    foldedCharacters.set(character, REPLACEMENTS[baseLetter] ?? baseLetter);
+  }
+  return foldedCharacters.get(character);
 }
 
 /**

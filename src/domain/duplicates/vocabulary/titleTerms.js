@@ -11,13 +11,13 @@ export const GENERIC_TERMS = {
   english: `intro, introduction, outro, interlude, intermission, skit, untitled, unknown, no title,
     track, audio track, audiotrack, hidden track, bonus track, prologue, epilogue, prelude,
     postlude, overture, finale, reprise, coda, segue, medley, theme, main theme, love theme,
-    title theme, main title, main titles, end title, end titles, credits, end credits,
+    title theme, title track, title song, main title, main titles, end title, end titles, credits, end credits,
     opening credits, opening titles, opening, ending, instrumental, freestyle, improvisation, jam,
     applause, encore, banter, tuning, band introduction*, band intro*, drum solo, guitar solo,
     bass solo, dialogue, commentary, interview, silence, new recording, voice memo`,
   spanish: `introducción, interludio, preludio, prólogo, epílogo, obertura, sin título, pista,
     presentación, popurrí`,
-  portuguese: 'introdução, abertura, vinheta, sem título, faixa',
+  portuguese: 'introdução, abertura, vinheta, pot pourri, potpourri, sem título, faixa',
   french: 'ouverture, sans titre, piste, générique, générique de fin',
   german:
     'einleitung, vorspiel, zwischenspiel, ouvertüre, prolog, epilog, ohne titel, titel, kapitel',
@@ -45,11 +45,16 @@ export const GENERIC_QUALIFIER_TERMS = {
     di, cantabile, sostenuto, maestoso, espressivo, grazioso, agitato, spiritoso, trio, tempo`,
 };
 
-/** Introduce guests at the start of a segment: "(with Mara Voss)". */
+/** Introduce guests at the start of a segment: "(Duet With Mara Voss)". */
 export const GUEST_PREFIX_TERMS = {
-  english: 'with, duet with, w',
-  other: `con, com, avec, en duo avec, dueto con, mit, met, med, part, participação especial,
-    part especial, gościnnie, gość, при участии, при уч, уч`,
+  english: 'duet with',
+  other: `en duo avec, dueto con, part, participação especial, gościnnie, gość, при участии, уч`,
+};
+
+/** Introduce guests only in lower case: "(with Mara Voss)", but not "(With Both Hands)". */
+export const GUEST_PREPOSITION_TERMS = {
+  english: 'with, w',
+  other: 'con, com, avec, mit, met, med',
 };
 
 /** After a guest prefix, these words begin a subtitle: "(With You)", "(con brio)". */

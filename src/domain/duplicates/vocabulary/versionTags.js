@@ -38,7 +38,7 @@ export const UNSPACED_TERMS = {
     カラオケ, オフボーカル, セルフカバー, 弾き語り, 再録, 新録, ボーナストラック, tvサイズ`,
   korean: '버전, 리마스터, 리믹스, 어쿠스틱, 라이브, 반주',
   chinese: '版本, 伴奏, 混音, 不插电, 不插電, 纯音乐, 純音樂, 演唱会, 演唱會, 重制, 重製',
-  thai: 'เวอร์ชัน, เวอร์ชั่น, รีมิกซ์, อะคูสติก, แสดงสด',
+  thai: 'เวอร์ชัน, เวอร์ชั่น, รีมิกซ์, อะคูสติก, แสดงสด, เพลงประกอบ',
 };
 
 /** A tag as the last characters, in scripts that do not separate words: "粵語版". */
@@ -50,7 +50,7 @@ export const UNSPACED_SUFFIXES = {
 
 /** A tag as the last word, which a name precedes: "Harbor Club Mix". */
 export const LAST_WORD_TERMS = {
-  english: `mix, edit, dub, rework, refix, bootleg, vip, ver, session, sessions, edition,
+  english: `mix, edit, dub, rework, refix, flip, bootleg, vip, ver, session, sessions, edition,
     recording, arrangement, rehearsal, soundcheck, reimagined, revisited, redux, mono, stereo`,
   spanish: 'mezcla, sesión',
   german: '*version, *fassung, *mix, *aufnahme, *mitschnitt',
@@ -85,9 +85,9 @@ export const STANDALONE_TERMS = {
     orchestral, symphonic, strings, inst, mr, master, mastered, alternate, alternative, alt take,
     full length, tv size, short size, official, audio, video, lyric, lyrics, visualizer, mv, hq, hd,
     lofi, lo fi, reverb, speed up, reworked, unreleased, b side, hidden track, playback, male,
-    female, duet, solo, first take, ost, soundtrack`,
-  spanish: 'directo, vivo, oficial, sencillo, sinfónico',
-  french: 'inédit, symphonique, maquette',
+    hummed, quartet, guitar, female, duet, solo, first take, from the first take, from the vault, spotify singles, sad, ost, soundtrack`,
+  spanish: 'directo, vivo, oficial, sencillo, sinfónico, con banda, con mariachi',
+  french: 'inédit, symphonique, maquette, orchestre, quatuor à cordes',
   italian: 'originale, inedito, provino',
   nordic: 'livenä',
   polish: 'koncertowo',
@@ -104,12 +104,20 @@ export const STANDALONE_TERMS = {
 export const QUALIFIER_TERMS = {
   english: `the, and, new, digital, digitally, studio, music, take, track, cut, only, us, uk, bbc,
     mtv, vocal, vocals, band, performance, concert, tour, inch, previously, non, motion picture`,
+  other: 'et, y, und',
+};
+
+/** Subtitles that the tables above would mistake for tags. */
+export const SUBTITLE_TERMS = {
+  english: `live in the moment, live in the now, live in fear, live in me, live in you, live in my,
+    live in your, live with me, live with you, live with it, live on forever, in the mix,
+    continuous mix, continuous dj mix, version of`,
 };
 
 /** Introduce the film, series or game that a song comes from: `From "Night Train"`. */
 export const SOURCE_PREFIX_TERMS = {
   english: 'from, theme from, music from, as featured in, as heard in',
-  romance: 'de, del, do, da, dal, dalla, du, extrait de, extrait du, tratto da',
+  romance: 'de, del, do, da, dal, dalla, du, bof, extrait de, extrait du, tratto da',
   germanic: 'aus, uit, fra, från',
   slavic: 'z, ze, из, з',
 };
@@ -134,6 +142,7 @@ export const TAG_WORD_SYNONYMS = new Map([
   ['inst', 'instrumental'],
   ['version', ''],
   ['ver', ''],
+  ['by', ''],
   ['digital', ''],
   ['digitally', ''],
 ]);
