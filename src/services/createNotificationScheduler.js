@@ -9,6 +9,13 @@ import { createPlatformCaller } from './serviceErrors';
 
 const ANDROID_CHANNEL = { id: 'reminders', name: 'Reminders' };
 
+const ANDROID_OPTIONS = {
+  channelId: ANDROID_CHANNEL.id,
+  smallIcon: 'ic_notification',
+  // Without `pressAction`, a tap does not open the app.
+  pressAction: { id: 'default' },
+};
+
 const callPlatform = createPlatformCaller();
 
 function isPermissionGranted({ authorizationStatus }) {
@@ -44,13 +51,7 @@ export function createNotificationScheduler() {
       callPlatform('scheduleNotification', { id, fireAt }, async () => {
         await notifee.createChannel(ANDROID_CHANNEL);
         await notifee.createTriggerNotification(
-          {
-            id,
-            title,
-            body,
-            // Without `pressAction`, a tap does not open the app on Android.
-            android: { channelId: ANDROID_CHANNEL.id, pressAction: { id: 'default' } },
-          },
+          { id, title, body, android: ANDROID_OPTIONS },
           {
             type: TriggerType.TIMESTAMP,
             timestamp: fireAt,
