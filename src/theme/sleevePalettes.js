@@ -25,9 +25,9 @@ export const sleevePalettes = {
 /** Fixed colours of the objects in illustrations. */
 export const illustrationColors = {
   vinyl: '#1d1917',
-  groove: '#4a413b',
+  groove: '#5e544c',
   paper: '#fbf4e8',
-  device: '#3b342f',
+  device: '#514841',
   paperShade: '#dccfbc',
   steel: '#a39a90',
   wood: '#c98b55',

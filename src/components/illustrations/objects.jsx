@@ -26,7 +26,7 @@ export function Halo(layerProps) {
 
 export function Cover({ pattern, width, ...boxProps }) {
   return (
-    <Box width={width} radius={width * 0.1} color="vinyl" hasShadow {...boxProps}>
+    <Box width={width} radius={width * 0.1} color="transparent" hasShadow {...boxProps}>
       <Sleeve pattern={pattern} palette={COVER_DESIGNS[pattern]} />
     </Box>
   );
@@ -46,7 +46,7 @@ export function Vinyl({ width, labelColor = 'coral', ...layerProps }) {
   const radius = width / 2;
   const createRing = ratio => createCirclePath(0, 0, radius * ratio);
   const [outer, inner] = [radius * 0.66, radius * 0.25];
-  const labelRadius = radius * 0.36;
+  const arcRadius = radius * 0.22;
   const paths = [
     { d: createRing(0.99), fill: 'vinyl', stroke: 'groove', strokeWidth: radius * 0.02 },
     { d: [0.86, 0.74, 0.62, 0.5].map(createRing).join(''), stroke: 'groove', strokeWidth: 0.7 },
@@ -57,8 +57,9 @@ export function Vinyl({ width, labelColor = 'coral', ...layerProps }) {
     },
     { d: createRing(0.36), fill: labelColor },
     {
-      d: `M${-labelRadius} 0a${labelRadius} ${labelRadius} 0 0 0 ${labelRadius * 2} 0z`,
-      fill: 'paper',
+      d: `M${-arcRadius} 0A${arcRadius} ${arcRadius} 0 0 1 0 ${-arcRadius}`,
+      stroke: 'paper',
+      strokeWidth: radius * 0.05,
     },
     { d: createRing(0.05), fill: 'vinyl' },
   ];

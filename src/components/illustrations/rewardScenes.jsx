@@ -89,7 +89,7 @@ export function CelebrationScene() {
 export function ProScene() {
   return (
     <>
-      <Vinyl y={-34} width={96} labelColor="gold" motion={SPIN} />
+      <Vinyl y={-48} width={96} labelColor="gold" motion={SPIN} />
       <Cover
         pattern="waves"
         x={-60}

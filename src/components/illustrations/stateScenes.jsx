@@ -148,10 +148,10 @@ export function HistoryScene() {
   return (
     <>
       <Halo />
-      <Cover pattern="quarters" x={-8} y={-44} width={76} motion={{ y: -3 }} />
-      <Cover pattern="waves" x={-8} y={-18} width={94} motion={{ y: -1.5 }} />
-      <Cover pattern="sunset" x={-8} y={18} width={112} />
-      <Box x={54} y={50} width={60} color="accentStrong" hasShadow>
+      <Cover pattern="ribbons" x={-62} y={10} width={72} rotation={-18} motion={{ x: -3 }} />
+      <Cover pattern="sunburst" x={-26} y={-6} width={88} rotation={-8} motion={{ x: -1.5 }} />
+      <Cover pattern="dunes" x={30} y={-10} width={106} rotation={5} />
+      <Box x={62} y={48} width={60} color="accentStrong" hasShadow>
         <Box width={50} color="paper" />
         <Box x={5} width={14} height={4} color="device" />
         <Drawing width={44} paths={CLOCK_HAND_PATHS} motion={{ turns: -1 }} />

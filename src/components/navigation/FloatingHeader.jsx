@@ -1,11 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { layout, spacing } from '../../theme';
 import { AppText, EdgeFade, TranslucentPanel } from '../ui';
 import { useFloatingBarOffsets } from './useTabScreenPadding';
 
+const NARROW_WINDOW_WIDTH = 360;
+
 /** Floats over its parent; render it after the scrolling content. `children` go on the right. */
 export function FloatingHeader({ children, testID }) {
   const { headerTop, headerBottom } = useFloatingBarOffsets();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
 
   return (
     <>
@@ -16,7 +19,8 @@ export function FloatingHeader({ children, testID }) {
           aria-label="Tunesift"
           allowFontScaling={false}
           numberOfLines={1}
-          style={styles.wordmark}
+          adjustsFontSizeToFit
+          style={[styles.wordmark, isNarrow && styles.narrowWordmark]}
         >
           tunesift
         </AppText>
@@ -38,5 +42,6 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
   },
   wordmark: { flex: 1 },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  narrowWordmark: { fontSize: 19 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

@@ -9,7 +9,7 @@ import { VerticalGradient } from './VerticalGradient';
 const BLUR_RADIUS = 40;
 
 // The scrim is densest where text sits, so that any artwork leaves the text readable.
-const SCRIMS = {
+export const BACKDROP_SCRIMS = {
   page: {
     color: 'background',
     stops: [
@@ -24,7 +24,7 @@ const SCRIMS = {
   card: {
     color: 'artworkScrim',
     stops: [
-      [0, 0.62],
+      [0, 0.64],
       [1, 0.68],
     ],
   },
@@ -58,7 +58,7 @@ export function ArtworkBackdrop({ url, seedText, variant = 'page', style, testID
       ) : (
         <SleeveGradient seedText={seedText} />
       )}
-      <VerticalGradient {...SCRIMS[variant]} style={StyleSheet.absoluteFill} />
+      <VerticalGradient {...BACKDROP_SCRIMS[variant]} style={StyleSheet.absoluteFill} />
     </View>
   );
 }

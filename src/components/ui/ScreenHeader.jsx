@@ -1,3 +1,4 @@
+import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FIXED_BAR_MAX_FONT_SCALE, layout, spacing } from '../../theme';
 import { AppText } from './AppText';
@@ -19,9 +20,12 @@ export function ScreenHeader({
   style,
   testID,
 }) {
+  // Mirroring the actions' width on the left centres the title whenever it fits.
+  const actionsWidth = Children.toArray(children).length * layout.minTouchTarget;
+
   return (
     <View style={[styles.header, style]} testID={testID}>
-      <View style={styles.side}>
+      <View style={[styles.side, styles.back, { flexBasis: actionsWidth }]}>
         {onBack && (
           <IconButton
             icon={backIcon}
@@ -61,6 +65,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     minWidth: layout.minTouchTarget,
   },
+  back: { flexShrink: 100 },
   actions: { justifyContent: 'flex-end' },
   titles: { flexShrink: 1 },
 });
