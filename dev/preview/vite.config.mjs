@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { transformAsync } from '@babel/core';
 import { defineConfig } from 'vite';
+import { createLibraryFilePlugin } from '../libraryFile/libraryFilePlugin.mjs';
 
 const DEFAULT_PORT = 5173;
 const WORKLET_PATTERN = /['"]worklet['"]|react-native-(reanimated|gesture-handler|worklets)/;
@@ -46,7 +47,10 @@ export default defineConfig({
   root: fileURLToPath(new URL('.', import.meta.url)),
   clearScreen: false,
   define,
-  plugins: [createWorkletsPlugin({ include: /\.jsx?$/, exclude: /node_modules/ })],
+  plugins: [
+    createWorkletsPlugin({ include: /\.jsx?$/, exclude: /node_modules/ }),
+    createLibraryFilePlugin(process.env.LIBRARY_FILE),
+  ],
   resolve: {
     extensions,
     alias: {

@@ -1,0 +1,65 @@
+import { flushSync } from 'react-dom';
+import { createRoot } from 'react-dom/client';
+import { App } from '../../src/App';
+
+const ELEMENT_TIMEOUT_MS = 15_000;
+
+let root = null;
+
+function waitForFrame() {
+  return new Promise(requestAnimationFrame);
+}
+
+async function waitForElement(testId, selectorSuffix = '') {
+  const selector = `[data-testid="${CSS.escape(testId)}"]:not([aria-hidden="true"] *)${selectorSuffix}`;
+  const deadline = performance.now() + ELEMENT_TIMEOUT_MS;
+  while (performance.now() < deadline) {
+    await waitForFrame();
+    const element = document.querySelector(selector);
+    if (element) {
+      return element;
+    }
+  }
+  throw new Error(
+    `Element is missing or disabled: testID=${testId}, timeoutMs=${ELEMENT_TIMEOUT_MS}`,
+  );
+}
+
+// scrollIntoView would also move the clipped containers that a finger cannot scroll.
+function findScrollContainer(element) {
+  const parent = element.parentElement;
+  const isScrollable = parent && ['auto', 'scroll'].includes(getComputedStyle(parent).overflowY);
+  return !parent || isScrollable ? parent : findScrollContainer(parent);
+}
+
+/** Renders the app and performs a scenario's steps in the browser. */
+export const domDriver = {
+  renderApp(props) {
+    root = createRoot(document.getElementById('root'));
+    flushSync(() => root.render(<App {...props} />));
+  },
+  unmountApp() {
+    root?.unmount();
+    root = null;
+  },
+  findElement: waitForElement,
+  async pressElement(testId) {
+    const element = await waitForElement(testId, ':not([aria-disabled="true"])');
+    element.click();
+  },
+  async typeText(testId, text) {
+    const input = await waitForElement(testId);
+    input.focus();
+    input.select();
+    document.execCommand('insertText', false, text);
+  },
+  async scrollToElement(testId) {
+    const element = await waitForElement(testId);
+    const { top, height } = element.getBoundingClientRect();
+    findScrollContainer(element)?.scrollBy({ top: top + height / 2 - innerHeight / 2 });
+  },
+  async runCallback(callback) {
+    await waitForFrame();
+    await callback();
+  },
+};

@@ -1,0 +1,1 @@
+export const homeScenarios = [{ name: 'home' }, { name: 'home-pro', isPro: true }];
