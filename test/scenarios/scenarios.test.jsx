@@ -1,0 +1,16 @@
+import { screen } from '@testing-library/react-native';
+import { scenarios } from '../../dev/scenarios';
+import { renderApp } from '../support/renderApp';
+
+const scenarioNames = scenarios.map(scenario => scenario.name);
+
+test('has no two scenarios with the same name', () => {
+  expect(scenarioNames).toEqual([...new Set(scenarioNames)]);
+});
+
+// A render error fails the test too: React logs it, even when an error boundary catches it.
+test.each(scenarioNames)('renders scenario %s without a console warning', async scenario => {
+  await renderApp({ scenario });
+
+  expect(screen.root).toBeOnTheScreen();
+});
