@@ -50,3 +50,10 @@ export const layout = {
 };
 
 export const DISABLED_OPACITY = 0.4;
+
+export const centeredTouchTarget = {
+  minWidth: layout.minTouchTarget,
+  minHeight: layout.minTouchTarget,
+  alignItems: 'center',
+  justifyContent: 'center',
+};

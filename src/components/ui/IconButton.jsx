@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { layout, radii, useColor, useTheme } from '../../theme';
+import { centeredTouchTarget, radii, useColor, useTheme } from '../../theme';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 
@@ -19,7 +19,7 @@ export function IconButton({
   const circleStyle = { width: size, height: size, backgroundColor: useColor(backgroundColor) };
 
   return (
-    <PressableScale aria-label={label} style={[styles.target, style]} {...pressableProps}>
+    <PressableScale aria-label={label} style={[centeredTouchTarget, style]} {...pressableProps}>
       <View
         style={[
           styles.circle,
@@ -34,12 +34,6 @@ export function IconButton({
 }
 
 const styles = StyleSheet.create({
-  target: {
-    minWidth: layout.minTouchTarget,
-    minHeight: layout.minTouchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.full },
   outlined: { borderWidth: 1 },
 });

@@ -26,5 +26,5 @@ export function StatTile({ value, label, color, variant = 'card', style, ...cont
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 2, paddingVertical: spacing.md, paddingLeft: 14, paddingRight: spacing.xs },
+  card: { gap: 2, paddingVertical: spacing.md, paddingLeft: spacing.md, paddingRight: 0 },
 });

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { layout } from '../../theme';
+import { View } from 'react-native';
+import { centeredTouchTarget } from '../../theme';
 import { PressableScale } from './PressableScale';
 
 /** Without `onValueChange` the control is decorative, for use inside a row that is the button. */
@@ -16,19 +16,10 @@ export function ToggleTarget({ value, onValueChange, label, children, style, ...
       aria-label={label}
       aria-checked={value}
       onPress={() => onValueChange(!value)}
-      style={[styles.target, style]}
+      style={[centeredTouchTarget, style]}
       {...pressableProps}
     >
       {children}
     </PressableScale>
   );
 }
-
-const styles = StyleSheet.create({
-  target: {
-    minWidth: layout.minTouchTarget,
-    minHeight: layout.minTouchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});

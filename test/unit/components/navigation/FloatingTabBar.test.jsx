@@ -1,0 +1,31 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { FloatingTabBar } from '../../../../src/components/navigation';
+
+function renderTabBar() {
+  const routes = ['Home', 'Stats'].map(name => ({ name, key: name }));
+  const navigation = { emit: jest.fn(() => ({ defaultPrevented: false })), navigate: jest.fn() };
+  render(<FloatingTabBar state={{ index: 0, routes }} navigation={navigation} />);
+  return navigation;
+}
+
+test('marks the current route as selected', () => {
+  renderTabBar();
+
+  expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName('Home');
+});
+
+test('navigates to the pressed route', () => {
+  const navigation = renderTabBar();
+
+  fireEvent.press(screen.getByTestId('tab-stats'));
+
+  expect(navigation.navigate).toHaveBeenCalledWith('Stats', undefined);
+});
+
+test('does not navigate when the current route is pressed', () => {
+  const navigation = renderTabBar();
+
+  fireEvent.press(screen.getByTestId('tab-home'));
+
+  expect(navigation.navigate).not.toHaveBeenCalled();
+});
