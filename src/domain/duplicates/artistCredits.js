@@ -5,17 +5,20 @@ import { PLACEHOLDER_ARTIST_TERMS } from './vocabulary/titleTerms';
 
 // A number before "ft" makes it a unit ("10 Ft. Tall"), and "feat of" is a noun.
 const FEATURING_PATTERN = /\b(?:feat(?:uring)?|(?<!(?:\d|six|ten) )ft)(?:[.:] ?| (?!of ))(?=\S)/;
-const NAME_SEPARATOR_PATTERN = /&amp;|[,;&/+×、]| (?:and|x|with|vs\.?|y|e|et|und|och|og|и|ve) /;
+const NAME_SEPARATOR_PATTERN = /&amp;|[,;&/+×、]| (?:and|x|with|vs\.?|y|e|et|und|och|og|и|ve) /g;
 const LEADING_ARTICLE = 'the ';
 const PLACEHOLDER_PATTERN = new RegExp(`^${compileTerms(PLACEHOLDER_ARTIST_TERMS)}$`);
 
-/** Splits `foldedText` at "feat." into `[textBefore, guestText]`; `guestText` may be `''`. */
+/** Splits `foldedText` at "feat." into `{ text, guestText }`; `guestText` may be `''`. */
 export function splitAtFeaturing(foldedText) {
   const canMatch = foldedText.includes('feat') || foldedText.includes('ft');
   const match = canMatch ? FEATURING_PATTERN.exec(foldedText) : null;
   return match
-    ? [foldedText.slice(0, match.index), foldedText.slice(match.index + match[0].length)]
-    : [foldedText, ''];
+    ? {
+        text: foldedText.slice(0, match.index),
+        guestText: foldedText.slice(match.index + match[0].length),
+      }
+    : { text: foldedText, guestText: '' };
 }
 
 function normalizeName(foldedName) {
@@ -29,7 +32,8 @@ export function splitNames(foldedText) {
     return [];
   }
   return foldedText
-    .split(NAME_SEPARATOR_PATTERN)
+    .replace(NAME_SEPARATOR_PATTERN, ',')
+    .split(',')
     .map(normalizeName)
     .filter(name => name !== '' && name !== 'the');
 }
@@ -37,8 +41,8 @@ export function splitNames(foldedText) {
 /** Returns `{ mainNames, guestNames }`; `mainNames` is empty when `artist` is unknown. */
 export function parseArtist(artist) {
   const foldedArtist = foldText(artist).trim();
-  const [mainText, guestText] = splitAtFeaturing(foldedArtist);
-  const mainNames = splitNames(mainText);
+  const { text, guestText } = splitAtFeaturing(foldedArtist);
+  const mainNames = splitNames(text);
   if (mainNames.length === 0) {
     // "!!!" and "The The" have no word left, and are names all the same.
     const isName = foldedArtist.length > 1;

@@ -27,7 +27,7 @@ function getPerformerNames(mainNames, guestNames, tagWords) {
  * Describes a song for comparison with others. Copies with equal
  * `recordingKey` are identical when their durations agree; it is `null` when none can be.
  */
-export function describeCopy(song, songIndex, artist, title, isGeneric) {
+export function describeCopy({ song, songIndex, artist, title }, isGeneric) {
   const tagWords = title.tags.map(tag => tag.words).join(' ');
   const guestNames = [...artist.guestNames, ...title.guestNames];
   const { leadNames, creditsKey } = getPerformerNames(artist.mainNames, guestNames, tagWords);

@@ -47,8 +47,8 @@ export async function findCandidates(songs, onSongVisited) {
   const getFirstIndexByWord = memoizeByString(() => new Map());
   const getArtist = memoizeByString(artistText => {
     const { mainNames, guestNames } = parseArtist(artistText);
-    const wordIndexes = [...mainNames, ...guestNames].map(getFirstIndexByWord);
-    return { mainNames, guestNames, wordIndexes: mainNames.length > 0 ? wordIndexes : [] };
+    const names = mainNames.length > 0 ? mainNames.concat(guestNames) : [];
+    return { mainNames, guestNames, wordIndexes: names.map(getFirstIndexByWord) };
   });
 
   function addTitleCandidate(songIndex) {
@@ -60,15 +60,16 @@ export async function findCandidates(songs, onSongVisited) {
 
   function indexTitle({ title, artist }, songIndex) {
     const firstWord = getTokenWord(getFirstToken(title)) || getFirstWord(title);
-    getArtist(artist).wordIndexes.forEach(firstIndexByWord => {
-      const firstIndex = firstIndexByWord.get(firstWord);
+    const { wordIndexes } = getArtist(artist);
+    for (let nameIndex = 0; nameIndex < wordIndexes.length; nameIndex += 1) {
+      const firstIndex = wordIndexes[nameIndex].get(firstWord);
       if (firstIndex === undefined) {
-        firstIndexByWord.set(firstWord, songIndex);
+        wordIndexes[nameIndex].set(firstWord, songIndex);
       } else {
         addTitleCandidate(firstIndex);
         addTitleCandidate(songIndex);
       }
-    });
+    }
   }
 
   function indexIsrc(isrc, songIndex) {

@@ -6,10 +6,10 @@ import { parseSegment } from './parseSegment';
 import { isGenericTitle, parseTitle } from './parseTitle';
 import { createWorkTitleGetter } from './workTitles';
 
-// Parsing a title can take 0.1 ms on a phone.
-const CHECK_INTERVAL = 32;
+// A title with several new tags can take 0.2 ms to parse on a phone.
+const CHECK_INTERVAL = 128;
 
-/** Returns the values of `getKey` that several of `items` share, each with those items. */
+/** Resolves to the arrays of two or more `items` that share a non-null `getKey(item)`. */
 async function findCollisions(items, getKey) {
   const itemsByKey = new Map();
   const collisions = [];
@@ -20,28 +20,33 @@ async function findCollisions(items, getKey) {
       collisions.push(keyItems);
     }
   };
-  await forEachInSlices(items, indexItem, CHECK_INTERVAL);
+  await forEachInSlices(items, indexItem);
   return collisions;
 }
 
 async function describeCopies(songs, titleCandidates) {
   const getSegment = memoizeByString(parseSegment);
-  const getTitle = memoizeByString(title => parseTitle(title, getSegment));
-  const getBaseTitle = ({ songIndex }) => getTitle(songs[songIndex].title).baseTitle || null;
-  const collisions = await findCollisions(titleCandidates, getBaseTitle);
+  const parseCandidate = ({ songIndex, artist }) => {
+    const song = songs[songIndex];
+    return { song, songIndex, artist, title: parseTitle(song.title, getSegment) };
+  };
+  const parsedSongs = [];
+  await forEachInSlices(
+    titleCandidates,
+    candidate => parsedSongs.push(parseCandidate(candidate)),
+    CHECK_INTERVAL,
+  );
+  const collisions = await findCollisions(parsedSongs, ({ title }) => title.baseTitle || null);
 
   const isGeneric = memoizeByString(isGenericTitle);
   const copies = [];
-  const addCopy = ({ songIndex, artist }) => {
-    const song = songs[songIndex];
-    const title = getTitle(song.title);
-    copies.push(describeCopy(song, songIndex, artist, title, isGeneric(title.baseTitle)));
-  };
+  const addCopy = parsedSong =>
+    copies.push(describeCopy(parsedSong, isGeneric(parsedSong.title.baseTitle)));
   await forEachInSlices(collisions.flat(), addCopy, CHECK_INTERVAL);
   return copies;
 }
 
-/** Returns a function that merges the set of each song with the first song seen under its key. */
+/** Merges the set of a song with that of the first song seen under the same key. */
 function createKeyMerger(sets) {
   const firstIndexByKey = new Map();
   return {
@@ -57,24 +62,27 @@ function createKeyMerger(sets) {
   };
 }
 
-/** Resolves to the copies that may be alternates: nothing shows an untimed twin to differ. */
+/**
+ * Resolves to the copies that may be alternates. Those exclude a copy without a duration whose
+ * `recordingKey` another shares, because nothing shows that the two differ.
+ */
 async function mergeIdenticalCopies(copies, recordings) {
   const collisions = await findCollisions(copies, copy => copy.recordingKey);
-  const untimedTwins = new Set();
-  const mergeByDuration = twins => {
-    const durationsMs = twins.map(copy => copy.durationMs).filter(Boolean);
+  const unknownDurationCopies = new Set();
+  const mergeByDuration = sameKeyCopies => {
+    const durationsMs = sameKeyCopies.map(copy => copy.durationMs).filter(Boolean);
     const getClusterNumber = clusterDurations(durationsMs);
     const { mergeByKey } = createKeyMerger(recordings);
-    twins.forEach(copy => {
+    sameKeyCopies.forEach(copy => {
       if (copy.durationMs === null) {
-        untimedTwins.add(copy);
+        unknownDurationCopies.add(copy);
       } else {
         mergeByKey(getClusterNumber(copy.durationMs), copy.songIndex);
       }
     });
   };
   await forEachInSlices(collisions, mergeByDuration, 8);
-  return copies.filter(copy => !copy.isGeneric && !untimedTwins.has(copy));
+  return copies.filter(copy => !copy.isGeneric && !unknownDurationCopies.has(copy));
 }
 
 async function mergeVersions(copies, works) {

@@ -3,6 +3,7 @@ const PUNCTUATION =
   '\\t\\n\\r!"(),\\-./:;<>?@[\\\\\\]^_{|}~*¡¿«»·\\u200b-\\u200f\\u2016-\\u205e\\ufeff、。〈-】〔-〟・।،؟';
 const SEPARATOR_PATTERN = new RegExp(`[ ${PUNCTUATION}]+`, 'g');
 const PUNCTUATION_PATTERN = new RegExp(`[${PUNCTUATION}&+'\`]`);
+const NON_ALPHANUMERIC_PATTERN = /[^a-z0-9 ]/;
 
 const INITIALISM_PATTERN = /\b(?:[a-z]\.)+[a-z]\b/g;
 const CONJUNCTION_PATTERN = /&amp;|&| \+ | '?n'? |'n'/g;
@@ -26,10 +27,11 @@ function removePunctuation(foldedText) {
  * "Now Here" is not "Nowhere" and "1.2" is not "12".
  */
 export function normalizeWords(foldedText) {
-  const isRegular =
-    !PUNCTUATION_PATTERN.test(foldedText) &&
-    !foldedText.includes('  ') &&
-    !foldedText.includes(' n ');
+  const hasRegularSpacing = !foldedText.includes('  ') && !foldedText.includes(' n ');
+  if (hasRegularSpacing && !NON_ALPHANUMERIC_PATTERN.test(foldedText)) {
+    return foldedText.trim();
+  }
+  const isRegular = hasRegularSpacing && !PUNCTUATION_PATTERN.test(foldedText);
   const words = (isRegular ? foldedText : removePunctuation(foldedText)).trim();
   return CJK_PATTERN.test(words) ? words.replace(CJK_SPACE_PATTERN, '$1') : words;
 }

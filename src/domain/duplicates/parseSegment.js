@@ -22,7 +22,7 @@ const EMPTY_SEGMENT = { titleWords: '', tagWords: '', sourceName: '', guestNames
 /** Parses the first segment of a title, which is never a tag. `spelling` keeps its punctuation. */
 export function parseMainSegment(segment) {
   const foldedText = foldText(segment);
-  const [text, guestText] = splitAtFeaturing(foldedText);
+  const { text, guestText } = splitAtFeaturing(foldedText);
   if (guestText === '' || text === '') {
     return { spelling: foldedText, titleWords: normalizeWords(foldedText), guestNames: [] };
   }
@@ -39,7 +39,7 @@ export function parseMainSegment(segment) {
  * A segment that no rule recognizes is a subtitle, and all of it is `titleWords`.
  */
 export function parseSegment(segment) {
-  const [text, guestText] = splitAtFeaturing(foldText(segment));
+  const { text, guestText } = splitAtFeaturing(foldText(segment));
   const guestNames = splitNames(guestText);
   const words = normalizeWords(text);
   if (words === '') {

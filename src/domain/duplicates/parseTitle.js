@@ -8,7 +8,7 @@ import { GENERIC_QUALIFIER_TERMS, GENERIC_TERMS, PART_TERMS } from './vocabulary
 /** Tests whether a `baseTitle` such as "intro" or "i allegro" is shared by unrelated songs. */
 export const isGenericTitle = createPhraseMatcher(
   compileTerms(GENERIC_TERMS, PART_TERMS),
-  `(?:${NUMBER}|${compileTerms(GENERIC_QUALIFIER_TERMS)})`,
+  `(?:#?${NUMBER}|${compileTerms(GENERIC_QUALIFIER_TERMS)})`,
 );
 
 const NUMBERED_DETAIL_PATTERN = /^(?!no |nr )\D+ \d+$/;
@@ -35,7 +35,8 @@ function isTagDetail(segments, index) {
  * A scan passes a memoized `getSegment`, because the same tags recur across a library.
  */
 export function parseTitle(title, getSegment = parseSegment) {
-  const [mainText = '', ...segmentTexts] = splitTitle(title);
+  const segmentTexts = splitTitle(title);
+  const mainText = segmentTexts.shift() ?? '';
   const { spelling, titleWords, guestNames } = parseMainSegment(mainText);
   const parsedTitle = { baseTitle: titleWords, spelling, tags: [], sourceName: '', guestNames };
 

@@ -31,19 +31,19 @@ const REPLACEMENTS = {
 };
 
 // NFKC splits the acute accent (´, typed as an apostrophe) and the Thai vowel sara am.
-const RECOMPOSITIONS = { ' \u0301': "'", '\u0e4d\u0e32': '\u0e33' };
+const SPLIT_ACUTE_ACCENT = ' \u0301';
+const SPLIT_SARA_AM = '\u0e4d\u0e32';
 
 // Latin and Greek letters only: in other scripts a mark makes a different letter (й, が, की).
 const ACCENTED_LETTERS = '\\u00c0-\\u024f\\u0370-\\u03b0\\u03ca-\\u03ff\\u1e00-\\u1fff';
 const COMBINING_ACCENTS = '\\u0300-\\u036f';
-const FOLDABLE_CHARACTER = `[${Object.keys(REPLACEMENTS).join('')}${ACCENTED_LETTERS}${COMBINING_ACCENTS}]`;
 const FOLDABLE_PATTERN = new RegExp(
-  [...Object.keys(RECOMPOSITIONS), FOLDABLE_CHARACTER].join('|'),
+  `[${Object.keys(REPLACEMENTS).join('')}${ACCENTED_LETTERS}${COMBINING_ACCENTS}]`,
   'g',
 );
 const COMBINING_ACCENT_PATTERN = new RegExp(`[${COMBINING_ACCENTS}]`, 'g');
 
-const foldedCharacters = new Map(Object.entries({ ...REPLACEMENTS, ...RECOMPOSITIONS }));
+const foldedCharacters = new Map(Object.entries(REPLACEMENTS));
 
 function foldCharacter(character) {
   if (!foldedCharacters.has(character)) {
@@ -64,5 +64,10 @@ export function foldText(text) {
   if (!NON_ASCII_PATTERN.test(text)) {
     return text.toLowerCase();
   }
-  return text.normalize('NFKC').toLowerCase().replace(FOLDABLE_PATTERN, foldCharacter);
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replaceAll(SPLIT_ACUTE_ACCENT, "'")
+    .replaceAll(SPLIT_SARA_AM, '\u0e33')
+    .replace(FOLDABLE_PATTERN, foldCharacter);
 }

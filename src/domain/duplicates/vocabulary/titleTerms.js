@@ -10,7 +10,7 @@ export const PART_TERMS = {
 export const GENERIC_TERMS = {
   english: `intro, introduction, outro, interlude, intermission, skit, untitled, unknown, no title,
     track, audio track, audiotrack, hidden track, bonus track, prologue, epilogue, prelude,
-    postlude, overture, finale, reprise, coda, segue, medley, theme, main theme, love theme,
+    postlude, overture, finale, reprise, coda, segue, medley, theme, theme music, theme song, background score, main theme, love theme,
     title theme, title track, title song, main title, main titles, end title, end titles, credits, end credits,
     opening credits, opening titles, opening, ending, instrumental, freestyle, improvisation, jam,
     applause, encore, banter, tuning, band introduction*, band intro*, drum solo, guitar solo,

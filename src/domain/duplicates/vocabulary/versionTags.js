@@ -62,7 +62,7 @@ export const LAST_WORD_TERMS = {
 export const FIRST_WORD_TERMS = {
   english: `live at, live in, live from, live on, live with, live for the, live aid, live lounge,
     recorded at, recorded live, recorded in, in concert, arr, arranged by, arranged for,
-    mixed by, edit by, cover by`,
+    ost, mixed by, edit by, cover by`,
   spanish: `en vivo, en directo, en concierto, directo en, directo desde, live en, live desde,
     edición, mezcla de, primera fila`,
   portuguese: 'ao vivo, edição',
@@ -81,13 +81,15 @@ export const FIRST_WORD_TERMS = {
 /** A tag only when the segment holds nothing but these terms, qualifiers and numbers. */
 export const STANDALONE_TERMS = {
   english: `live, edit, edited, mix, mixed, mono, stereo, single, radio, album, lp, ep, extended,
-    original, explicit, clean, dirty, censored, uncensored, bonus, deluxe, cover, stripped, piano,
+    original, explicit, clean, dirty, censored, uncensored, bonus, deluxe, cover, stripped, stripped back, early take, piano,
     orchestral, symphonic, strings, inst, mr, master, mastered, alternate, alternative, alt take,
     full length, tv size, short size, official, audio, video, lyric, lyrics, visualizer, mv, hq, hd,
     lofi, lo fi, reverb, speed up, reworked, unreleased, b side, hidden track, playback, male,
     hummed, quartet, guitar, female, duet, solo, first take, from the first take, from the vault, spotify singles, sad, ost, soundtrack`,
-  spanish: 'directo, vivo, oficial, sencillo, sinfónico, con banda, con mariachi',
-  french: 'inédit, symphonique, maquette, orchestre, quatuor à cordes',
+  spanish:
+    'directo, vivo, oficial, sencillo, sinfónico, con banda, con mariachi, mariachi, banda, desenchufado',
+  portuguese: 'voz e violão, faixa bônus',
+  french: 'inédit, symphonique, maquette, piano voix, orchestre, quatuor à cordes',
   italian: 'originale, inedito, provino',
   nordic: 'livenä',
   polish: 'koncertowo',
