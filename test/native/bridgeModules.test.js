@@ -10,7 +10,7 @@ import {
 const MODULES = [
   { moduleName: 'TunesiftBilling', platforms: ['ios', 'android'] },
   { moduleName: 'TunesiftMusicLibrary', platforms: ['ios', 'android'] },
-  { moduleName: 'TunesiftRemoteChannel', platforms: ['android'] },
+  { moduleName: 'TunesiftRemoteChannel', platforms: ['ios', 'android'] },
 ];
 
 function listModules(platform) {

@@ -6,6 +6,19 @@ const TARGETS = [
   {
     name: 'Tunesift',
     directory: 'ios/Tunesift',
+    sharedDirectories: ['ios/TunesiftShared/Link'],
+    sharedResources: listFiles('assets/fonts'),
+  },
+  {
+    name: 'TunesiftWatch',
+    directory: 'ios/TunesiftWatch',
+    sharedDirectories: ['ios/TunesiftShared/Views'],
+    sharedResources: listFiles('assets/fonts'),
+  },
+  {
+    name: 'TunesiftMenuBar',
+    directory: 'ios/TunesiftMenuBar',
+    sharedDirectories: ['ios/TunesiftShared/Link', 'ios/TunesiftShared/Views'],
     sharedResources: listFiles('assets/fonts'),
   },
 ];
@@ -27,37 +40,49 @@ test('has a row for every target of the project', () => {
 });
 
 test('has no source outside a target or a package', () => {
-  const directories = [...TARGETS.map(({ directory }) => directory), ...PACKAGE_DIRECTORIES];
+  const directories = new Set([
+    ...TARGETS.flatMap(({ directory, sharedDirectories }) => [directory, ...sharedDirectories]),
+    ...PACKAGE_DIRECTORIES,
+  ]);
 
-  expect(listSources('ios')).toEqual(directories.flatMap(listSources).sort());
+  expect(listSources('ios')).toEqual([...directories].flatMap(listSources).sort());
 });
 
-describe.each(TARGETS)('target $name', ({ name, directory, sharedResources }) => {
-  test('compiles exactly the sources in its directory', () => {
-    expect(listBuildPhaseFiles(name, 'Sources')).toEqual(listSources(directory));
-  });
+describe.each(TARGETS)(
+  'target $name',
+  ({ name, directory, sharedDirectories, sharedResources }) => {
+    test('compiles exactly the sources in its own and its shared directories', () => {
+      const expectedSources = [directory, ...sharedDirectories].flatMap(listSources).sort();
 
-  test('copies exactly its own and its shared resources', () => {
-    const expectedResources = [...listResources(directory), ...sharedResources].sort();
+      expect(listBuildPhaseFiles(name, 'Sources')).toEqual(expectedSources);
+    });
 
-    expect(listBuildPhaseFiles(name, 'Resources')).toEqual(expectedResources);
-  });
+    test('copies exactly its own and its shared resources', () => {
+      const expectedResources = [...listResources(directory), ...sharedResources].sort();
 
-  test('registers every font that it copies', () => {
-    const fontNames = listBuildPhaseFiles(name, 'Resources')
-      .filter(filePath => filePath.endsWith('.ttf'))
-      .map(filePath => path.basename(filePath));
+      expect(listBuildPhaseFiles(name, 'Resources')).toEqual(expectedResources);
+    });
 
-    expect(readInfoPlist(name).UIAppFonts ?? []).toEqual(fontNames);
-  });
+    test('registers every font that it copies', () => {
+      const fontNames = listBuildPhaseFiles(name, 'Resources')
+        .filter(filePath => filePath.endsWith('.ttf'))
+        .map(filePath => path.basename(filePath));
+      const { ATSApplicationFontsPath, UIAppFonts } = readInfoPlist(name);
 
-  test('has exactly the images that its asset catalogs name', () => {
-    const namedImages = listFiles(`${directory}/*set/Contents.json`).flatMap(contentsPath =>
-      (JSON.parse(readFile(contentsPath)).images ?? [])
-        .filter(image => image.filename)
-        .map(image => path.join(path.dirname(contentsPath), image.filename)),
-    );
+      // macOS registers a whole directory of Resources instead of a list.
+      expect(ATSApplicationFontsPath === '.' ? fontNames : UIAppFonts).toEqual(fontNames);
+    });
 
-    expect(listFiles(`${directory}/*.png`)).toEqual([...new Set(namedImages)].sort());
-  });
-});
+    test('has exactly the images that its asset catalogs name', () => {
+      const namedImages = listFiles(`${directory}/*set/Contents.json`).flatMap(contentsPath =>
+        (JSON.parse(readFile(contentsPath)).images ?? [])
+          .filter(image => image.filename)
+          .map(image => path.join(path.dirname(contentsPath), image.filename)),
+      );
+
+      expect(listFiles(`${directory}/*.png`, `${directory}/*.svg`)).toEqual(
+        [...new Set(namedImages)].sort(),
+      );
+    });
+  },
+);
