@@ -3,6 +3,9 @@ import { PRODUCT_IDS } from '../../src/services/createBilling';
 import { listFiles, readFile } from './support/repositoryFiles';
 import { readInfoPlist } from './support/xcodeProject';
 
+// Only a constant is read from the billing adapter, and React Native cannot load without its preset.
+jest.mock('react-native', () => ({}));
+
 const SCHEME_DIRECTORY = 'ios/Tunesift.xcodeproj/xcshareddata/xcschemes';
 const ASSET_CATALOG = 'ios/Tunesift/Images.xcassets';
 
