@@ -1,14 +1,15 @@
-import { forEachInSlices, yieldIfSliceElapsed } from '../timeSlicing';
+import { forEachInSlices } from '../timeSlicing';
 import { appendToMap } from './collections';
 import { createDisjointSets } from './disjointSets';
 import { findBestCopy } from './findBestCopy';
 import { findCandidates } from './findCandidates';
 import { matchTitles } from './matchTitles';
+import { sortGroups } from './sortGroups';
 
 const PROGRESS_INTERVAL = 2048;
 
-// The share of a scan's time that visiting every song takes.
-const CANDIDATE_PROGRESS_SHARE = 0.7;
+// The share of a typical scan's time that visiting every song takes.
+const CANDIDATE_PROGRESS_SHARE = 0.5;
 
 function createGroup(matchKind, songIds, identifyingSongIds) {
   const id = `${matchKind}:${identifyingSongIds.join(',')}`;
@@ -53,13 +54,8 @@ async function createGroups(works, getPlaylistCount) {
       alternateGroups.push(createGroup('alternate', recordings.map(getBestId).sort(), lowestIds));
     }
   };
-  await forEachInSlices(works, addGroups, 16);
-  return [...(await sortById(identicalGroups)), ...(await sortById(alternateGroups))];
-}
-
-async function sortById(groups) {
-  await yieldIfSliceElapsed();
-  return groups.sort((left, right) => (left.id < right.id ? -1 : 1));
+  await forEachInSlices(works, addGroups, 64);
+  return (await sortGroups(identicalGroups)).concat(await sortGroups(alternateGroups));
 }
 
 /**
@@ -79,7 +75,9 @@ export async function findDuplicateGroups(songs, { onProgress, getPlaylistCount 
     recordings: createDisjointSets(songs.length),
     works: createDisjointSets(songs.length),
   };
-  const matchedIndexes = new Set(await matchTitles(songs, titleCandidates, sets));
+  const matchedIndexes = new Set();
+  const comparedCopies = await matchTitles(songs, titleCandidates, sets);
+  await forEachInSlices(comparedCopies, copy => matchedIndexes.add(copy.songIndex));
   await forEachInSlices(isrcPairs, ([firstIndex, secondIndex]) => {
     sets.recordings.mergeSets(firstIndex, secondIndex);
     matchedIndexes.add(firstIndex).add(secondIndex);

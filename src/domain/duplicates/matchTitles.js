@@ -105,10 +105,10 @@ async function mergeVersions(copies, works) {
 
 /**
  * Merges the `titleCandidates` that are identical in the disjoint sets `recordings`, and those
- * that are versions of one song in `works`. Resolves to the song indexes that it compared.
+ * that are versions of one song in `works`. Resolves to the copies that it compared.
  */
 export async function matchTitles(songs, titleCandidates, { recordings, works }) {
   const copies = await describeCopies(songs, titleCandidates);
   await mergeVersions(await mergeIdenticalCopies(copies, recordings), works);
-  return copies.map(copy => copy.songIndex);
+  return copies;
 }

@@ -43,11 +43,11 @@ export function parseSegment(segment) {
   const guestNames = splitNames(guestText);
   const words = normalizeWords(text);
   if (words === '') {
-    return { ...EMPTY_SEGMENT, guestNames };
+    return { ...EMPTY_SEGMENT, titleWords: findPartNumber(normalizeWords(guestText)), guestNames };
   }
   const sourceName = findSourceName(text, words);
   if (sourceName !== '') {
-    return { titleWords: '', tagWords: `from ${sourceName}`, sourceName, guestNames };
+    return { titleWords: '', tagWords: words, sourceName, guestNames };
   }
   if (!MOVEMENT_PATTERN.test(text) && isVersionTag(text, words)) {
     const titleWords = findSubtitleBeforeTag(text) || findPartNumber(words);

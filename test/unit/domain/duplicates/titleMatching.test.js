@@ -29,6 +29,7 @@ test.each([
 test.each([
   ['Night Road', 'Night Road - Single Mix'],
   ['Night Road', 'Night Road (Acoustic)'],
+  ['Night Road (From "Safar")', 'Night Road (From "Safar" / Lofi)'],
   ['Night Road', 'Night Road (Demo) [Reel 2] - Remaster'],
   ['Corazón de Sal', 'Corazon de sal (En Vivo Desde Bogotá)'],
   ['Luna Rota', 'Luna Rota - Versión Salsa'],
@@ -133,6 +134,7 @@ test.each([
 test.each([
   ['Night Road, Pt. 1', 'Night Road, Pt. 2'],
   ['I. Allegro', 'I. Allegro'],
+  ['Night Road (feat. Lo)', 'Night Road (feat. Lo, Pt. 2)'],
   ['Δρόμος', 'Νύχτα'],
   ['Дорога', 'Ночь'],
   ['夜道', '花火'],
