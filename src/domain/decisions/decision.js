@@ -1,0 +1,89 @@
+export const NOT_IN_LIBRARY = 'not_in_library';
+
+function createSongSnapshot(song) {
+  return {
+    catalogId: song.catalogId,
+    title: song.title,
+    artist: song.artist,
+    album: song.album,
+    durationMs: song.durationMs,
+    genres: song.genres,
+    releaseYear: song.releaseYear,
+    fileSizeBytes: song.fileSizeBytes,
+  };
+}
+
+/**
+ * `batchId` names the user action that made the decision, and `replacedDecision` is what Undo
+ * restores. `isRestored` marks a sort-out that was found in the playlist rather than made here.
+ */
+export function createDecision({ id, song, type, source, batchId, createdAt, replacedDecision }) {
+  return {
+    id,
+    songId: song.id,
+    type,
+    state: 'pending',
+    source,
+    batchId,
+    createdAt,
+    confirmedAt: null,
+    writeStartedAt: null,
+    committedAt: null,
+    playlistId: null,
+    error: null,
+    isRestored: false,
+    songSnapshot: createSongSnapshot(song),
+    replacedDecision: replacedDecision ?? null,
+  };
+}
+
+export function getCommittedFields(committedAt, playlistId = null) {
+  return {
+    state: 'committed',
+    committedAt,
+    playlistId,
+    writeStartedAt: null,
+    error: null,
+    replacedDecision: null,
+  };
+}
+
+export function getFailedFields(error) {
+  return { state: 'failed', confirmedAt: null, writeStartedAt: null, error };
+}
+
+export function isQueued(decision) {
+  return decision.state === 'pending' && decision.confirmedAt !== null;
+}
+
+export function isUnconfirmed(decision) {
+  return decision.state === 'pending' && decision.confirmedAt === null;
+}
+
+export function isCommittedSortOut(decision) {
+  return decision.state === 'committed' && decision.type === 'sortOut';
+}
+
+/** True for a committed sort-out that counts toward the GB counter; a catalog-only song does not. */
+export function isInSortOutPlaylist(decision) {
+  return isCommittedSortOut(decision) && decision.error === null;
+}
+
+/** Once a write has started the song may be in the playlist, even when the reply was lost. */
+export function canUndo(decision) {
+  return decision.state !== 'committed' && decision.writeStartedAt === null;
+}
+
+export function canReplace(decision) {
+  return !isInSortOutPlaylist(decision) && decision.writeStartedAt === null;
+}
+
+/** Returns the journal change that undoes `decisions` and restores what they replaced. */
+export function createUndoChange(decisions) {
+  return {
+    undoneSongIds: decisions.map(decision => decision.songId),
+    savedDecisions: decisions
+      .filter(decision => decision.replacedDecision !== null)
+      .map(({ songId, replacedDecision }) => ({ ...replacedDecision, songId, confirmedAt: null })),
+  };
+}

@@ -1,0 +1,91 @@
+import { createShardedMapDraft, EMPTY_SHARDED_MAP, getValue, listValues } from '../shardedMap';
+import { getSongSizeBytes, isSizeEstimated } from '../songSize';
+import { forEachInSlices } from '../timeSlicing';
+import { isInSortOutPlaylist, isQueued } from './decision';
+
+/**
+ * The active decision of each song, with running totals. `open` holds pending and failed decisions.
+ * A ledger is frozen so that Immer does not walk it.
+ */
+export const EMPTY_LEDGER = Object.freeze({
+  open: EMPTY_SHARDED_MAP,
+  committed: EMPTY_SHARDED_MAP,
+  totals: {
+    openCounts: { sortOut: 0, keep: 0, bookmark: 0 },
+    committedCounts: { sortOut: 0, keep: 0, bookmark: 0 },
+    queuedCount: 0,
+    failedCount: 0,
+    freedBytes: 0,
+    estimatedSizeCount: 0,
+  },
+});
+
+export function getDecision(ledger, songId) {
+  return getValue(ledger.open, songId) ?? getValue(ledger.committed, songId);
+}
+
+export function listDecisions(ledger) {
+  return listValues(ledger.open).concat(listValues(ledger.committed));
+}
+
+/** `sign` is 1 to count `decision` and -1 to stop counting it. */
+function adjustTotals(totals, decision, sign) {
+  const counts = decision.state === 'committed' ? totals.committedCounts : totals.openCounts;
+  counts[decision.type] += sign;
+  if (isInSortOutPlaylist(decision)) {
+    totals.freedBytes += sign * getSongSizeBytes(decision.songSnapshot);
+    totals.estimatedSizeCount += isSizeEstimated(decision.songSnapshot) ? sign : 0;
+  } else if (isQueued(decision)) {
+    totals.queuedCount += sign;
+  } else if (decision.state === 'failed') {
+    totals.failedCount += sign;
+  }
+}
+
+function createLedgerDraft(ledger) {
+  const open = createShardedMapDraft(ledger.open);
+  const committed = createShardedMapDraft(ledger.committed);
+  const totals = {
+    ...ledger.totals,
+    openCounts: { ...ledger.totals.openCounts },
+    committedCounts: { ...ledger.totals.committedCounts },
+  };
+  return {
+    addDecision(decision) {
+      (decision.state === 'committed' ? committed : open).setValue(decision.songId, decision);
+      adjustTotals(totals, decision, 1);
+    },
+    removeDecision(songId) {
+      const decision = open.removeValue(songId) ?? committed.removeValue(songId);
+      if (decision) {
+        adjustTotals(totals, decision, -1);
+      }
+      return decision;
+    },
+    finish: () => Object.freeze({ open: open.finish(), committed: committed.finish(), totals }),
+  };
+}
+
+/** `decisions` holds at most one decision per song. */
+export async function buildLedger(decisions) {
+  const draft = createLedgerDraft(EMPTY_LEDGER);
+  await forEachInSlices(decisions, draft.addDecision);
+  return draft.finish();
+}
+
+/** Applies the decision fields of a journal change (see docs/storage.md). */
+export function applyChangeToLedger(ledger, { undoneSongIds, savedDecisions, updates }) {
+  if (!undoneSongIds && !savedDecisions && !updates) {
+    return ledger;
+  }
+  const draft = createLedgerDraft(ledger);
+  undoneSongIds?.forEach(draft.removeDecision);
+  savedDecisions?.forEach(decision => {
+    draft.removeDecision(decision.songId);
+    draft.addDecision(decision);
+  });
+  updates?.forEach(({ songIds, fields }) => {
+    songIds.forEach(songId => draft.addDecision({ ...draft.removeDecision(songId), ...fields }));
+  });
+  return draft.finish();
+}

@@ -1,0 +1,60 @@
+import { forEachInSlices } from '../timeSlicing';
+
+// Tried in order. A null key never matches.
+const MATCH_KEY_GETTERS = [
+  song => song.catalogId,
+  song =>
+    song.title && song.durationMs !== null
+      ? `${song.title}\n${song.artist}\n${song.album}\n${Math.round(song.durationMs / 1000)}`
+      : null,
+];
+
+const AMBIGUOUS = Symbol('ambiguous');
+
+async function indexByKey(items, getKey) {
+  const itemsByKey = new Map();
+  await forEachInSlices(items, item => {
+    const key = getKey(item);
+    if (key !== null) {
+      itemsByKey.set(key, itemsByKey.has(key) ? AMBIGUOUS : item);
+    }
+  });
+  return itemsByKey;
+}
+
+function isSameSong(decision, addedSong, removedSong) {
+  if (removedSong !== undefined) {
+    return removedSong !== AMBIGUOUS && removedSong.id === decision.songId;
+  }
+  // The decision's song left in an earlier refresh. A copy added since the decision is a new choice.
+  return addedSong.dateAddedAt !== null && addedSong.dateAddedAt <= decision.createdAt;
+}
+
+/**
+ * Finds the new id of each decision in `orphanedDecisions`, whose songs are no longer listed.
+ * Only `addedSongs` are candidates, so a decision never moves onto a copy that was already in the
+ * library beside the original. Resolves to `[{ decision, songId }]`.
+ */
+export async function rematchDecisions({ orphanedDecisions, addedSongs, removedSongs }) {
+  const matchesBySongId = new Map();
+  const matchedDecisions = new Set();
+  for (const getKey of MATCH_KEY_GETTERS) {
+    const addedSongsByKey = await indexByKey(addedSongs, getKey);
+    const removedSongsByKey = await indexByKey(removedSongs, getKey);
+    await forEachInSlices(orphanedDecisions, decision => {
+      const key = getKey(decision.songSnapshot);
+      const addedSong = addedSongsByKey.get(key);
+      if (
+        addedSong !== undefined &&
+        addedSong !== AMBIGUOUS &&
+        !matchedDecisions.has(decision) &&
+        !matchesBySongId.has(addedSong.id) &&
+        isSameSong(decision, addedSong, removedSongsByKey.get(key))
+      ) {
+        matchesBySongId.set(addedSong.id, { decision, songId: addedSong.id });
+        matchedDecisions.add(decision);
+      }
+    });
+  }
+  return Array.from(matchesBySongId.values());
+}

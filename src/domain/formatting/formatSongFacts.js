@@ -1,0 +1,26 @@
+import { getSongSizeBytes, isSizeEstimated } from '../songSize';
+import { formatTimeAgo } from './formatDates';
+import { formatCount, formatSize } from './formatNumbers';
+
+export const UNKNOWN_LABEL = 'Unknown';
+
+/** Returns "3 plays", or null when the play count is unknown. */
+export function formatPlayCount({ playCount }) {
+  return playCount === null || playCount === undefined ? null : formatCount(playCount, 'play');
+}
+
+export function formatLastPlayed({ lastPlayedAt, playCount }, today) {
+  if (lastPlayedAt !== null) {
+    return formatTimeAgo(lastPlayedAt, today);
+  }
+  return playCount === 0 ? 'Never' : UNKNOWN_LABEL;
+}
+
+/** A tilde marks a size that is estimated from the duration. */
+export function formatSongSize(song) {
+  const sizeBytes = getSongSizeBytes(song);
+  if (sizeBytes === 0) {
+    return UNKNOWN_LABEL;
+  }
+  return `${isSizeEstimated(song) ? '~' : ''}${formatSize(sizeBytes)}`;
+}

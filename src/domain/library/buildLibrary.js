@@ -1,0 +1,90 @@
+import { orderBy } from 'lodash-es';
+import { forEachInSlices, yieldIfSliceElapsed } from '../timeSlicing';
+import { createMonthNumberResolver, describeMonth } from './months';
+
+export const MAX_SONG_COUNT = 250000;
+
+/**
+ * The in-library songs and their indexes. A song index is a position in `songs`; months and
+ * playlists list theirs in `songIndexes`. A library is frozen so that Immer does not walk it.
+ */
+export const EMPTY_LIBRARY = Object.freeze({
+  songs: [],
+  songIndexById: new Map(),
+  months: [],
+  monthIndexBySongIndex: new Uint16Array(0),
+  playlists: [],
+  playlistIndexesBySongIndex: new Map(),
+});
+
+export function getSongById(library, songId) {
+  return library.songs[library.songIndexById.get(songId)];
+}
+
+function appendToGroup(groups, key, item) {
+  const group = groups.get(key);
+  if (group) {
+    group.push(item);
+  } else {
+    groups.set(key, [item]);
+  }
+}
+
+async function indexMonths(songs) {
+  const getMonthNumber = createMonthNumberResolver();
+  const songIndexesByMonthNumber = new Map();
+  await forEachInSlices(songs, ({ dateAddedAt }, songIndex) => {
+    const monthNumber = dateAddedAt === null ? null : getMonthNumber(dateAddedAt);
+    appendToGroup(songIndexesByMonthNumber, monthNumber, songIndex);
+  });
+  const unorderedMonths = Array.from(songIndexesByMonthNumber, ([monthNumber, songIndexes]) => ({
+    ...describeMonth(monthNumber),
+    songIndexes,
+  }));
+  const months = orderBy(unorderedMonths, month => month.startTime ?? -Infinity, 'desc');
+
+  await yieldIfSliceElapsed();
+  const monthIndexBySongIndex = new Uint16Array(songs.length);
+  months.forEach((month, monthIndex) => {
+    month.songIndexes.forEach(songIndex => (monthIndexBySongIndex[songIndex] = monthIndex));
+  });
+  return { months, monthIndexBySongIndex };
+}
+
+async function indexPlaylists(listedPlaylists, songIndexById) {
+  const playlists = [];
+  const playlistIndexesBySongIndex = new Map();
+  for (const { id, name, songIds } of listedPlaylists) {
+    const playlistIndex = playlists.length;
+    const songIndexes = [];
+    const missingSongIds = new Set();
+    await yieldIfSliceElapsed();
+    await forEachInSlices(songIds, songId => {
+      const songIndex = songIndexById.get(songId);
+      if (songIndex === undefined) {
+        missingSongIds.add(songId);
+      } else if (!playlistIndexesBySongIndex.get(songIndex)?.includes(playlistIndex)) {
+        songIndexes.push(songIndex);
+        appendToGroup(playlistIndexesBySongIndex, songIndex, playlistIndex);
+      }
+    });
+    playlists.push({ id, name, songIndexes, missingSongCount: missingSongIds.size });
+  }
+  return { playlists, playlistIndexesBySongIndex };
+}
+
+export async function indexSongIds(songs) {
+  const songIndexById = new Map();
+  await forEachInSlices(songs, (song, songIndex) => songIndexById.set(song.id, songIndex));
+  return songIndexById;
+}
+
+/** `playlists` are `{ id, name, songIds }`; `songIndexById` comes from `indexSongIds(songs)`. */
+export async function buildLibrary({ songs, songIndexById, playlists }) {
+  return Object.freeze({
+    songs,
+    songIndexById,
+    ...(await indexMonths(songs)),
+    ...(await indexPlaylists(playlists, songIndexById)),
+  });
+}
