@@ -1,0 +1,61 @@
+const DECISION_ROW_LENGTH = 22;
+
+export function encodeDecision(decision) {
+  const { songSnapshot, replacedDecision } = decision;
+  return [
+    decision.id,
+    decision.songId,
+    decision.type,
+    decision.state,
+    decision.source,
+    decision.batchId,
+    decision.createdAt,
+    decision.confirmedAt,
+    decision.writeStartedAt,
+    decision.committedAt,
+    decision.playlistId,
+    decision.error,
+    decision.isRestored,
+    songSnapshot.catalogId,
+    songSnapshot.title,
+    songSnapshot.artist,
+    songSnapshot.album,
+    songSnapshot.durationMs,
+    songSnapshot.genres,
+    songSnapshot.releaseYear,
+    songSnapshot.fileSizeBytes,
+    replacedDecision && encodeDecision(replacedDecision),
+  ];
+}
+
+export function decodeDecision(row) {
+  if (row.length !== DECISION_ROW_LENGTH) {
+    throw new Error(`Invalid decision row: length=${row.length}, expected=${DECISION_ROW_LENGTH}`);
+  }
+  return {
+    id: row[0],
+    songId: row[1],
+    type: row[2],
+    state: row[3],
+    source: row[4],
+    batchId: row[5],
+    createdAt: row[6],
+    confirmedAt: row[7],
+    writeStartedAt: row[8],
+    committedAt: row[9],
+    playlistId: row[10],
+    error: row[11],
+    isRestored: row[12],
+    songSnapshot: {
+      catalogId: row[13],
+      title: row[14],
+      artist: row[15],
+      album: row[16],
+      durationMs: row[17],
+      genres: row[18],
+      releaseYear: row[19],
+      fileSizeBytes: row[20],
+    },
+    replacedDecision: row[21] && decodeDecision(row[21]),
+  };
+}

@@ -1,0 +1,102 @@
+import { attempt, isError, sortBy } from 'lodash-es';
+import { forEachInSlices } from '../domain/timeSlicing';
+import { decodeDecision, encodeDecision } from './decisionRows';
+import { JOURNAL_PREFIX, listKeysWithPrefix } from './storageKeys';
+
+// Appending rewrites the last page, so this length bounds the cost of a swipe.
+const MAX_PAGE_LENGTH = 16384;
+
+const CHANGE_FIELDS = ['undoneSongIds', 'savedDecisions', 'updates', 'usage', 'swipeMove'];
+
+function encodeChange(change) {
+  return JSON.stringify({ ...change, savedDecisions: change.savedDecisions?.map(encodeDecision) });
+}
+
+function decodeChange(line) {
+  const change = JSON.parse(line);
+  if (!CHANGE_FIELDS.some(field => change[field])) {
+    throw new Error(`Invalid journal line: length=${line.length}`);
+  }
+  change.savedDecisions = change.savedDecisions?.map(decodeDecision);
+  return change;
+}
+
+/**
+ * The append-only record of decisions, usage and swipe progress. A change is one line and one
+ * `setItem` call, so its parts are durable together or not at all.
+ */
+export function createJournal(keyValueStorage, quarantine) {
+  let lastPageNumber = 0;
+  let lastPageText = '';
+
+  const getPageKey = pageNumber => JOURNAL_PREFIX + pageNumber;
+
+  function listPageNumbers() {
+    const keys = listKeysWithPrefix(keyValueStorage, JOURNAL_PREFIX);
+    return sortBy(keys.map(key => Number(key.slice(JOURNAL_PREFIX.length))));
+  }
+
+  function writeLastPage(pageNumber, text) {
+    keyValueStorage.setItem(getPageKey(pageNumber), text);
+    lastPageNumber = pageNumber;
+    lastPageText = text;
+  }
+
+  return {
+    /** Passes each readable change to `visitChange`, oldest first. Resolves to the damaged pages. */
+    async replayChanges(visitChange) {
+      const damagedPages = [];
+      const replayPage = pageNumber => {
+        const text = keyValueStorage.getItem(getPageKey(pageNumber)) ?? '';
+        const lines = text.split('\n');
+        const readableLines = lines.filter(
+          line => !isError(attempt(() => visitChange(decodeChange(line)))),
+        );
+        const isDamaged = readableLines.length < lines.length;
+        if (isDamaged) {
+          damagedPages.push({ pageNumber, text, readableLines });
+        }
+        // A damaged page is never appended to, because repairing it would drop the new lines.
+        lastPageNumber = isDamaged ? pageNumber + 1 : pageNumber;
+        lastPageText = isDamaged ? '' : text;
+      };
+      await forEachInSlices(listPageNumbers(), replayPage, 1);
+      return damagedPages;
+    },
+
+    repairPage({ pageNumber, text, readableLines }) {
+      const key = getPageKey(pageNumber);
+      quarantine.addItem(key, text);
+      if (readableLines.length > 0) {
+        keyValueStorage.setItem(key, readableLines.join('\n'));
+      } else {
+        keyValueStorage.removeItem(key);
+      }
+    },
+
+    appendChange(change) {
+      const line = encodeChange(change);
+      if (lastPageText === '') {
+        writeLastPage(lastPageNumber, line);
+      } else if (lastPageText.length + line.length < MAX_PAGE_LENGTH) {
+        writeLastPage(lastPageNumber, `${lastPageText}\n${line}`);
+      } else {
+        writeLastPage(lastPageNumber + 1, line);
+      }
+    },
+
+    /**
+     * Replaces the journal with `retainedChanges`. Pages go oldest first, so an interruption cannot
+     * revive a decision that a later page had undone.
+     */
+    clearChanges(retainedChanges) {
+      const pageNumbers = listPageNumbers();
+      if (retainedChanges.length > 0) {
+        writeLastPage(lastPageNumber + 1, retainedChanges.map(encodeChange).join('\n'));
+      } else {
+        lastPageText = '';
+      }
+      pageNumbers.forEach(pageNumber => keyValueStorage.removeItem(getPageKey(pageNumber)));
+    },
+  };
+}

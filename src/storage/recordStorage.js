@@ -1,0 +1,30 @@
+import { attempt, isPlainObject } from 'lodash-es';
+import { RECORD_PREFIX, removeKeysWithPrefix } from './storageKeys';
+
+/** Small objects that are rewritten whole, such as the settings. */
+export function createRecordStorage(keyValueStorage, quarantine) {
+  return {
+    /** Returns null when the record is missing or unreadable; an unreadable one is quarantined. */
+    readRecord(name) {
+      const key = RECORD_PREFIX + name;
+      const text = keyValueStorage.getItem(key);
+      if (text === null) {
+        return null;
+      }
+      const record = attempt(JSON.parse, text)?.[name];
+      if (isPlainObject(record)) {
+        return record;
+      }
+      quarantine.addItem(key, text);
+      keyValueStorage.removeItem(key);
+      return null;
+    },
+    // The wrapping object tells a record from other valid JSON.
+    writeRecord(name, record) {
+      keyValueStorage.setItem(RECORD_PREFIX + name, JSON.stringify({ [name]: record }));
+    },
+    clearRecords() {
+      removeKeysWithPrefix(keyValueStorage, RECORD_PREFIX);
+    },
+  };
+}

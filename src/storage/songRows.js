@@ -1,0 +1,54 @@
+// Rows omit the field names, which halves the text that a launch has to parse.
+const SONG_ROW_LENGTH = 19;
+
+export function encodeSong(song) {
+  return [
+    song.id,
+    song.catalogId,
+    song.title,
+    song.artist,
+    song.album,
+    song.genres,
+    song.releaseYear,
+    song.durationMs,
+    song.playCount,
+    song.lastPlayedAt,
+    song.dateAddedAt,
+    song.fileSizeBytes,
+    song.artworkUrl,
+    song.previewUrl,
+    song.isrc,
+    song.loved,
+    song.bitrateKbps,
+    song.isLossless,
+    song.storeUrl,
+  ];
+}
+
+export function decodeSong(row) {
+  if (row.length !== SONG_ROW_LENGTH) {
+    throw new Error(`Invalid song row: length=${row.length}, expected=${SONG_ROW_LENGTH}`);
+  }
+  return {
+    id: row[0],
+    catalogId: row[1],
+    inLibrary: true,
+    title: row[2],
+    artist: row[3],
+    album: row[4],
+    genres: row[5],
+    releaseYear: row[6],
+    durationMs: row[7],
+    playCount: row[8],
+    lastPlayedAt: row[9],
+    dateAddedAt: row[10],
+    fileSizeBytes: row[11],
+    artworkUrl: row[12],
+    previewUrl: row[13],
+    isrc: row[14],
+    loved: row[15],
+    bitrateKbps: row[16],
+    isLossless: row[17],
+    storeUrl: row[18],
+  };
+}
