@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const achievementsSlice = createSlice({
+  name: 'achievements',
+  initialState: {},
+  reducers: {},
+});

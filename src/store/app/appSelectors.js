@@ -1,0 +1,28 @@
+import { selectAccessProblem } from '../access/accessSelectors';
+import { selectHasLibrary } from '../library/librarySelectors';
+
+export const selectStartupStatus = state => state.app.startupStatus;
+export const selectToday = state => state.app.today;
+export const selectCapabilities = state => state.app.capabilities;
+export const selectHasSaveFailed = state => state.app.hasSaveFailed;
+export const selectHasUnreadableData = state => state.app.hasUnreadableData;
+
+/** True when the device is offline and the library is one that needs the network. */
+export const selectIsLibraryOffline = state =>
+  !state.app.isOnline && state.app.capabilities?.provider === 'appleMusic';
+
+/** Names the part of the app that the user can reach now. */
+export function selectAppStage(state) {
+  const startupStatus = selectStartupStatus(state);
+  if (startupStatus !== 'ready') {
+    return startupStatus === 'loading' ? 'starting' : 'storageError';
+  }
+  const accessProblem = selectAccessProblem(state);
+  if (accessProblem === 'notDetermined' && !selectHasLibrary(state)) {
+    return 'onboarding';
+  }
+  if (accessProblem) {
+    return 'permission';
+  }
+  return selectHasLibrary(state) ? 'main' : 'firstLoad';
+}

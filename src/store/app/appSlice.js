@@ -1,0 +1,43 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const appSlice = createSlice({
+  name: 'app',
+  initialState: {
+    // loading, ready, storageUnavailable or newerSchema
+    startupStatus: 'loading',
+    today: null,
+    isOnline: true,
+    capabilities: null,
+    hasSaveFailed: false,
+    hasUnreadableData: false,
+  },
+  reducers: {
+    setStartupStatus(state, action) {
+      state.startupStatus = action.payload;
+    },
+    setToday(state, action) {
+      state.today = action.payload;
+    },
+    setIsOnline(state, action) {
+      state.isOnline = action.payload;
+    },
+    setCapabilities(state, action) {
+      state.capabilities = action.payload;
+    },
+    setHasSaveFailed(state, action) {
+      state.hasSaveFailed = action.payload;
+    },
+    setHasUnreadableData(state, action) {
+      state.hasUnreadableData = action.payload;
+    },
+  },
+});
+
+export const {
+  setCapabilities,
+  setHasSaveFailed,
+  setHasUnreadableData,
+  setIsOnline,
+  setStartupStatus,
+  setToday,
+} = appSlice.actions;

@@ -1,0 +1,46 @@
+import { createSlice, original } from '@reduxjs/toolkit';
+import { EMPTY_LIBRARY } from '../../domain/library/buildLibrary';
+import {
+  applyChangeToReviewIndex,
+  EMPTY_REVIEW_INDEX,
+  trackSwipeSession,
+} from '../../domain/library/reviewIndex';
+import { applyChange } from '../persistence/persistenceActions';
+import { openSwipeSession } from '../swipeSession/swipeSessionSlice';
+
+const IDLE_REFRESH = { isRunning: false, loadedCount: 0, totalCount: null, error: null };
+
+export const librarySlice = createSlice({
+  name: 'library',
+  initialState: { content: EMPTY_LIBRARY, reviewIndex: EMPTY_REVIEW_INDEX, refresh: IDLE_REFRESH },
+  reducers: {
+    setLibrary(state, action) {
+      state.content = action.payload.library;
+      state.reviewIndex = action.payload.reviewIndex;
+    },
+    beginRefresh(state) {
+      state.refresh = { ...IDLE_REFRESH, isRunning: true };
+    },
+    setRefreshProgress(state, action) {
+      Object.assign(state.refresh, action.payload);
+    },
+    /** Payload: an error code, or null. */
+    endRefresh(state, action) {
+      state.refresh.isRunning = false;
+      state.refresh.error = action.payload;
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(applyChange, (state, action) => {
+        const { content, reviewIndex } = original(state);
+        state.reviewIndex = applyChangeToReviewIndex(reviewIndex, content, action.payload);
+      })
+      .addCase(openSwipeSession, (state, action) => {
+        const { songIndexes, session } = action.payload;
+        const { reviewIndex } = original(state);
+        state.reviewIndex = trackSwipeSession(reviewIndex, songIndexes, session.source);
+      }),
+});
+
+export const { beginRefresh, endRefresh, setLibrary, setRefreshProgress } = librarySlice.actions;

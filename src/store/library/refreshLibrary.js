@@ -1,0 +1,86 @@
+import { partition } from 'lodash-es';
+import { buildLibrary, MAX_SONG_COUNT } from '../../domain/library/buildLibrary';
+import { mergeListing } from '../../domain/library/mergeListing';
+import { isStorageError } from '../../storage/createStorage';
+import { selectAccessProblem } from '../access/accessSelectors';
+import { checkAuthorization, checkSubscription, handleAccessError } from '../access/accessThunks';
+import { LIBRARY_LOCK } from '../locks';
+import { selectHasLibrary, selectLibrary } from './librarySelectors';
+import { beginRefresh, endRefresh, setRefreshProgress } from './librarySlice';
+import { listPlaylistsWithSongs } from './listPlaylistsWithSongs';
+import { publishLibrary } from './publishLibrary';
+import { moveDecisionsToNewIds, restoreSortOuts } from './reconcileDecisions';
+
+function createRefreshError(code, details) {
+  return Object.assign(new Error(`refreshLibrary failed: ${details}, code=${code}`), { code });
+}
+
+function listSongs() {
+  return (dispatch, getState, { musicLibrary }) =>
+    musicLibrary.listSongs({
+      onProgress({ loadedCount, totalCount }) {
+        dispatch(setRefreshProgress({ loadedCount, totalCount }));
+        if (totalCount > MAX_SONG_COUNT) {
+          throw createRefreshError('library_too_large', `totalCount=${totalCount}`);
+        }
+      },
+    });
+}
+
+function applyListing(listedSongs) {
+  return async (dispatch, getState, { musicLibrary, storage }) => {
+    const [sortOutPlaylists, playlists] = partition(
+      await listPlaylistsWithSongs(musicLibrary),
+      playlist => playlist.isAppCreated,
+    );
+    // Lost access shows up as empty results rather than as an error.
+    if (!(await dispatch(checkAuthorization()))) {
+      return;
+    }
+    const listing = { ...(await mergeListing(selectLibrary(getState()), listedSongs)), playlists };
+    const library = await buildLibrary(listing);
+
+    // Without an earlier listing every song looks new, and a copy could pass for the original.
+    if (selectHasLibrary(getState()) && !(await dispatch(moveDecisionsToNewIds(listing)))) {
+      throw createRefreshError('storage_full', `addedSongCount=${listing.addedSongs.length}`);
+    }
+    for (const playlist of sortOutPlaylists) {
+      await dispatch(restoreSortOuts(playlist, library));
+    }
+    await dispatch(publishLibrary(library));
+    await storage.libraryCache.saveListing(listing);
+  };
+}
+
+function runRefresh() {
+  return async (dispatch, getState, { tasks }) => {
+    if (!(await dispatch(checkAuthorization()))) {
+      return;
+    }
+    const isSubscriptionKnown = await dispatch(checkSubscription());
+    if (selectAccessProblem(getState())) {
+      return;
+    }
+    // Sync Library may be off, in which case the listing holds only downloaded songs.
+    if (!isSubscriptionKnown && selectHasLibrary(getState())) {
+      throw createRefreshError('unreachable', 'isSyncEnabled=unknown');
+    }
+    const listedSongs = await dispatch(listSongs());
+    await tasks.runExclusive(LIBRARY_LOCK, () => dispatch(applyListing(listedSongs)));
+  };
+}
+
+/** Relists the library in the background. The current one stays in place unless that succeeds. */
+export function refreshLibrary() {
+  return (dispatch, getState, { tasks }) =>
+    tasks.runCoalesced('refreshLibrary', async () => {
+      dispatch(beginRefresh());
+      try {
+        await dispatch(runRefresh());
+        dispatch(endRefresh(null));
+      } catch (error) {
+        dispatch(handleAccessError(error));
+        dispatch(endRefresh(isStorageError(error) ? 'storage_full' : (error.code ?? 'unknown')));
+      }
+    });
+}

@@ -1,0 +1,50 @@
+import { isQueued } from '../../domain/decisions/decision';
+import { buildLibrary } from '../../domain/library/buildLibrary';
+import { listValues } from '../../domain/shardedMap';
+import { readJournalState } from '../../storage/readJournalState';
+import { ensureSchemaVersion } from '../../storage/schemaVersion';
+import { loadAchievementsRecord } from '../achievements/loadAchievementsRecord';
+import { selectLedger } from '../decisions/decisionSelectors';
+import { loadDuplicatesRecord } from '../duplicates/loadDuplicatesRecord';
+import { publishLibrary } from '../library/publishLibrary';
+import { loadRemoteRecord } from '../remote/loadRemoteRecord';
+import { setSettings, SETTINGS_RECORD } from '../settings/settingsSlice';
+import { SWIPE_SESSION_RECORD } from '../swipeSession/swipeSessionSlice';
+import { applyChange, restoreJournalState } from './persistenceActions';
+
+/** A lost line may have been an Undo, so queued decisions need a new confirmation. */
+function repairJournal(damagedPages) {
+  return (dispatch, getState, { storage: { journal } }) => {
+    const songIds = listValues(selectLedger(getState()).open)
+      .filter(decision => isQueued(decision) && decision.writeStartedAt === null)
+      .map(decision => decision.songId);
+    const change = { updates: [{ songIds, fields: { confirmedAt: null } }] };
+    journal.appendChange(change);
+    dispatch(applyChange(change));
+    damagedPages.forEach(journal.repairPage);
+  };
+}
+
+/** Reads the user's data and the cached library. Rejects when storage cannot be used. */
+export function loadStoredData() {
+  return async (dispatch, getState, { keyValueStorage, storage }) => {
+    const { journal, libraryCache, recordStorage } = storage;
+    ensureSchemaVersion(keyValueStorage);
+    dispatch(setSettings(recordStorage.readRecord(SETTINGS_RECORD)));
+    dispatch(loadAchievementsRecord());
+    dispatch(loadDuplicatesRecord());
+    dispatch(loadRemoteRecord());
+
+    const session = recordStorage.readRecord(SWIPE_SESSION_RECORD);
+    const { damagedPages, ...journalState } = await readJournalState(journal, session?.id);
+    dispatch(restoreJournalState({ ...journalState, session }));
+    if (damagedPages.length > 0) {
+      dispatch(repairJournal(damagedPages));
+    }
+
+    const listing = await libraryCache.loadListing();
+    if (listing) {
+      await dispatch(publishLibrary(await buildLibrary(listing)));
+    }
+  };
+}

@@ -1,0 +1,10 @@
+import { createAction } from '@reduxjs/toolkit';
+
+/** Payload: `{ ledger, usage, session, progress }`, as read at launch. */
+export const restoreJournalState = createAction('persistence/restoreJournalState');
+
+/** Payload: a journal change that is already durable. Dispatch it through `saveChange`. */
+export const applyChange = createAction('persistence/applyChange');
+
+/** Payload: `{ usage }`, the usage that outlives "Clear local data". */
+export const resetLocalData = createAction('persistence/resetLocalData');

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const remoteSlice = createSlice({ name: 'remote', initialState: {}, reducers: {} });

@@ -1,0 +1,49 @@
+import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
+import { getSongById } from '../../domain/library/buildLibrary';
+import { findCardPositions, findUndoableStep } from '../../domain/swipeProgress';
+import { selectLedger } from '../decisions/decisionSelectors';
+import { selectLibrary, selectReviewIndex } from '../library/librarySelectors';
+
+// The current card, the one behind it, and one more whose artwork and preview load ahead.
+const CARD_COUNT = 3;
+
+const NO_SONG_IDS = [];
+
+// These inputs change on every swipe, so only the latest result is worth keeping.
+const createSelector = createSelectorCreator({ memoize: lruMemoize, argsMemoize: lruMemoize });
+
+export const selectSwipeSession = state => state.swipeSession.session;
+
+/** Counts the session's songs that still need a decision, skipped ones included. */
+export const selectSwipeableCount = state => selectReviewIndex(state).swipeableCount;
+
+export const selectSwipeContext = createSelector(
+  [
+    selectSwipeSession,
+    state => state.swipeSession.progress,
+    selectLibrary,
+    selectReviewIndex,
+    selectLedger,
+  ],
+  (session, progress, library, reviewIndex, ledger) => ({
+    order: session?.order ?? NO_SONG_IDS,
+    progress,
+    library,
+    reviewIndex,
+    ledger,
+  }),
+);
+
+/** Returns `[{ song, position, isSecondPass }]`, current card first; empty when the session is over. */
+export const selectCards = createSelector([selectSwipeContext], context => {
+  const { order, library } = context;
+  return findCardPositions(context, CARD_COUNT).map(position => ({
+    song: getSongById(library, order[position % order.length]),
+    position,
+    isSecondPass: position >= order.length,
+  }));
+});
+
+export const selectCurrentSong = state => selectCards(state)[0]?.song ?? null;
+
+export const selectUndoableStep = createSelector([selectSwipeContext], findUndoableStep);
