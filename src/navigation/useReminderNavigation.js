@@ -1,0 +1,5 @@
+import { useNavigationContainerRef } from '@react-navigation/native';
+
+export function useReminderNavigation() {
+  return useNavigationContainerRef();
+}

@@ -1,0 +1,3 @@
+export function RemoteOverlays() {
+  return null;
+}

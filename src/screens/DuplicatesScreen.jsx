@@ -1,0 +1,5 @@
+import { Screen } from '../components/ui';
+
+export function DuplicatesScreen() {
+  return <Screen />;
+}
