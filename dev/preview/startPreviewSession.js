@@ -1,3 +1,4 @@
+import { selectStartupStatus } from '../../src/store/app/appSelectors';
 import { updateSettings } from '../../src/store/settings/settingsThunks';
 import { attachCallLog } from '../callLog';
 import { createFakeKeyValueStorage } from '../fakes/createFakeKeyValueStorage';
@@ -21,6 +22,18 @@ function stopRunningSession() {
   }
 }
 
+// Saving a theme before the stored settings have loaded would replace them with the defaults.
+function applyThemeWhenReady(store, themeName) {
+  const unsubscribe = store.subscribe(applyTheme);
+  function applyTheme() {
+    if (selectStartupStatus(store.getState()) === 'ready') {
+      unsubscribe();
+      store.dispatch(updateSettings({ themeName }));
+    }
+  }
+  applyTheme();
+}
+
 function getScenarioFromQuery(query) {
   const scenario = query.has('scenario') ? getScenario(query.get('scenario')) : INSTALLED_APP;
   return {
@@ -29,7 +42,7 @@ function getScenarioFromQuery(query) {
     async afterStart(context) {
       await scenario.afterStart?.(context);
       if (query.has('theme')) {
-        await context.store.dispatch(updateSettings({ themeName: query.get('theme') }));
+        applyThemeWhenReady(context.store, query.get('theme'));
       }
     },
   };
