@@ -18,7 +18,6 @@ function createPlatformProject(platform, testSelection) {
     haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
     testEnvironment: '@shopify/react-native-skia/jestEnv.js',
     testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
-    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
     setupFiles: [
       'react-native-gesture-handler/jestSetup.js',
       '@shopify/react-native-skia/jestSetup.js',

@@ -22,7 +22,7 @@ body,
 }
 
 /* A phone draws no focus ring around a text field. */
-#root input[dir] {
+input[dir] {
   outline: none;
 }
 

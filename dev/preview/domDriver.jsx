@@ -3,6 +3,8 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../../src/App';
 
 const ELEMENT_TIMEOUT_MS = 15_000;
+const STATIONARY_FRAME_COUNT = 8;
+const MOVEMENT_TIMEOUT_MS = 2000;
 
 let root = null;
 
@@ -25,6 +27,18 @@ async function waitForElement(testId, selectorSuffix = '') {
   );
 }
 
+// A sheet ignores a dismissal that arrives before it has been laid out and opened.
+async function waitUntilStationary(element) {
+  const deadline = performance.now() + MOVEMENT_TIMEOUT_MS;
+  let stationaryFrameCount = 0;
+  while (stationaryFrameCount < STATIONARY_FRAME_COUNT && performance.now() < deadline) {
+    const { top } = element.getBoundingClientRect();
+    await waitForFrame();
+    stationaryFrameCount =
+      element.getBoundingClientRect().top === top ? stationaryFrameCount + 1 : 0;
+  }
+}
+
 // scrollIntoView would also move the clipped containers that a finger cannot scroll.
 function findScrollContainer(element) {
   const parent = element.parentElement;
@@ -44,6 +58,7 @@ export const domDriver = {
   },
   findElement: waitForElement,
   async pressElement(testId) {
+    await waitUntilStationary(await waitForElement(testId));
     const element = await waitForElement(testId, ':not([aria-disabled="true"])');
     element.click();
   },
@@ -55,6 +70,7 @@ export const domDriver = {
   },
   async scrollToElement(testId) {
     const element = await waitForElement(testId);
+    await waitUntilStationary(element);
     const { top, height } = element.getBoundingClientRect();
     findScrollContainer(element)?.scrollBy({ top: top + height / 2 - innerHeight / 2 });
   },

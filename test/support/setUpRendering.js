@@ -1,6 +1,7 @@
 import { format } from 'node:util';
 import { configure } from '@testing-library/react-native';
 
+jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheetMock').bottomSheetMock);
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock(
   'react-native-safe-area-context',

@@ -1,0 +1,17 @@
+import libraryMock from '@gorhom/bottom-sheet/mock';
+import { useImperativeHandle, useState } from 'react';
+
+// Without layout the real modal never finishes closing, and the library's mock is always open.
+function BottomSheetModal({ ref, onDismiss, children }) {
+  const [isPresented, setIsPresented] = useState(false);
+  useImperativeHandle(ref, () => ({
+    present: () => setIsPresented(true),
+    dismiss() {
+      setIsPresented(false);
+      onDismiss?.();
+    },
+  }));
+  return isPresented ? children : null;
+}
+
+export const bottomSheetMock = { ...libraryMock, BottomSheetModal };
