@@ -1,5 +1,7 @@
 import { DeviceEventEmitter, NativeModules } from 'react-native';
-import { flushPromises } from '../../contract/implementations';
+
+// A reachability check repeats forever, which on real timers would keep Jest from exiting.
+jest.useFakeTimers();
 
 NativeModules.RNCNetInfo = {
   configure: jest.fn(),
@@ -16,7 +18,7 @@ let networkMonitor;
 beforeEach(async () => {
   global.fetch = jest.fn(() => new Promise(() => {}));
   networkMonitor = createNetworkMonitor();
-  await flushPromises();
+  await jest.advanceTimersByTimeAsync(0);
 });
 
 function emitConnection(isConnected) {
