@@ -1,3 +1,71 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, original } from '@reduxjs/toolkit';
+import {
+  applyChangeToResolvedCopies,
+  buildResolvedCopies,
+  EMPTY_RESOLVED_COPIES,
+} from '../../domain/duplicates/resolvedCopies';
+import {
+  applyChange,
+  resetLocalData,
+  restoreJournalState,
+} from '../persistence/persistenceActions';
 
-export const duplicatesSlice = createSlice({ name: 'duplicates', initialState: {}, reducers: {} });
+export const DUPLICATES_RECORD = 'duplicates';
+
+const initialState = {
+  // `status` is idle, running, complete or incomplete (the catalog could not be reached).
+  scan: { id: null, status: 'idle', progress: 0 },
+  result: null,
+  // A newer result, held back so that the list does not change while the user reads it.
+  pendingResult: null,
+  openGroups: null,
+  copyDetails: Object.freeze({ bySongId: new Map() }),
+  keptGroups: [],
+  resolvedCopies: EMPTY_RESOLVED_COPIES,
+};
+
+export const duplicatesSlice = createSlice({
+  name: 'duplicates',
+  initialState,
+  reducers: {
+    /** Payload: any of `{ id, status, progress }`. */
+    updateScan(state, action) {
+      Object.assign(state.scan, action.payload);
+    },
+    setResult(state, action) {
+      state.result = action.payload;
+      state.pendingResult = null;
+    },
+    setPendingResult(state, action) {
+      state.pendingResult = action.payload;
+    },
+    setOpenGroups(state, action) {
+      state.openGroups = action.payload;
+    },
+    setCopyDetails(state, action) {
+      state.copyDetails = Object.freeze({ bySongId: action.payload });
+    },
+    setKeptGroups(state, action) {
+      state.keptGroups = Object.freeze(action.payload);
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(restoreJournalState, (state, action) => {
+        state.resolvedCopies = buildResolvedCopies(action.payload.ledger);
+      })
+      .addCase(applyChange, (state, action) => {
+        const { resolvedCopies } = original(state);
+        state.resolvedCopies = applyChangeToResolvedCopies(resolvedCopies, action.payload);
+      })
+      .addCase(resetLocalData, () => initialState),
+});
+
+export const {
+  setCopyDetails,
+  setKeptGroups,
+  setOpenGroups,
+  setPendingResult,
+  setResult,
+  updateScan,
+} = duplicatesSlice.actions;
