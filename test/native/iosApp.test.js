@@ -25,6 +25,15 @@ test('names a scene delegate class that exists', () => {
   expect(readFile('ios/Tunesift/SceneDelegate.swift')).toContain(`class ${className}:`);
 });
 
+test.each([
+  ['RCTContentDidAppearNotification', 'RCTRootView.m'],
+  ['RCTUserInterfaceStyleDidChangeNotification', 'RCTConstants.m'],
+  ['traitCollection', 'RCTConstants.m'],
+])('the scene delegate uses the string %s that React Native defines in %s', (value, fileName) => {
+  expect(readFile('ios/Tunesift/SceneDelegate.swift')).toContain(`"${value}"`);
+  expect(readFile(`node_modules/react-native/React/Base/${fileName}`)).toContain(`= @"${value}"`);
+});
+
 test('declares the usage description that music library access requires', () => {
   expect(infoPlist.NSAppleMusicUsageDescription).toMatch(/\w/);
 });
