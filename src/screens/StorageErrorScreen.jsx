@@ -1,5 +1,54 @@
-import { Screen } from '../components/ui';
+import { useDispatch, useSelector } from 'react-redux';
+import { Notice } from '../components/layout/Notice';
+import { StageLayout } from '../components/onboarding/StageLayout';
+import { StepList } from '../components/onboarding/StepList';
+import { Button } from '../components/ui';
+import { useAsyncAction } from '../hooks/useAsyncAction';
+import { selectStartupStatus } from '../store/app/appSelectors';
+import { resumeApp } from '../store/app/appThunks';
 
 export function StorageErrorScreen() {
-  return <Screen />;
+  const dispatch = useDispatch();
+  const startupStatus = useSelector(selectStartupStatus);
+  const { runAction, isRunning, hasFinished } = useAsyncAction(() => dispatch(resumeApp()));
+
+  if (startupStatus === 'newerSchema') {
+    return (
+      <StageLayout
+        illustration="sync"
+        title="Time for an update"
+        message="Your data was saved by a newer version of Tunesift, so this one has left it untouched."
+        testID="newer-data"
+      >
+        <StepList
+          steps={['Find Tunesift in your app store', 'Tap Update', 'Carry on where you left off']}
+        />
+      </StageLayout>
+    );
+  }
+  return (
+    <StageLayout
+      illustration="privacy"
+      title="Your data is out of reach"
+      message="After a restart, it stays protected until you unlock your phone. Nothing is lost."
+      footer={
+        <>
+          {hasFinished && (
+            <Notice
+              tone="warning"
+              message="Still no luck. Check that your phone has free space, or restart it."
+              testID="retry-notice"
+            />
+          )}
+          <Button
+            label="Try again"
+            isLoading={isRunning}
+            onPress={runAction}
+            testID="retry-button"
+          />
+        </>
+      }
+      testID="storage-unavailable"
+    />
+  );
 }

@@ -1,0 +1,42 @@
+import { getProviderNames, isAppleMusic } from '../../domain/providers';
+
+export function listOnboardingPages(capabilities) {
+  const { deviceName } = getProviderNames(capabilities);
+  const libraryName = isAppleMusic(capabilities)
+    ? 'your Apple Music library'
+    : 'the music files on this phone';
+
+  return [
+    {
+      illustration: 'swipe',
+      title: 'Keep the songs you still love',
+      message: `Sift through ${libraryName}, one song at a time.`,
+      points: [
+        { icon: 'play', title: 'Listen', subtitle: 'A preview plays as each song appears' },
+        { icon: 'cards', title: 'Swipe', subtitle: 'Left to sort out, right to keep' },
+      ],
+    },
+    {
+      illustration: 'review',
+      title: 'Nothing is ever deleted',
+      message: 'Songs you sort out go into one playlist. Your library stays as it is.',
+      points: [
+        { icon: 'undo', title: 'Change your mind', subtitle: 'Undo any swipe before you commit' },
+        { icon: 'check', title: 'Review, then commit', subtitle: 'You always have the last word' },
+      ],
+    },
+    {
+      illustration: 'privacy',
+      title: 'Your taste is your business',
+      message: `Your decisions and stats are stored on this ${deviceName}. We never see them.`,
+      points: [
+        { icon: 'shield', title: 'No account, no tracking', subtitle: 'And no ads, free or Pro' },
+        {
+          icon: 'music',
+          title: 'Access to your music',
+          subtitle: `Your ${deviceName} will ask for this next`,
+        },
+      ],
+    },
+  ];
+}

@@ -1,0 +1,56 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+/** Keeps `pageIndex` and a paging ScrollView in step. Android's back button goes back one page. */
+export function usePager(pageWidth) {
+  const scrollViewRef = useRef(null);
+  // Set while `showPage` scrolls, so that the pages it passes do not become current.
+  const targetIndexRef = useRef(null);
+  const [pageIndex, setPageIndex] = useState(0);
+  const isMotionReduced = useReducedMotion();
+
+  const showPage = useCallback(
+    index => {
+      targetIndexRef.current = index;
+      setPageIndex(index);
+      scrollViewRef.current.scrollTo({ x: index * pageWidth, animated: !isMotionReduced });
+    },
+    [isMotionReduced, pageWidth],
+  );
+
+  useEffect(() => {
+    if (Platform.OS !== 'android' || pageIndex === 0) {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      showPage(pageIndex - 1);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [pageIndex, showPage]);
+
+  function clearTarget() {
+    targetIndexRef.current = null;
+  }
+
+  function handleScroll({ nativeEvent }) {
+    const visibleIndex = Math.round(nativeEvent.contentOffset.x / pageWidth);
+    if (targetIndexRef.current === null || targetIndexRef.current === visibleIndex) {
+      clearTarget();
+      setPageIndex(visibleIndex);
+    }
+  }
+
+  const scrollViewProps = {
+    ref: scrollViewRef,
+    horizontal: true,
+    pagingEnabled: true,
+    bounces: false,
+    showsHorizontalScrollIndicator: false,
+    scrollEventThrottle: 16,
+    onScroll: handleScroll,
+    onScrollBeginDrag: clearTarget,
+  };
+  return { pageIndex, showPage, scrollViewProps };
+}

@@ -1,0 +1,93 @@
+import { upperFirst } from 'lodash-es';
+import { DAILY_ACTION_LIMIT } from '../../domain/dailyLimit';
+import { getProviderNames } from '../../domain/providers';
+
+const DEFAULT_HEADLINE = {
+  title: 'Tunesift Pro',
+  message: 'Every tool for a library you love.',
+};
+
+const HEADLINES_BY_FEATURE = {
+  dailyLimit: {
+    title: 'Keep going with Pro',
+    message: `That’s today’s ${DAILY_ACTION_LIMIT}. You get ${DAILY_ACTION_LIMIT} more at midnight.`,
+  },
+  batch: {
+    title: 'Sort them all at once',
+    message: `Batches count towards your ${DAILY_ACTION_LIMIT} a day. Pro has no limit.`,
+  },
+  neverPlayed: { title: 'Added, never played', message: 'The Never Played filter is part of Pro.' },
+  forgotten: { title: 'Find what you forgot', message: 'The Forgotten filter is part of Pro.' },
+  random: { title: 'Leave it to chance', message: 'The Random filter is part of Pro.' },
+  duplicates: { title: 'Keep the best copy', message: 'Finding duplicates is part of Pro.' },
+  stats: { title: 'See the whole story', message: 'Detailed stats are part of Pro.' },
+  achievements: { title: 'Mark every milestone', message: 'Achievements are part of Pro.' },
+  watch: { title: 'Sort from your wrist', message: 'The Apple Watch app is part of Pro.' },
+  mac: { title: 'Sort while you work', message: 'The Mac menu bar player is part of Pro.' },
+};
+
+export function getHeadline(feature) {
+  return HEADLINES_BY_FEATURE[feature] ?? DEFAULT_HEADLINE;
+}
+
+/** Lists what Pro adds on this platform. `features` are the Paywall features that a line covers. */
+export function listBenefits({ hasPlayData, hasCompanions }) {
+  return [
+    {
+      icon: 'infinity',
+      title: 'Unlimited sorting',
+      subtitle: 'No daily limit',
+      features: ['dailyLimit', 'batch'],
+    },
+    {
+      icon: 'copy',
+      title: hasPlayData ? 'Duplicates and smart filters' : 'Duplicates and Random',
+      subtitle: hasPlayData ? 'Never played, forgotten, random' : 'Keep the best copy of each song',
+      features: ['duplicates', 'neverPlayed', 'forgotten', 'random'],
+    },
+    hasCompanions && {
+      icon: 'watch',
+      title: 'Watch and Mac',
+      subtitle: 'Sort while you listen',
+      features: ['watch', 'mac'],
+    },
+    {
+      icon: 'chart',
+      title: 'Detailed stats',
+      subtitle: 'Charts and achievements',
+      features: ['stats', 'achievements'],
+    },
+  ].filter(Boolean);
+}
+
+/** Returns the Banner props for an `outcome` of `purchaseOffer` or `restorePurchases`. */
+export function describeOutcome(outcome, capabilities) {
+  const { storeName, accountName } = getProviderNames(capabilities);
+  const noticesByOutcome = {
+    purchased: { tone: 'success', message: 'Welcome to Pro. Everything is unlocked.' },
+    restored: { tone: 'success', message: 'Pro is restored.' },
+    cancelled: { message: 'Purchase cancelled. You weren’t charged.' },
+    restoreCancelled: { message: 'Restore cancelled.' },
+    nothingToRestore: { message: `This ${accountName} has no active Pro subscription.` },
+    pending: {
+      icon: 'clock',
+      title: 'Waiting for approval',
+      message: 'Pro unlocks as soon as the payment is approved. You don’t have to wait here.',
+    },
+    unconfirmed: {
+      icon: 'clock',
+      title: 'Confirming your purchase',
+      message: 'If Pro doesn’t unlock in a minute, tap Restore purchases.',
+    },
+    refused: {
+      tone: 'warning',
+      message: `${upperFirst(storeName)} declined the purchase. Check your payment method and try again.`,
+    },
+    unreachable: {
+      tone: 'warning',
+      icon: 'offline',
+      message: `Couldn’t reach ${storeName}. Check your connection and try again.`,
+    },
+  };
+  return noticesByOutcome[outcome] ?? { tone: 'warning', message: 'That didn’t work. Try again.' };
+}
