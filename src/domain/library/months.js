@@ -1,9 +1,9 @@
-import { millisecondsInYear } from 'date-fns/constants';
+import { secondsInMonth } from 'date-fns/constants';
 
 export const UNKNOWN_MONTH_KEY = 'unknown';
 
 const EPOCH_YEAR = 1970;
-const AVERAGE_MONTH_MS = millisecondsInYear / 12;
+const AVERAGE_MONTH_MS = secondsInMonth * 1000;
 
 /**
  * Returns a function from a time to its local month, counted from January 1970. It compares with
