@@ -12,6 +12,6 @@ const store = createAppStore(services);
 
 // The store starts outside React, because a voice or watch command can arrive with no screen.
 store.dispatch(startApp());
-registerBackgroundTasks(services);
+registerBackgroundTasks();
 
 AppRegistry.registerComponent(appName, () => () => createElement(App, { store, services }));

@@ -1,3 +1,81 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, original } from '@reduxjs/toolkit';
+import { resetLocalData } from '../persistence/persistenceActions';
 
-export const remoteSlice = createSlice({ name: 'remote', initialState: {}, reducers: {} });
+export const REMOTE_RECORD = 'remote';
+
+// A sender repeats a command only until it has a reply, so old ids are not needed.
+export const MAX_HANDLED_COMMAND_COUNT = 500;
+
+const EMPTY_RECORD = { pendingRemotes: [], handledCommands: [] };
+
+const initialState = {
+  ...EMPTY_RECORD,
+  // The record changes here first and is then written, so an undo holds even while storage is full.
+  isRecordSaved: true,
+  previewStoppedAt: null,
+  // The result of `remoteChannel.getStatus()`, or null before the first.
+  companionStatus: null,
+  // `{ status, pairing }` from a pairing link. It holds the key, and is never written to storage.
+  pairingRequest: null,
+};
+
+export const remoteSlice = createSlice({
+  name: 'remote',
+  initialState,
+  reducers: {
+    restoreRemoteRecord: (state, action) => ({ ...original(state), ...action.payload }),
+    addPendingRemote(state, action) {
+      state.pendingRemotes.push(action.payload);
+      state.isRecordSaved = false;
+    },
+    /** Payload: `{ commandId, deliveryId, outcome, type, songId, title }`. Ends its countdown. */
+    settleCommand(state, { payload: handledCommand }) {
+      const { pendingRemotes, handledCommands } = original(state);
+      const isOtherCommand = ({ commandId }) => commandId !== handledCommand.commandId;
+      if (!pendingRemotes.every(isOtherCommand)) {
+        state.pendingRemotes = pendingRemotes.filter(isOtherCommand);
+      }
+      state.handledCommands = Object.freeze(
+        [...handledCommands.filter(isOtherCommand), handledCommand].slice(
+          -MAX_HANDLED_COMMAND_COUNT,
+        ),
+      );
+      state.isRecordSaved = false;
+    },
+    markRecordSaved(state) {
+      state.isRecordSaved = true;
+    },
+    setPreviewStoppedAt(state, action) {
+      state.previewStoppedAt = action.payload;
+    },
+    setCompanionStatus(state, action) {
+      state.companionStatus = action.payload;
+    },
+    setPairingRequest(state, action) {
+      state.pairingRequest = action.payload;
+    },
+  },
+  extraReducers: builder =>
+    builder.addCase(resetLocalData, state => ({ ...original(state), ...EMPTY_RECORD })),
+});
+
+export const {
+  addPendingRemote,
+  markRecordSaved,
+  restoreRemoteRecord,
+  setCompanionStatus,
+  setPairingRequest,
+  setPreviewStoppedAt,
+  settleCommand,
+} = remoteSlice.actions;
+
+export const selectPendingRemotes = state => state.remote.pendingRemotes;
+export const selectHandledCommands = state => state.remote.handledCommands;
+export const selectCompanionStatus = state => state.remote.companionStatus;
+export const selectPairingRequest = state => state.remote.pairingRequest;
+
+export const selectPendingRemote = (state, commandId) =>
+  selectPendingRemotes(state).find(pendingRemote => pendingRemote.commandId === commandId);
+
+export const selectHandledCommand = (state, commandId) =>
+  selectHandledCommands(state).find(handledCommand => handledCommand.commandId === commandId);

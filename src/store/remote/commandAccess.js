@@ -1,0 +1,37 @@
+import { selectAccessProblem } from '../access/accessSelectors';
+import { checkAuthorization, handleAccessError } from '../access/accessThunks';
+import { selectIsPro } from '../entitlement/entitlementSlice';
+import { refreshEntitlement } from '../entitlement/entitlementThunks';
+
+const OUTCOME_BY_ERROR_CODE = {
+  permission_denied: 'permissionDenied',
+  notification_access_denied: 'notificationAccessDenied',
+  ambiguous_match: 'ambiguousMatch',
+};
+
+/** Returns the outcome that reports a failed `musicLibrary` call. */
+export function handleServiceError(error) {
+  return dispatch => {
+    dispatch(handleAccessError(error));
+    return OUTCOME_BY_ERROR_CODE[error.code] ?? 'serviceFailed';
+  };
+}
+
+/** Resolves to whether the plan covers `origin`. Billing is asked before any refusal. */
+export function checkPlan(origin) {
+  return async (dispatch, getState) => {
+    if (origin === 'voice' || selectIsPro(getState())) {
+      return true;
+    }
+    await dispatch(refreshEntitlement());
+    return selectIsPro(getState());
+  };
+}
+
+/** Resolves to whether the library is usable. Access can change while the app is in the background. */
+export function checkLibraryAccess() {
+  return async (dispatch, getState) => {
+    await dispatch(checkAuthorization());
+    return selectAccessProblem(getState()) === null;
+  };
+}

@@ -1,0 +1,38 @@
+import { getRecordedType } from '../../domain/remote/pendingRemote';
+import { getReplyTitle } from '../../domain/remote/replies';
+import { saveRecord } from '../persistence/persistenceThunks';
+import { markRecordSaved, REMOTE_RECORD, settleCommand } from './remoteSlice';
+
+/** Throws when the record cannot be written, because no reply or decision may get ahead of it. */
+export function saveRemoteRecord() {
+  return (dispatch, getState) => {
+    const { pendingRemotes, handledCommands, isRecordSaved } = getState().remote;
+    if (isRecordSaved) {
+      return;
+    }
+    if (!dispatch(saveRecord(REMOTE_RECORD, { pendingRemotes, handledCommands }))) {
+      throw new Error(`saveRemoteRecord failed: pendingCount=${pendingRemotes.length}`);
+    }
+    dispatch(markRecordSaved());
+  };
+}
+
+/** `song` is the library's version of the command's song, once that is known. */
+export function settleWithOutcome(command, outcome, song = command.song) {
+  const { commandId, deliveryId, type } = command;
+  const songId = song?.id ?? null;
+  return settleCommand({
+    commandId,
+    deliveryId,
+    outcome,
+    type,
+    songId,
+    title: getReplyTitle(song),
+  });
+}
+
+export function settlePendingRemote(pendingRemote, outcome) {
+  const { commandId, id: deliveryId, song } = pendingRemote;
+  const type = getRecordedType(pendingRemote);
+  return settleWithOutcome({ commandId, deliveryId, type }, outcome, song);
+}
