@@ -1,5 +1,97 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useRef, useState } from 'react';
+import { RefreshControl, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { EmptyLibrary } from '../components/home/EmptyLibrary';
+import { HomeHeader } from '../components/home/HomeHeader';
+import { MonthGridRow } from '../components/home/MonthGridRow';
+import { useFloatingBarOffsets, useTabScreenPadding } from '../components/navigation';
+import {
+  PENDING_BAR_CLEARANCE,
+  PendingDecisionsBar,
+} from '../components/review/PendingDecisionsBar';
 import { Screen } from '../components/ui';
+import { buildMonthGridRows } from '../domain/library/libraryOverview';
+import { useFocusedSelector } from '../hooks/useFocusedSelector';
+import { selectLibrary, selectReviewIndex } from '../store/library/librarySelectors';
+import { synchronizeLibrary } from '../store/library/synchronizeLibrary';
+import { spacing, useTheme } from '../theme';
+
+const MIN_MONTH_COLUMN_WIDTH = 118;
+
+// Covers load through a native call, so rows mount well before they scroll into view.
+const DRAW_DISTANCE = 900;
+
+function useColumnCount() {
+  const { width, fontScale } = useWindowDimensions();
+  return Math.max(2, Math.floor(width / (MIN_MONTH_COLUMN_WIDTH * Math.max(1, fontScale))));
+}
+
+function useManualRefresh() {
+  const dispatch = useDispatch();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  async function refresh() {
+    setIsRefreshing(true);
+    await dispatch(synchronizeLibrary());
+    setIsRefreshing(false);
+  }
+  return { isRefreshing, refresh };
+}
 
 export function HomeScreen() {
-  return <Screen />;
+  const { colors } = useTheme();
+  const { headerBottom, tabBarTop } = useFloatingBarOffsets();
+  const { paddingTop, paddingBottom } = useTabScreenPadding();
+  const { isRefreshing, refresh } = useManualRefresh();
+  const library = useFocusedSelector(selectLibrary);
+  const reviewIndex = useFocusedSelector(selectReviewIndex);
+  const columnCount = useColumnCount();
+  const rows = useMemo(
+    () => buildMonthGridRows(library, reviewIndex, columnCount),
+    [columnCount, library, reviewIndex],
+  );
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+  const contentPadding = { paddingTop, paddingBottom: paddingBottom + PENDING_BAR_CLEARANCE };
+
+  return (
+    <Screen edges={[]} testID="home-screen">
+      {library.songs.length === 0 ? (
+        <ScrollView contentContainerStyle={[styles.emptyContent, contentPadding]}>
+          <EmptyLibrary isRefreshing={isRefreshing} onRefresh={refresh} />
+        </ScrollView>
+      ) : (
+        <FlashList
+          ref={listRef}
+          data={rows}
+          keyExtractor={row => row.key}
+          getItemType={row => row.kind}
+          renderItem={({ item }) => (
+            <MonthGridRow row={item} library={library} columnCount={columnCount} />
+          )}
+          ListHeaderComponent={<HomeHeader library={library} reviewIndex={reviewIndex} />}
+          drawDistance={DRAW_DISTANCE}
+          maintainVisibleContentPosition={{ disabled: true }}
+          showsVerticalScrollIndicator={false}
+          contentContainerStyle={contentPadding}
+          refreshControl={
+            <RefreshControl
+              refreshing={isRefreshing}
+              onRefresh={refresh}
+              progressViewOffset={headerBottom}
+              tintColor={colors.accent}
+              colors={[colors.accent]}
+              progressBackgroundColor={colors.surface}
+            />
+          }
+        />
+      )}
+      <PendingDecisionsBar bottom={tabBarTop + spacing.sm} />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  emptyContent: { flexGrow: 1 },
+});

@@ -1,5 +1,102 @@
-import { Screen } from '../components/ui';
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { CommitBar } from '../components/review/CommitBar';
+import { DecisionListItem } from '../components/review/DecisionListItem';
+import { ReviewSectionHeader } from '../components/review/ReviewSectionHeader';
+import { ReviewSummary } from '../components/review/ReviewSummary';
+import { useReviewActions } from '../components/review/useReviewActions';
+import { useReviewSections } from '../components/review/useReviewSections';
+import { EmptyState, Screen, ScreenHeader, Spinner } from '../components/ui';
+import { useStopPreviewOnBlur } from '../hooks/useStopPreviewOnBlur';
+import { ChangeDecisionSheet } from '../overlays/ChangeDecisionSheet';
+import { CommitDialog } from '../overlays/CommitDialog';
+import { spacing } from '../theme';
 
-export function ReviewScreen() {
-  return <Screen />;
+const isSection = row => 'decisions' in row;
+
+function NothingToReview({ onDone }) {
+  return (
+    <EmptyState
+      illustration="review"
+      title="Nothing to review"
+      message="Songs you sort out, keep or bookmark wait here until you commit."
+      actionLabel="Back to Home"
+      onAction={onDone}
+      testID="nothing-to-review"
+    />
+  );
 }
+
+export function ReviewScreen({ navigation, route }) {
+  const { sections, rows, warnings, isChecking } = useReviewSections();
+  const actions = useReviewActions();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [sheet, setSheet] = useState({ isVisible: false, decision: null });
+  const openSheet = useCallback(decision => setSheet({ isVisible: true, decision }), []);
+  const closeSheet = () => setSheet({ ...sheet, isVisible: false });
+  const sortOutCount = sections?.sortOut.decisions.length ?? 0;
+  useStopPreviewOnBlur();
+
+  function renderRow({ item }) {
+    return isSection(item) ? (
+      <ReviewSectionHeader section={item} onRetry={actions.retryFailed} />
+    ) : (
+      <DecisionListItem
+        decision={item}
+        warning={item.type === 'sortOut' ? warnings?.warningsBySongId.get(item.songId) : undefined}
+        onChange={openSheet}
+        onUndo={actions.undoDecision}
+      />
+    );
+  }
+
+  return (
+    <Screen testID="review-screen">
+      <ScreenHeader onBack={navigation.goBack} />
+      <FlashList
+        data={rows}
+        keyExtractor={row => (isSection(row) ? `section/${row.name}` : row.songId)}
+        getItemType={row => (isSection(row) ? 'section' : 'decision')}
+        renderItem={renderRow}
+        ListHeaderComponent={
+          <ReviewSummary sections={sections} finishedSource={route.params?.finishedSource} />
+        }
+        ListEmptyComponent={
+          rows ? (
+            <NothingToReview onDone={() => navigation.popTo('Tabs', { screen: 'Home' })} />
+          ) : (
+            <Spinner style={styles.spinner} />
+          )
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+      />
+      {rows && <CommitBar sortOutCount={sortOutCount} onCommit={() => setIsConfirming(true)} />}
+      <ChangeDecisionSheet
+        {...sheet}
+        onClose={closeSheet}
+        onSelect={type => {
+          closeSheet();
+          actions.changeDecision(sheet.decision, type);
+        }}
+      />
+      <CommitDialog
+        isVisible={isConfirming}
+        sortOutCount={sortOutCount}
+        warnings={warnings}
+        isChecking={isChecking}
+        onClose={() => setIsConfirming(false)}
+        onConfirm={() => {
+          setIsConfirming(false);
+          actions.commitAll();
+        }}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.xxl },
+  spinner: { alignSelf: 'center', marginTop: spacing.xxxl },
+});

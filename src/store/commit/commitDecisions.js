@@ -44,7 +44,7 @@ function confirmAndProcess(isIncluded) {
     return tasks.runExclusive('confirmation', async () => {
       const isSaved = await saving;
       await dispatch(processCommitQueue());
-      dispatch(endConfirmation());
+      dispatch(endConfirmation({ isSaved }));
       return isSaved;
     });
   };

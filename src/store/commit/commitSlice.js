@@ -5,7 +5,9 @@ const initialState = {
   isRunning: false,
   // Consecutive runs that left songs queued; it sets the retry delay.
   failedRunCount: 0,
-  // `{ sortOutSongIds, keepCount, bookmarkCount, isFinished }` of the user's latest confirmation.
+  // The written playlist's real name, which differs from Settings once the user renames it.
+  playlistName: null,
+  // `{ sortOutSongIds, keepCount, bookmarkCount, isFinished, isSaved }` of the latest confirmation.
   confirmation: null,
 };
 
@@ -27,14 +29,17 @@ export const commitSlice = createSlice({
         isFinished: false,
       };
     },
-    endConfirmation(state) {
+    setPlaylistName(state, action) {
+      state.playlistName = action.payload;
+    },
+    endConfirmation(state, { payload: { isSaved } }) {
       if (state.confirmation) {
-        state.confirmation.isFinished = true;
+        Object.assign(state.confirmation, { isFinished: true, isSaved });
       }
     },
   },
   extraReducers: builder => builder.addCase(resetLocalData, () => initialState),
 });
 
-export const { beginCommitRun, beginConfirmation, endCommitRun, endConfirmation } =
+export const { beginCommitRun, beginConfirmation, endCommitRun, endConfirmation, setPlaylistName } =
   commitSlice.actions;

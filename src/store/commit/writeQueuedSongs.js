@@ -14,6 +14,7 @@ import { listSortOutPlaylists } from '../library/listPlaylistsWithSongs';
 import { saveChange } from '../persistence/persistenceThunks';
 import { selectSettings } from '../settings/settingsSlice';
 import { updateSettings } from '../settings/settingsThunks';
+import { setPlaylistName } from './commitSlice';
 
 const SONGS_PER_WRITE = 100;
 
@@ -72,6 +73,7 @@ function resolvePlaylistId(playlists) {
     if (playlist.id !== sortOutPlaylistId && isNameCurrent) {
       dispatch(updateSettings({ sortOutPlaylistId: playlist.id }));
     }
+    dispatch(setPlaylistName(playlist.name));
     return playlist.id;
   };
 }

@@ -1,0 +1,70 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { formatGigabytes } from '../../domain/formatting/formatNumbers';
+import { selectWrittenPlaylistName } from '../../store/commit/commitSelectors';
+import { triggerHaptic } from '../../store/settings/settingsThunks';
+import { spacing } from '../../theme';
+import { Illustration } from '../illustrations';
+import { CommitQueueBanner } from '../review/CommitQueueBanner';
+import { FadeInView, ScreenTitle, StatTile } from '../ui';
+import { describeCommitResult } from './describeCommitResult';
+import { NextSteps } from './NextSteps';
+
+const ILLUSTRATION_WINDOW_HEIGHT_RATIO = 0.25;
+
+export function CommitSummary({ result }) {
+  const dispatch = useDispatch();
+  const { height } = useWindowDimensions();
+  const playlistName = useSelector(selectWrittenPlaylistName);
+  const { illustration, title, message } = describeCommitResult(result, playlistName);
+  const { movedDecisions, failedCount, freedBytes } = result;
+  const movedCount = movedDecisions.length;
+
+  useEffect(() => {
+    dispatch(triggerHaptic(illustration === 'error' ? 'warning' : 'success'));
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [dispatch, illustration, title]);
+
+  return (
+    <FadeInView style={styles.container} testID="commit-result">
+      <View style={styles.heading}>
+        <Illustration name={illustration} size={height * ILLUSTRATION_WINDOW_HEIGHT_RATIO} />
+        <ScreenTitle title={title} subtitle={message} align="center" />
+      </View>
+      {result.queuedCount > 0 && <CommitQueueBanner />}
+      {movedCount + failedCount > 0 && (
+        <View style={styles.tiles}>
+          <StatTile value={movedCount} label="Moved" style={styles.tile} testID="moved-count" />
+          <StatTile
+            value={failedCount}
+            label="Failed"
+            color={failedCount > 0 ? 'error' : undefined}
+            style={styles.tile}
+            testID="failed-count"
+          />
+          <StatTile
+            value={`${result.isSizeEstimated ? '~' : ''}${formatGigabytes(freedBytes)}`}
+            label="GB freed"
+            color="accentStrong"
+            style={styles.tile}
+          />
+        </View>
+      )}
+      {movedCount > 0 && <NextSteps playlistName={playlistName} />}
+    </FadeInView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.screen,
+    paddingBottom: spacing.lg,
+  },
+  heading: { alignItems: 'center', paddingBottom: spacing.sm },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tile: { flexGrow: 1 },
+});

@@ -1,0 +1,65 @@
+import { getHours } from 'date-fns';
+import { StyleSheet, View } from 'react-native';
+import { formatCount, formatGigabytes, formatInteger } from '../../domain/formatting/formatNumbers';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
+import { useServices } from '../../hooks/useServices';
+import { selectFreedBytes } from '../../store/decisions/decisionSelectors';
+import { selectSongCount, selectUnreviewedCount } from '../../store/library/librarySelectors';
+import { spacing } from '../../theme';
+import { AnimatedNumber, AppText } from '../ui';
+
+function getGreeting(hour) {
+  if (hour >= 5 && hour < 12) {
+    return 'Good morning';
+  }
+  return hour >= 12 && hour < 18 ? 'Good afternoon' : 'Good evening';
+}
+
+const formatFreedBytes = byteCount => `${formatGigabytes(byteCount)} GB`;
+
+export function HomeGreeting() {
+  const { clock } = useServices();
+  const songCount = useFocusedSelector(selectSongCount);
+  const unreviewedCount = useFocusedSelector(selectUnreviewedCount);
+  const freedBytes = useFocusedSelector(selectFreedBytes);
+
+  return (
+    <View style={styles.container}>
+      <View style={styles.texts}>
+        <AppText role="heading" variant="title">
+          {getGreeting(getHours(clock.getCurrentTime()))}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          <AppText variant="caption" color="textSecondary" testID="unreviewed-count">
+            {formatInteger(unreviewedCount)}
+          </AppText>
+          {` of ${formatCount(songCount, 'song')} still to sort`}
+        </AppText>
+      </View>
+      <View accessible aria-label={`${formatFreedBytes(freedBytes)} freed`} style={styles.counter}>
+        <AnimatedNumber
+          value={freedBytes}
+          formatValue={formatFreedBytes}
+          variant="section"
+          color="accentStrong"
+          testID="storage-counter"
+        />
+        <AppText variant="label" color="textSecondary">
+          Freed
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  texts: { flexShrink: 1, gap: 2 },
+  counter: { alignItems: 'flex-end', gap: 2, paddingBottom: 1 },
+});

@@ -1,0 +1,89 @@
+import { FlashList } from '@shopify/flash-list';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatCount, formatInteger } from '../../domain/formatting/formatNumbers';
+import { getPlaylistTitle } from '../../domain/formatting/getSourceTitle';
+import { listCoverSongs } from '../../domain/library/libraryOverview';
+import { spacing } from '../../theme';
+import { SongArtwork } from '../song/SongArtwork';
+import { AppText, Card, IconBadge, SectionHeader } from '../ui';
+import { useSourcePressHandlers } from './useSourcePressHandlers';
+
+const COVER_SIZE = 46;
+
+function getStatusLabel({ songIndexes, missingSongCount }, unreviewedCount) {
+  const emptyLabel = songIndexes.length === 0 ? 'No songs' : 'Done';
+  const countLabel = unreviewedCount > 0 ? `${formatInteger(unreviewedCount)} left` : emptyLabel;
+  return missingSongCount > 0
+    ? `${countLabel} · ${formatInteger(missingSongCount)} not in library`
+    : countLabel;
+}
+
+const PlaylistTile = memo(function PlaylistTile({ library, playlist, unreviewedCount }) {
+  const pressHandlers = useSourcePressHandlers({ type: 'playlist', key: playlist.id });
+  const [coverSong] = listCoverSongs(library, playlist, 1);
+
+  return (
+    <Card {...pressHandlers} style={styles.tile} testID="playlist-tile">
+      {coverSong ? (
+        <SongArtwork song={coverSong} size={COVER_SIZE} radius={10} />
+      ) : (
+        <IconBadge icon="playlist" size={COVER_SIZE} />
+      )}
+      <View style={styles.texts}>
+        <AppText variant="row" numberOfLines={1}>
+          {getPlaylistTitle(playlist)}
+        </AppText>
+        <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+          {getStatusLabel(playlist, unreviewedCount)}
+        </AppText>
+      </View>
+    </Card>
+  );
+});
+
+export function PlaylistCarousel({ library, reviewIndex }) {
+  if (library.playlists.length === 0) {
+    return null;
+  }
+  return (
+    <View style={styles.section}>
+      <SectionHeader
+        title="Playlists"
+        variant="block"
+        detail={formatCount(library.playlists.length, 'playlist')}
+        style={styles.header}
+      />
+      <FlashList
+        horizontal
+        data={library.playlists}
+        extraData={reviewIndex}
+        keyExtractor={playlist => playlist.id}
+        renderItem={({ item, index }) => (
+          <PlaylistTile
+            library={library}
+            playlist={item}
+            unreviewedCount={reviewIndex.unreviewedCountByPlaylist[index]}
+          />
+        )}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.content}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm, marginTop: spacing.sm },
+  header: { paddingHorizontal: spacing.screen },
+  content: { paddingLeft: spacing.screen, paddingRight: spacing.screen - spacing.sm },
+  tile: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    marginRight: spacing.sm,
+    padding: 7,
+    paddingRight: 14,
+  },
+  texts: { minWidth: 64, maxWidth: 190 },
+});

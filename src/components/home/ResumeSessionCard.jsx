@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { getMonthTitle, getSourceTitle } from '../../domain/formatting/getSourceTitle';
+import { findNextMonth, listCoverSongs } from '../../domain/library/libraryOverview';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
+import {
+  selectCurrentSong,
+  selectSwipeableCount,
+  selectSwipeSession,
+} from '../../store/swipeSession/swipeSessionSelectors';
+import { Card, EmptyState } from '../ui';
+import { SourceHeroCard } from './SourceHeroCard';
+
+/** Offers the unfinished session, else the next month, else says that everything is sorted. */
+export function ResumeSessionCard({ library, reviewIndex }) {
+  const navigation = useNavigation();
+  const session = useFocusedSelector(selectSwipeSession);
+  const currentSong = useFocusedSelector(selectCurrentSong);
+  const swipeableCount = useFocusedSelector(selectSwipeableCount);
+
+  if (currentSong) {
+    return (
+      <SourceHeroCard
+        heading="Continue sorting"
+        title={getSourceTitle(library, session.source)}
+        song={currentSong}
+        songCount={swipeableCount}
+        actionLabel="Resume"
+        onPress={() => navigation.navigate('Swipe')}
+      />
+    );
+  }
+
+  const next = findNextMonth(library, reviewIndex, session?.source.key);
+  if (next) {
+    return (
+      <SourceHeroCard
+        heading={session ? 'Up next' : 'Start here'}
+        title={getMonthTitle(next.month)}
+        song={listCoverSongs(library, next.month, 1)[0]}
+        songCount={next.unreviewedCount}
+        actionLabel="Start"
+        onPress={() =>
+          navigation.navigate('Swipe', { source: { type: 'month', key: next.month.key } })
+        }
+      />
+    );
+  }
+
+  return (
+    <Card>
+      <EmptyState
+        illustration="allSorted"
+        illustrationSize={150}
+        title="Every song is sorted"
+        message="New songs will appear here as you add them."
+        testID="all-sorted"
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,1 @@
+export const DECISION_ICONS = { sortOut: 'archive', keep: 'check', bookmark: 'bookmark' };

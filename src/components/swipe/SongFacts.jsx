@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { formatShortMonthAndYear } from '../../domain/formatting/formatDates';
+import { formatDuration, formatInteger } from '../../domain/formatting/formatNumbers';
+import {
+  formatLastPlayed,
+  formatSongSize,
+  UNKNOWN_LABEL,
+} from '../../domain/formatting/formatSongFacts';
+import { selectCapabilities, selectToday } from '../../store/app/appSelectors';
+import { spacing } from '../../theme';
+import { AppText } from '../ui';
+
+const formatKnown = (value, format) => (value === null ? UNKNOWN_LABEL : format(value));
+
+function listFacts(song, { hasPlayData, today }) {
+  const size = { label: 'Size', value: formatSongSize(song) };
+  if (hasPlayData) {
+    return [
+      { label: 'Plays', value: formatKnown(song.playCount, formatInteger) },
+      { label: 'Last played', value: formatLastPlayed(song, today) },
+      size,
+    ];
+  }
+  return [
+    { label: 'Length', value: formatKnown(song.durationMs, formatDuration) },
+    { label: 'Added', value: formatKnown(song.dateAddedAt, formatShortMonthAndYear) },
+    size,
+  ];
+}
+
+export function SongFacts({ song, style }) {
+  const { hasPlayData } = useSelector(selectCapabilities);
+  const today = useSelector(selectToday);
+
+  return (
+    <View style={[styles.row, style]}>
+      {listFacts(song, { hasPlayData, today }).map(({ label, value }) => (
+        <View key={label} accessible aria-label={`${label}: ${value}`} style={styles.fact}>
+          <AppText variant="block" color={value === UNKNOWN_LABEL ? 'textSecondary' : undefined}>
+            {value}
+          </AppText>
+          <AppText variant="label" color="textSecondary">
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  fact: { flexGrow: 1, minWidth: 56 },
+});

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { formatInteger } from '../../domain/formatting/formatNumbers';
+import { getSourceTitle } from '../../domain/formatting/getSourceTitle';
+import { joinLabels } from '../../domain/formatting/songLabels';
+import { BOOKMARKS_SOURCE, isSameSource } from '../../domain/library/songSources';
+import { selectLibrary } from '../../store/library/librarySelectors';
+import { selectSwipeableCount } from '../../store/swipeSession/swipeSessionSelectors';
+import { selectRemainingActionCount } from '../../store/usage/usageSelectors';
+import { spacing } from '../../theme';
+import { IconButton, ProgressBar, ScreenHeader } from '../ui';
+
+function getPositionLabel(card, songCount, swipeableCount) {
+  if (!card) {
+    return 'Done';
+  }
+  return card.isSecondPass
+    ? `${formatInteger(Math.max(1, swipeableCount))} skipped`
+    : `${formatInteger(card.position + 1)} of ${formatInteger(songCount)}`;
+}
+
+export function SwipeHeader({ session, cards: [card, nextCard], onShuffle }) {
+  const navigation = useNavigation();
+  const { source, order, filterJson } = session;
+  const title = useSelector(state => getSourceTitle(selectLibrary(state), source));
+  const swipeableCount = useSelector(selectSwipeableCount);
+  const remainingActionCount = useSelector(selectRemainingActionCount);
+  const passedCount = card && !card.isSecondPass ? card.position : order.length - swipeableCount;
+
+  function openList() {
+    if (isSameSource(source, BOOKMARKS_SOURCE)) {
+      navigation.popTo('Tabs', { screen: 'Bookmarks' });
+    } else {
+      const filter = JSON.parse(filterJson) ?? undefined;
+      navigation.navigate('SongList', { source, filter });
+    }
+  }
+
+  return (
+    <>
+      <ScreenHeader
+        onBack={navigation.goBack}
+        title={title}
+        subtitle={joinLabels(
+          getPositionLabel(card, order.length, swipeableCount),
+          remainingActionCount !== Infinity && `${remainingActionCount} left today`,
+        )}
+      >
+        <IconButton
+          icon="shuffle"
+          label="Shuffle"
+          disabled={!nextCard || nextCard.isSecondPass !== card.isSecondPass}
+          onPress={onShuffle}
+          testID="shuffle-button"
+        />
+        <IconButton icon="list" label="Show as a list" onPress={openList} testID="list-button" />
+      </ScreenHeader>
+      <ProgressBar progress={passedCount / order.length} height={3} style={styles.progress} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { marginHorizontal: spacing.screen },
+});
