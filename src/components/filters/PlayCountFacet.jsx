@@ -1,0 +1,72 @@
+import Slider from '@react-native-community/slider';
+import { StyleSheet, View } from 'react-native';
+import { getPlayCountRangeLabel } from '../../domain/filters/filterLabels';
+import {
+  getStepIndex,
+  LAST_STEP_INDEX,
+  moveRangeMaximum,
+  moveRangeMinimum,
+} from '../../domain/filters/playCountRange';
+import { formatCount } from '../../domain/formatting/formatNumbers';
+import { layout, spacing, useTheme } from '../../theme';
+import { AppText, SectionHeader } from '../ui';
+
+function PlayCountSlider({ title, label, playCount, onStepChange, testID }) {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.row}>
+      <AppText aria-hidden color="textSecondary" style={styles.title}>
+        {title}
+      </AppText>
+      <Slider
+        accessibilityLabel={label}
+        aria-valuetext={playCount === null ? 'No limit' : formatCount(playCount, 'play')}
+        value={getStepIndex(playCount)}
+        maximumValue={LAST_STEP_INDEX}
+        step={1}
+        tapToSeek
+        onValueChange={value => onStepChange(Math.round(value))}
+        minimumTrackTintColor={colors.accent}
+        maximumTrackTintColor={colors.outline}
+        thumbTintColor={colors.accent}
+        style={styles.slider}
+        testID={testID}
+      />
+      <AppText aria-hidden color="textSecondary" align="right" isTabular style={styles.title}>
+        {playCount ?? '100+'}
+      </AppText>
+    </View>
+  );
+}
+
+export function PlayCountFacet({ filter, onChange }) {
+  return (
+    <View testID="play-count-facet">
+      <SectionHeader title="Play count" variant="label">
+        <AppText variant="bodyStrong" isTabular>
+          {getPlayCountRangeLabel(filter)}
+        </AppText>
+      </SectionHeader>
+      <PlayCountSlider
+        title="From"
+        label="Fewest plays"
+        playCount={filter.minPlayCount}
+        onStepChange={stepIndex => onChange(moveRangeMinimum(filter, stepIndex))}
+        testID="min-play-count-slider"
+      />
+      <PlayCountSlider
+        title="To"
+        label="Most plays"
+        playCount={filter.maxPlayCount}
+        onStepChange={stepIndex => onChange(moveRangeMaximum(filter, stepIndex))}
+        testID="max-play-count-slider"
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { minWidth: 36 },
+  slider: { flex: 1, height: layout.minTouchTarget },
+});

@@ -1,0 +1,61 @@
+/**
+ * `mask[songIndex]` is 1 for each selected song of `songs`. Unlike a Set of ids, a mask of 100,000
+ * songs fills and copies within a frame.
+ */
+export const EMPTY_SELECTION = { songs: [], mask: new Uint8Array(0) };
+
+/** Returns `selection` in the song indexes of `songList`, which change when the library does. */
+export function remapSelection(selection, { songs, songIndexById }) {
+  if (selection.songs === songs) {
+    return selection;
+  }
+  const mask = new Uint8Array(songs.length);
+  selection.mask.forEach((isSelected, previousIndex) => {
+    const songIndex = isSelected ? songIndexById.get(selection.songs[previousIndex].id) : undefined;
+    if (songIndex !== undefined) {
+      mask[songIndex] = 1;
+    }
+  });
+  return { songs, mask };
+}
+
+export function setSongsSelected(selection, songIndexes, isSelected) {
+  const mask = new Uint8Array(selection.mask);
+  const maskValue = Number(isSelected);
+  for (let position = 0; position < songIndexes.length; position += 1) {
+    mask[songIndexes[position]] = maskValue;
+  }
+  return { songs: selection.songs, mask };
+}
+
+function countSelected({ mask }, songIndexes) {
+  let selectedCount = 0;
+  for (let position = 0; position < songIndexes.length; position += 1) {
+    selectedCount += mask[songIndexes[position]];
+  }
+  return selectedCount;
+}
+
+/**
+ * A song that the search or the filter hides stays selected, and counts in `hiddenCount`. A song
+ * that has left the list, because it was decided or deleted, does not count at all.
+ */
+export function summarizeSelection(selection, { selectableIndexes, songIndexes }) {
+  const visibleCount = countSelected(selection, songIndexes);
+  const selectedCount =
+    selectableIndexes === songIndexes ? visibleCount : countSelected(selection, selectableIndexes);
+  return {
+    selectedCount,
+    hiddenCount: selectedCount - visibleCount,
+    isAllSelected: visibleCount > 0 && visibleCount === songIndexes.length,
+  };
+}
+
+/** Returns the selected songs in list order, visible songs before hidden ones. */
+export function listSelectedSongs(selection, { selectableIndexes, songIndexes }) {
+  const hiddenSelection = setSongsSelected(selection, songIndexes, false);
+  return songIndexes
+    .filter(songIndex => selection.mask[songIndex] === 1)
+    .concat(selectableIndexes.filter(songIndex => hiddenSelection.mask[songIndex] === 1))
+    .map(songIndex => selection.songs[songIndex]);
+}

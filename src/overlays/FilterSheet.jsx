@@ -1,0 +1,97 @@
+import { sortBy, xor } from 'lodash-es';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { FacetChips } from '../components/filters/FacetChips';
+import { GenreFacet } from '../components/filters/GenreFacet';
+import { PlayCountFacet } from '../components/filters/PlayCountFacet';
+import { Button } from '../components/ui';
+import { listDecadeOptions, listLastPlayedOptions } from '../domain/filters/facetOptions';
+import { countActiveValues, EMPTY_FILTER } from '../domain/filters/songFilter';
+import { formatCount } from '../domain/formatting/formatNumbers';
+import { useFilterDraft } from '../hooks/useFilterDraft';
+import { selectCapabilities } from '../store/app/appSelectors';
+import { spacing } from '../theme';
+import { Sheet } from './Sheet';
+
+function DecadeFacet({ facets, filter, onChange }) {
+  return (
+    <FacetChips
+      title="Decade"
+      options={facets && listDecadeOptions(facets)}
+      onSelect={decade => onChange({ decades: xor(filter.decades, [decade]) })}
+      testID="decade"
+    />
+  );
+}
+
+function LastPlayedFacet({ facets, onChange }) {
+  return (
+    <FacetChips
+      title="Last played"
+      options={facets && listLastPlayedOptions(facets)}
+      onSelect={lastPlayed => onChange({ lastPlayed })}
+      testID="last-played"
+    />
+  );
+}
+
+const FACETS = [
+  { name: 'genre', Facet: GenreFacet },
+  { name: 'decade', Facet: DecadeFacet },
+  { name: 'playCount', Facet: PlayCountFacet, needsPlayData: true },
+  { name: 'lastPlayed', Facet: LastPlayedFacet, needsPlayData: true },
+];
+
+function getApplyLabel(songCount) {
+  if (songCount === null) {
+    return 'Counting songs';
+  }
+  return songCount === 0 ? 'No songs match' : `Show ${formatCount(songCount, 'song')}`;
+}
+
+/**
+ * Edits a copy of `initialFilter` until `onApply(filter)`; give each opening its own `key`. The
+ * facet named `firstFacet` goes to the top, so that it is in view on any phone.
+ */
+export function FilterSheet({ isVisible, songList, initialFilter, firstFacet, onApply, onClose }) {
+  const { hasPlayData } = useSelector(selectCapabilities);
+  // A closed sheet holds its last list, so that a search does not recount facets that nobody sees.
+  const [countedList, setCountedList] = useState(songList);
+  if (isVisible && countedList !== songList) {
+    setCountedList(songList);
+  }
+  const { filter, updateFilter, facets, songCount } = useFilterDraft(countedList, initialFilter);
+  const availableFacets = FACETS.filter(facet => hasPlayData || !facet.needsPlayData);
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      onClose={onClose}
+      title="Filters"
+      actionLabel={countActiveValues(filter) > 0 ? 'Reset' : undefined}
+      onAction={() => updateFilter(EMPTY_FILTER)}
+      footer={
+        <Button
+          label={getApplyLabel(songCount)}
+          isLoading={songCount === null}
+          disabled={songCount === 0}
+          aria-live="polite"
+          onPress={() => onApply(filter)}
+          testID="apply-filter-button"
+        />
+      }
+      testID="filter-sheet"
+    >
+      <View style={styles.facets}>
+        {sortBy(availableFacets, facet => facet.name !== firstFacet).map(({ name, Facet }) => (
+          <Facet key={name} facets={facets} filter={filter} onChange={updateFilter} />
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  facets: { gap: spacing.lg, paddingBottom: spacing.sm },
+});
