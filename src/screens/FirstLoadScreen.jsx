@@ -12,15 +12,15 @@ function describeFailure({ error, totalCount }) {
   switch (error) {
     case 'library_too_large':
       return {
-        illustration: 'allSorted',
+        illustration: 'error',
         title: 'That’s a lot of music',
         message: `Your library has ${formatCount(totalCount, 'song')}, and Tunesift can open up to ${formatInteger(MAX_SONG_COUNT)}. Nothing was changed.`,
       };
     case 'unreachable':
       return {
         illustration: 'offline',
-        title: 'Couldn’t reach your library',
-        message: 'Check your connection. Tunesift will try again when you’re back online.',
+        title: 'No connection',
+        message: 'Tunesift couldn’t reach your library. It will try again when you’re back online.',
       };
     case 'storage_full':
       return {

@@ -21,12 +21,6 @@ function PaywallLayout({ feature, footer, onClose, ...heroProps }) {
   return (
     <Screen testID="paywall">
       <View style={styles.frame}>
-        <FooterLayout footer={footer}>
-          <View style={styles.content}>
-            <Hero heightRatio={0.25} {...heroProps} />
-            <BenefitList feature={feature} />
-          </View>
-        </FooterLayout>
         <IconButton
           icon="close"
           label="Close"
@@ -35,6 +29,12 @@ function PaywallLayout({ feature, footer, onClose, ...heroProps }) {
           style={styles.close}
           testID="back-button"
         />
+        <FooterLayout footer={footer}>
+          <View style={styles.content}>
+            <Hero heightRatio={0.25} {...heroProps} />
+            <BenefitList feature={feature} />
+          </View>
+        </FooterLayout>
       </View>
     </Screen>
   );
@@ -124,5 +124,5 @@ export function PaywallScreen({ navigation, route }) {
 const styles = StyleSheet.create({
   frame: { flex: 1 },
   content: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
-  close: { position: 'absolute', top: spacing.xs, left: spacing.sm },
+  close: { position: 'absolute', top: spacing.xs, left: spacing.sm, zIndex: 1 },
 });

@@ -29,7 +29,7 @@ export function StorageErrorScreen() {
   return (
     <StageLayout
       illustration="privacy"
-      title="Your data is out of reach"
+      title="Your data is locked"
       message="After a restart, it stays protected until you unlock your phone. Nothing is lost."
       footer={
         <>

@@ -12,7 +12,7 @@ export function StageLayout({ footer, children, testID, ...heroProps }) {
       <WordmarkHeader />
       <FooterLayout footer={footer}>
         <FadeInView style={styles.content}>
-          <Hero heightRatio={0.3} {...heroProps} />
+          <Hero heightRatio={0.32} {...heroProps} />
           {children}
         </FadeInView>
       </FooterLayout>

@@ -9,25 +9,25 @@ export function listOnboardingPages(capabilities) {
   return [
     {
       illustration: 'swipe',
-      title: 'Keep the songs you still love',
-      message: `Sift through ${libraryName}, one song at a time.`,
+      title: 'Keep what you love',
+      message: `Sift through ${libraryName}, a song at a time and a few minutes a day.`,
       points: [
-        { icon: 'play', title: 'Listen', subtitle: 'A preview plays as each song appears' },
+        { icon: 'play', title: 'Listen', subtitle: 'Each song plays a preview' },
         { icon: 'cards', title: 'Swipe', subtitle: 'Left to sort out, right to keep' },
       ],
     },
     {
       illustration: 'review',
-      title: 'Nothing is ever deleted',
+      title: 'Nothing is deleted',
       message: 'Songs you sort out go into one playlist. Your library stays as it is.',
       points: [
-        { icon: 'undo', title: 'Change your mind', subtitle: 'Undo any swipe before you commit' },
+        { icon: 'undo', title: 'Change your mind', subtitle: 'Undo swipes until you commit' },
         { icon: 'check', title: 'Review, then commit', subtitle: 'You always have the last word' },
       ],
     },
     {
       illustration: 'privacy',
-      title: 'Your taste is your business',
+      title: 'Private by design',
       message: `Your decisions and stats are stored on this ${deviceName}. We never see them.`,
       points: [
         { icon: 'shield', title: 'No account, no tracking', subtitle: 'And no ads, free or Pro' },

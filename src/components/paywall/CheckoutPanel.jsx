@@ -52,7 +52,7 @@ export function CheckoutPanel({ checkout, onClose }) {
     return (
       <>
         {notice}
-        <Button variant="secondary" label="Back to sorting" onPress={onClose} />
+        <Button variant="secondary" label="Close" onPress={onClose} />
       </>
     );
   }

@@ -14,7 +14,7 @@ const HEADLINES_BY_FEATURE = {
   },
   batch: {
     title: 'Sort them all at once',
-    message: `Batches count towards your ${DAILY_ACTION_LIMIT} a day. Pro has no limit.`,
+    message: 'With Pro, a batch can be any size.',
   },
   neverPlayed: { title: 'Added, never played', message: 'The Never Played filter is part of Pro.' },
   forgotten: { title: 'Find what you forgot', message: 'The Forgotten filter is part of Pro.' },
