@@ -1,5 +1,16 @@
-import { Screen } from '../components/ui';
+import { useSelector } from 'react-redux';
+import { DocumentLayout } from '../components/settings/DocumentLayout';
+import { listTermsSections } from '../components/settings/termsSections';
+import { selectCapabilities } from '../store/app/appSelectors';
 
 export function TermsScreen() {
-  return <Screen />;
+  const sections = listTermsSections(useSelector(selectCapabilities));
+  return (
+    <DocumentLayout
+      title="Terms"
+      subtitle="How Tunesift and its subscription work."
+      sections={sections}
+      testID="terms"
+    />
+  );
 }
