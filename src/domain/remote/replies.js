@@ -53,8 +53,8 @@ const REPLY_BY_OUTCOME = {
   duplicateCommand: ['duplicate_command', () => 'Your iPhone already has that one.'],
   invalidCommand: ['invalid_command', () => 'Tunesift couldn’t read that. Check for an update.'],
   writeInProgress: ['failed', ({ song }) => `${song} is already on its way to the playlist.`],
-  writeFailed: ['failed', ({ song }) => `Couldn’t add ${song}. Open Tunesift to try again.`],
-  loveFailed: ['failed', ({ song }) => `Couldn’t love ${song}. Try again later.`],
+  writeFailed: ['failed', ({ song, service }) => `${service} couldn’t add ${song}.`],
+  loveFailed: ['failed', ({ song, service }) => `${service} couldn’t love ${song}.`],
   serviceFailed: ['failed', () => 'Couldn’t reach your music, so nothing changed.'],
 };
 
@@ -66,8 +66,10 @@ export function getReplyTitle(song) {
 }
 
 /** `type` and `title` describe the action that the message names. */
-export function createReply({ commandId, outcome, type, title, isPro, fireAt, nowPlaying }) {
+export function createReply({ outcome, type, title, provider, ...fields }) {
+  const { commandId, isPro, fireAt, nowPlaying } = fields;
   const [status, getMessage] = REPLY_BY_OUTCOME[outcome];
-  const message = getMessage({ type, song: title ? `“${title}”` : null });
+  const service = provider === 'appleMusic' ? 'Apple Music' : 'Tunesift';
+  const message = getMessage({ type, service, song: title ? `“${title}”` : null });
   return { version: PROTOCOL_VERSION, commandId, status, message, isPro, fireAt, nowPlaying };
 }

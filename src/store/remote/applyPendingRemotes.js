@@ -60,10 +60,10 @@ function applyPendingRemote(pendingRemote) {
   };
 }
 
-/** Records the decision of each PendingRemote whose `fireAt` has come, in tap order. */
-export function applyDueRemotes() {
+/** Records the decision of each of `pendingRemotes` whose `fireAt` has come, in tap order. */
+export function applyDueRemotes(pendingRemotes) {
   return async (dispatch, getState, { clock }) => {
-    const dueRemotes = sortBy(selectPendingRemotes(getState()), 'issuedAt').filter(
+    const dueRemotes = sortBy(pendingRemotes, 'issuedAt').filter(
       pendingRemote => getRemainingDelayMs(pendingRemote, clock.getCurrentTime()) === 0,
     );
     for (const pendingRemote of dueRemotes) {

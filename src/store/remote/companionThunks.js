@@ -32,7 +32,10 @@ export function handleIncomingUrl(url) {
 /** Resolves to whether the Mac of the current request was paired. */
 export function confirmPairing() {
   return async (dispatch, getState, { remoteChannel }) => {
-    const { pairing } = selectPairingRequest(getState());
+    const pairing = selectPairingRequest(getState())?.pairing;
+    if (!pairing) {
+      return false;
+    }
     dispatch(setPairingRequest({ status: 'saving', pairing }));
     const isPaired = await remoteChannel.pairDevice(pairing).then(
       () => true,

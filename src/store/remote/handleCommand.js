@@ -1,6 +1,7 @@
 import { noop } from 'lodash-es';
 import { getRemainingDelayMs } from '../../domain/remote/commandTiming';
 import { createReply, getReplyTitle } from '../../domain/remote/replies';
+import { selectCapabilities } from '../app/appSelectors';
 import { selectIsPro } from '../entitlement/entitlementSlice';
 import { handleDecision, handleUndo } from './decisionCommands';
 import { describeNowPlaying, handleLove, handleTogglePlayback } from './playbackCommands';
@@ -21,7 +22,8 @@ const HANDLER_BY_TYPE = {
 /** A reply that cannot be sent changes nothing: the sender repeats the command or times out. */
 function sendReply({ commandId, deliveryId }, fields) {
   return (dispatch, getState, { remoteChannel }) => {
-    const reply = createReply({ ...fields, commandId, isPro: selectIsPro(getState()) });
+    const { provider } = selectCapabilities(getState());
+    const reply = createReply({ ...fields, commandId, provider, isPro: selectIsPro(getState()) });
     return remoteChannel.sendReply(deliveryId, JSON.stringify(reply)).catch(noop);
   };
 }

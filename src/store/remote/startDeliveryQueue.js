@@ -2,13 +2,25 @@ import { addListener } from '@reduxjs/toolkit';
 import { min, partition } from 'lodash-es';
 import { getRemainingDelayMs } from '../../domain/remote/commandTiming';
 import { parseCommand } from '../../domain/remote/parseCommand';
-import { yieldToEventLoop } from '../../domain/timeSlicing';
 import { applyDueRemotes, settleAppliedRemotes } from './applyPendingRemotes';
 import { handleCommand } from './handleCommand';
-import { selectPendingRemote, selectPendingRemotes } from './remoteSlice';
+import { selectHandledCommand, selectPendingRemote, selectPendingRemotes } from './remoteSlice';
 
 const FIRST_RETRY_DELAY_MS = 5000;
 const MAX_RETRY_DELAY_MS = 5 * 60 * 1000;
+
+const OVERRULING_TYPES = ['sortOut', 'keep', 'bookmark', 'undo'];
+
+/** A PendingRemote waits while a command from its sender that could overrule it is being looked up. */
+function selectUnblockedRemotes(state, entries) {
+  const isAdmitted = ({ commandId }) =>
+    selectPendingRemote(state, commandId) || selectHandledCommand(state, commandId);
+  const blockedOrigins = entries
+    .filter(({ command, stage }) => stage === 'running' && OVERRULING_TYPES.includes(command.type))
+    .filter(({ command }) => !isAdmitted(command))
+    .map(({ command }) => command.origin);
+  return selectPendingRemotes(state).filter(({ origin }) => !blockedOrigins.includes(origin));
+}
 
 /**
  * Works through the native queue of deliveries, which is listed whole on every arrival. Deliveries
@@ -19,6 +31,9 @@ export function startDeliveryQueue() {
     // Each entry is `{ command, stage }`, with the stage new, running, waiting or acknowledged.
     let entryByDeliveryId = null;
     let retryDelayMs = FIRST_RETRY_DELAY_MS;
+
+    const listEntries = () => Array.from(entryByDeliveryId.values());
+    const listUnblockedRemotes = () => selectUnblockedRemotes(getState(), listEntries());
 
     function scheduleProcessing() {
       tasks.runCoalesced('processRemoteQueue', processQueue);
@@ -38,8 +53,8 @@ export function startDeliveryQueue() {
           entry.stage = 'acknowledged';
         } else {
           entry.stage = 'waiting';
-          scheduleProcessing();
         }
+        scheduleProcessing();
       } catch {
         // The delivery is still in the native queue, so nothing is lost.
         entry.stage = 'new';
@@ -53,7 +68,7 @@ export function startDeliveryQueue() {
     }
 
     function startReadyEntries() {
-      const entries = Array.from(entryByDeliveryId.values());
+      const entries = listEntries();
       const queuedCommands = entries.map(entry => entry.command);
       // An undo goes first, so that it cancels a target that was delivered with it.
       const readyEntries = partition(entries.filter(isReady), ['command.type', 'undo']).flat();
@@ -66,7 +81,7 @@ export function startDeliveryQueue() {
 
     function startFireTimer() {
       const delayMs = min(
-        selectPendingRemotes(getState()).map(pendingRemote =>
+        listUnblockedRemotes().map(pendingRemote =>
           getRemainingDelayMs(pendingRemote, clock.getCurrentTime()),
         ),
       );
@@ -77,10 +92,8 @@ export function startDeliveryQueue() {
 
     function fireDueRemotes() {
       tasks.runCoalesced('applyDueRemotes', async () => {
-        // Commands that arrived together are all admitted before any of them is applied.
-        await yieldToEventLoop();
         try {
-          await dispatch(applyDueRemotes());
+          await dispatch(applyDueRemotes(listUnblockedRemotes()));
           retryDelayMs = FIRST_RETRY_DELAY_MS;
           startFireTimer();
         } catch {

@@ -1,5 +1,9 @@
 import { commitDecisions } from '../../../../src/store/commit/commitDecisions';
-import { createMacSong, createRemoteTestApp } from '../../../support/createRemoteTestApp';
+import {
+  createMacSong,
+  createRemoteTestApp,
+  waitUntil,
+} from '../../../support/createRemoteTestApp';
 import { createSong } from '../../../support/createSong';
 
 const sendFromMac = (app, type, songId, ageMs) =>
@@ -83,6 +87,24 @@ describe('the later tap wins', () => {
     expect(app.getDecision('a').type).toBe('keep');
     expect(app.getPlaylistSongIds()).toEqual([]);
   });
+});
+
+test('holds a sort-out until the next command from the same outbox has been matched', async () => {
+  const app = await createRemoteTestApp();
+  const resumeCalls = app.musicLibrary.suspendCalls('listSongs');
+  const send = (...parameters) =>
+    app.sender.deliverCommands('desktop', [app.createLateCommand(...parameters)]);
+  send('sortOut', createMacSong('a'), 60000);
+  send('keep', createMacSong('x'), 50000);
+  app.musicLibrary.setCurrentSong('b');
+
+  await waitUntil(app.sender.sendCommand('voice', 'sortOut').getReply);
+  send('keep', createMacSong('a'), 40000);
+  resumeCalls();
+  await app.waitUntilIdle();
+
+  expect(app.getDecision('a').type).toBe('keep');
+  expect(app.getPlaylistSongIds()).toEqual(['b']);
 });
 
 describe('after Pro has lapsed', () => {
