@@ -1,0 +1,111 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { updateSettings } from '../../../src/store/settings/settingsThunks';
+import { createSong } from '../../support/createSong';
+import { MARCH_SOURCE } from '../../support/createTestApp';
+import { pressElement, renderApp, swipeCard } from '../../support/renderApp';
+
+const FEBRUARY_SONG = createSong('c', { dateAddedAt: new Date(2026, 1, 10).getTime() });
+
+async function renderSwipe(fields) {
+  const context = await renderApp({
+    library: () => ({ songs: [createSong('a'), createSong('b'), FEBRUARY_SONG], playlists: [] }),
+    routes: [{ name: 'Tabs' }, { name: 'Swipe', params: { source: MARCH_SOURCE } }],
+    ...fields,
+  });
+  await screen.findByTestId('swipe-card');
+  return context;
+}
+
+const expectCard = title =>
+  waitFor(() => expect(screen.getByTestId('card-heading')).toHaveTextContent(new RegExp(title)));
+
+const expectPreviewSongId = ({ previewPlayer }, songId) =>
+  waitFor(() => expect(previewPlayer.getCurrentPreview()?.songId).toBe(songId));
+
+test('plays the preview of the next card after a swipe', async () => {
+  const { services } = await renderSwipe();
+
+  await swipeCard('right');
+
+  await expectPreviewSongId(services, 'b');
+});
+
+test('plays nothing when autoPreview is false', async () => {
+  const { services } = await renderSwipe({
+    afterStart: ({ store }) => store.dispatch(updateSettings({ autoPreview: false })),
+  });
+
+  await screen.findByLabelText('Play preview');
+
+  expect(services.previewPlayer.getCurrentPreview()).toBeNull();
+});
+
+test('stops the preview on leaving', async () => {
+  const { services } = await renderSwipe();
+  await expectPreviewSongId(services, 'a');
+
+  await pressElement('back-button');
+
+  await expectPreviewSongId(services, undefined);
+});
+
+test('does not restart the preview on Bookmark', async () => {
+  const { services } = await renderSwipe();
+  await expectPreviewSongId(services, 'a');
+  const pausePreview = jest.spyOn(services.previewPlayer, 'pausePreview');
+
+  await pressElement('bookmark-button');
+
+  expect(pausePreview).not.toHaveBeenCalled();
+});
+
+test('labels Skip as Next on a bookmarked card', async () => {
+  await renderSwipe();
+
+  await pressElement('bookmark-button');
+
+  expect(screen.getByTestId('skip-button')).toHaveTextContent('Next');
+});
+
+test('returns the card on Undo', async () => {
+  await renderSwipe();
+  await pressElement('sort-out-button');
+  await expectCard('Title b');
+
+  await pressElement('undo-button');
+
+  await expectCard('Title a');
+});
+
+test('announces an accessibility action’s decision and the next song', async () => {
+  await renderSwipe();
+
+  fireEvent(screen.getByTestId('card-heading'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'keep' },
+  });
+
+  await expectCard('Title b');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Kept. Title b by The Lanterns.',
+  );
+});
+
+test('explains a failed Love', async () => {
+  const { services } = await renderSwipe();
+  services.musicLibrary.setReachable(false);
+
+  await pressElement('love-button');
+
+  expect(await screen.findByTestId('snackbar')).toHaveTextContent(/Couldn’t love this song/);
+});
+
+test('offers the next month after the last card of a month', async () => {
+  await renderSwipe();
+  await pressElement('keep-button');
+  await pressElement('keep-button');
+
+  await pressElement('next-month-button');
+
+  await expectCard('Title c');
+});
