@@ -1,4 +1,18 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { createCopyLookup } from '../../domain/duplicates/copyLookup';
+import { selectCapabilities } from '../app/appSelectors';
+import { selectLibrary, selectReviewIndex } from '../library/librarySelectors';
+import { selectIsLoved } from '../songDetails/songDetailsSlice';
+
+export const selectScan = state => state.duplicates.scan;
+export const selectResult = state => state.duplicates.result;
+export const selectPendingResult = state => state.duplicates.pendingResult;
 export const selectOpenGroups = state => state.duplicates.openGroups;
+export const selectKeptGroups = state => state.duplicates.keptGroups;
+export const selectCopyDetails = state => state.duplicates.copyDetails.bySongId;
+
+/** True where ISRCs, quality and loved come from the catalog rather than with the listing. */
+export const selectUsesCatalog = state => selectCapabilities(state).provider === 'appleMusic';
 
 /** Counts the copies that resolutions have sorted out and that have not been undone since. */
 export const selectResolvedDuplicateCount = state => state.duplicates.resolvedCopies.count;
@@ -8,3 +22,21 @@ export function selectDuplicateGroupCount(state) {
   const openGroups = selectOpenGroups(state);
   return openGroups && openGroups.identical.length + openGroups.alternate.length;
 }
+
+export const selectCopyLookup = createSelector(
+  [
+    selectLibrary,
+    state => selectReviewIndex(state).statuses,
+    selectCopyDetails,
+    selectUsesCatalog,
+    state => state.songDetails,
+  ],
+  (library, statuses, detailsBySongId, needsDetails, songDetails) =>
+    createCopyLookup({
+      library,
+      statuses,
+      detailsBySongId,
+      needsDetails,
+      isLoved: song => selectIsLoved({ songDetails }, song),
+    }),
+);

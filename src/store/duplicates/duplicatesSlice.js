@@ -14,7 +14,7 @@ export const DUPLICATES_RECORD = 'duplicates';
 
 const initialState = {
   // `status` is idle, running, complete or incomplete (the catalog could not be reached).
-  scan: { id: null, status: 'idle', progress: 0 },
+  scan: { id: null, status: 'idle', percent: 0 },
   result: null,
   // A newer result, held back so that the list does not change while the user reads it.
   pendingResult: null,
@@ -28,7 +28,7 @@ export const duplicatesSlice = createSlice({
   name: 'duplicates',
   initialState,
   reducers: {
-    /** Payload: any of `{ id, status, progress }`. */
+    /** Payload: any of `{ id, status, percent }`. */
     updateScan(state, action) {
       Object.assign(state.scan, action.payload);
     },

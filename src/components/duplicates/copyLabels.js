@@ -1,0 +1,68 @@
+import { formatShortMonthAndYear } from '../../domain/formatting/formatDates';
+import { formatCount, formatDuration, formatInteger } from '../../domain/formatting/formatNumbers';
+import { UNKNOWN_LABEL } from '../../domain/formatting/formatSongFacts';
+import { joinLabels } from '../../domain/formatting/songLabels';
+
+export const BEST_REASON_LABELS = {
+  quality: 'Highest quality',
+  playCount: 'Most played',
+  loved: 'The one you love',
+  playlistCount: 'In most playlists',
+  oldest: 'Added first',
+  tie: 'As good as any',
+};
+
+const formatIfKnown = (value, formatValue) => (value === null ? UNKNOWN_LABEL : formatValue(value));
+
+function formatQuality({ isLossless, bitrateKbps }) {
+  if (isLossless) {
+    return 'Lossless';
+  }
+  return bitrateKbps ? `${formatInteger(bitrateKbps)} kbps` : UNKNOWN_LABEL;
+}
+
+// `reason` is the `findBestCopy` criterion that a fact stands for.
+const FACTS = [
+  { label: 'Length', formatValue: ({ song }) => formatIfKnown(song.durationMs, formatDuration) },
+  { label: 'Year', formatValue: ({ song }) => formatIfKnown(song.releaseYear, String) },
+  { label: 'Quality', reason: 'quality', formatValue: ({ song }) => formatQuality(song) },
+  {
+    label: 'Plays',
+    reason: 'playCount',
+    needsPlayData: true,
+    formatValue: ({ song }) => formatIfKnown(song.playCount, formatInteger),
+  },
+  {
+    label: 'Added',
+    reason: 'oldest',
+    formatValue: ({ song }) => formatIfKnown(song.dateAddedAt, formatShortMonthAndYear),
+  },
+];
+
+/** Returns the rows of a group's cards. `isDifferent` is true where the `copies` disagree. */
+export function listFacts(copies, { hasPlayData }) {
+  return FACTS.filter(fact => hasPlayData || !fact.needsPlayData).map(fact => {
+    const firstValue = fact.formatValue(copies[0]);
+    return { ...fact, isDifferent: copies.some(copy => fact.formatValue(copy) !== firstValue) };
+  });
+}
+
+/** Names what the user would lose with `copy`, or returns '' when there is nothing. */
+export function formatCopyWarning({ song, playlistCount, isKept }) {
+  return joinLabels(
+    isKept && 'Kept earlier',
+    song.loved && 'Loved',
+    playlistCount > 0 && `In ${formatCount(playlistCount, 'playlist')}`,
+  );
+}
+
+export const formatCopyCount = count => formatCount(count, 'copy', 'copies');
+
+/** Returns "1 is loved and 2 are in playlists.", or '' when both counts are 0. */
+export function formatLossWarning({ lovedCount, inPlaylistCount }) {
+  const clauses = [
+    lovedCount > 0 && formatCount(lovedCount, 'is loved', 'are loved'),
+    inPlaylistCount > 0 && formatCount(inPlaylistCount, 'is in a playlist', 'are in playlists'),
+  ].filter(Boolean);
+  return clauses.length > 0 ? `${clauses.join(' and ')}.` : '';
+}

@@ -1,0 +1,29 @@
+import { getSongById } from '../library/buildLibrary';
+import { REVIEW_STATUS } from '../library/reviewIndex';
+
+/**
+ * Answers what a comparison needs to know about a song id. `detailsBySongId` holds the fields that
+ * a listing lacks when `needsDetails`, and `isLoved(song)` reports a love that the app knows of.
+ */
+export function createCopyLookup({ library, statuses, detailsBySongId, needsDetails, isLoved }) {
+  const getSongIndex = songId => library.songIndexById.get(songId);
+  const getListedSong = songId => getSongById(library, songId);
+
+  return {
+    getListedSong,
+    getDetailedSong(songId) {
+      const song = { ...getListedSong(songId), ...detailsBySongId.get(songId) };
+      song.loved = Boolean(song.loved) || isLoved(song);
+      return song;
+    },
+    hasDetails: songId => !needsDetails || detailsBySongId.get(songId) !== undefined,
+    getPlaylistCount: songId =>
+      library.playlistIndexesBySongIndex.get(getSongIndex(songId))?.length ?? 0,
+    isKept: songId => statuses[getSongIndex(songId)] === REVIEW_STATUS.keep,
+    /** False for a song that is sorted out or has left the library. */
+    isRemaining(songId) {
+      const songIndex = getSongIndex(songId);
+      return songIndex !== undefined && statuses[songIndex] !== REVIEW_STATUS.sortOut;
+    },
+  };
+}

@@ -1,0 +1,59 @@
+import { StyleSheet, View } from 'react-native';
+import { formatCopyCount, formatLossWarning } from '../components/duplicates/copyLabels';
+import { Banner } from '../components/ui';
+import { formatCount, formatSize } from '../domain/formatting/formatNumbers';
+import { spacing } from '../theme';
+import { Dialog } from './Dialog';
+
+function PlanNotes({ plan }) {
+  const lossWarning = formatLossWarning(plan);
+  const skippedGroups = formatCount(plan.skippedGroupCount, 'group stays', 'groups stay');
+  return (
+    <View style={styles.notes}>
+      {Boolean(lossWarning) && <Banner tone="warning" message={`Of these, ${lossWarning}`} />}
+      {plan.uncheckedCount > 0 && (
+        <Banner message="We haven’t been able to check every copy’s quality, or whether you love it." />
+      )}
+      {plan.skippedGroupCount > 0 && (
+        <Banner message={`${skippedGroups} in the list, because you kept another copy earlier.`} />
+      )}
+    </View>
+  );
+}
+
+function getDialogProps(plan, { onConfirm, onClose }) {
+  if (plan.groupCount === 0) {
+    return {
+      title: 'These need your choice',
+      message: 'In each of these groups you kept another copy earlier, so we’ve left them to you.',
+      actions: [{ label: 'OK', onPress: onClose }],
+    };
+  }
+  const copies = formatCopyCount(plan.pairs.length);
+  return {
+    title: `Keep the best in ${formatCount(plan.groupCount, 'group')}?`,
+    message: `This sorts out ${copies}, about ${formatSize(plan.sizeBytes)}. Other versions aren’t touched, and you review everything first.`,
+    actions: [
+      { label: `Sort out ${copies}`, onPress: onConfirm, testID: 'confirm-bulk-button' },
+      { label: 'Cancel', onPress: onClose, testID: 'cancel-bulk-button' },
+    ],
+    children: <PlanNotes plan={plan} />,
+  };
+}
+
+/** Confirms `plan`, a result of `planBulkResolution`. */
+export function BulkResolutionDialog({ isVisible, plan, onConfirm, onClose }) {
+  return (
+    <Dialog
+      isVisible={isVisible}
+      onClose={onClose}
+      icon="copy"
+      testID="bulk-resolve-dialog"
+      {...getDialogProps(plan, { onConfirm, onClose })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  notes: { gap: spacing.sm },
+});
