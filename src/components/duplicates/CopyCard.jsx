@@ -6,7 +6,7 @@ import { togglePreview } from '../../store/preview/previewThunks';
 import { spacing, useTheme } from '../../theme';
 import { AppText, Button, Card } from '../ui';
 import { CopyArtwork } from './CopyArtwork';
-import { BEST_REASON_LABELS, formatCopyCount, formatCopyWarning } from './copyLabels';
+import { BEST_REASON_LABELS, formatCopyUsage } from './copyLabels';
 
 const MIN_REGULAR_BUTTON_WIDTH = 150;
 
@@ -14,13 +14,10 @@ function getNote(copy, bestReason, isIdentical) {
   if (bestReason) {
     return { text: BEST_REASON_LABELS[bestReason], color: 'keep' };
   }
-  const warning = formatCopyWarning(copy);
-  if (warning) {
-    return { text: warning, color: 'sortOut' };
-  }
   const kindLabel = isIdentical ? 'Extra copy' : 'Other version';
-  const countLabel = copy.copyCount > 1 && formatCopyCount(copy.copyCount);
-  return { text: joinLabels(kindLabel, countLabel), color: 'textSecondary' };
+  return copy.song.loved
+    ? { text: joinLabels(kindLabel, 'Loved'), color: 'sortOut' }
+    : { text: kindLabel, color: 'textSecondary' };
 }
 
 function FactRow({ fact, value, isDeciding }) {
@@ -45,7 +42,7 @@ function FactRow({ fact, value, isDeciding }) {
 
 /**
  * One copy and its Keep button. Only the best copy has a `bestReason`. `versionLabel` is set where
- * the copies' titles or artists differ.
+ * the copy differs from the group's heading.
  */
 export function CopyCard({ copy, facts, versionLabel, bestReason, isIdentical, width, onKeep }) {
   const dispatch = useDispatch();
@@ -54,11 +51,13 @@ export function CopyCard({ copy, facts, versionLabel, bestReason, isIdentical, w
   const previewStatus = useSelector(state => selectPreviewStatus(state, song.id));
   const isBest = Boolean(bestReason);
   const note = getNote(copy, bestReason, isIdentical);
+  const usageLabel = formatCopyUsage(copy);
   const names = [versionLabel, getAlbumLabel(song)].filter(Boolean);
   const spokenLabels = [
     ...names,
     isBest && `Best: ${note.text}`,
-    formatCopyWarning(copy),
+    song.loved && 'Loved',
+    usageLabel,
     ...facts.map(fact => `${fact.label} ${fact.formatValue(copy)}`),
     previewStatus === 'unavailable' && 'Preview unavailable',
   ];
@@ -85,6 +84,11 @@ export function CopyCard({ copy, facts, versionLabel, bestReason, isIdentical, w
           <AppText variant="caption" color={note.color}>
             {note.text}
           </AppText>
+          {Boolean(usageLabel) && (
+            <AppText variant="caption" color={isBest ? 'textSecondary' : 'sortOut'}>
+              {usageLabel}
+            </AppText>
+          )}
         </View>
         <View style={[styles.facts, { borderColor: colors.border }]}>
           {facts.map(fact => (

@@ -16,12 +16,13 @@ import { formatCopyCount, listFacts } from './copyLabels';
 import { CopyRow } from './CopyRow';
 import { PreviewStoreLink } from './PreviewStoreLink';
 
-/** Returns what sets `song` apart from the group's heading, which names `headingSong`. */
-function getDistinguishingLabel(song, headingSong) {
-  const hasOwnTitle = song.title !== headingSong.title;
+/** Returns what sets a copy apart from the group's heading, which names `headingSong`. */
+function getDistinguishingLabel({ song, copyCount }, headingSong, fallbackLabel) {
+  const ownTitle = song.title !== headingSong.title && getTitleLabel(song);
   return joinLabels(
-    getVersionLabel(song.title) ?? (hasOwnTitle && getTitleLabel(song)),
+    getVersionLabel(song.title) || ownTitle || fallbackLabel,
     song.artist !== headingSong.artist && getArtistLabel(song),
+    copyCount > 1 && `1 of ${formatCopyCount(copyCount)}`,
   );
 }
 
@@ -45,6 +46,8 @@ export const DuplicateGroup = memo(function GroupComparison({ group, onKeepOne, 
   // The shortest title is the one without a version tag.
   const headingSong = minBy(songs, song => song.title.length || Infinity);
   const title = getTitleLabel(headingSong);
+  const hasVersionTags = !isIdentical && songs.some(song => getVersionLabel(song.title));
+  const untaggedLabel = hasVersionTags ? 'Standard version' : null;
   const keepAllLabel = songs.length === 2 ? 'Keep both' : `Keep all ${formatInteger(songs.length)}`;
 
   const renderCopy = (copy, width) => (
@@ -52,7 +55,7 @@ export const DuplicateGroup = memo(function GroupComparison({ group, onKeepOne, 
       key={copy.song.id}
       copy={copy}
       facts={facts}
-      versionLabel={getDistinguishingLabel(copy.song, headingSong)}
+      versionLabel={getDistinguishingLabel(copy, headingSong, untaggedLabel)}
       bestReason={copy.song.id === bestSongId ? bestReason : null}
       isIdentical={isIdentical}
       width={width}

@@ -31,10 +31,10 @@ function BulkButton({ isBusy, onPress }) {
 }
 
 export function GroupListHeader({ openGroups, matchKind, onMatchKindChange, bulkResolution }) {
-  const { identical, alternate, extraBytes } = openGroups;
+  const { identical, alternate, extraBytes, hasEstimatedSizes } = openGroups;
   const subtitle = joinLabels(
     formatCount(identical.length + alternate.length, 'group'),
-    extraBytes > 0 && `${formatSize(extraBytes)} of extra copies`,
+    extraBytes > 0 && `${hasEstimatedSizes ? '~' : ''}${formatSize(extraBytes)} of extra copies`,
   );
 
   return (

@@ -47,11 +47,10 @@ export function listFacts(copies, { hasPlayData }) {
   });
 }
 
-/** Names what the user would lose with `copy`, or returns '' when there is nothing. */
-export function formatCopyWarning({ song, playlistCount, isKept }) {
+/** Returns "Kept earlier · In 2 playlists", or '' when neither applies to the copy. */
+export function formatCopyUsage({ playlistCount, isKept }) {
   return joinLabels(
     isKept && 'Kept earlier',
-    song.loved && 'Loved',
     playlistCount > 0 && `In ${formatCount(playlistCount, 'playlist')}`,
   );
 }

@@ -18,9 +18,12 @@ export function useBulkResolution(applyPlan) {
       setStatus('confirming');
     },
     async confirmPlan() {
-      setStatus('busy');
-      await applyPlan(plan);
-      setStatus('idle');
+      // The dialog takes taps while it fades out.
+      if (status === 'confirming') {
+        setStatus('busy');
+        await applyPlan(plan);
+        setStatus('idle');
+      }
     },
     cancelPlan: () => setStatus('idle'),
   };

@@ -5,7 +5,14 @@ import { REVIEW_STATUS } from '../library/reviewIndex';
  * Answers what a comparison needs to know about a song id. `detailsBySongId` holds the fields that
  * a listing lacks when `needsDetails`, and `isLoved(song)` reports a love that the app knows of.
  */
-export function createCopyLookup({ library, statuses, detailsBySongId, needsDetails, isLoved }) {
+export function createCopyLookup({
+  library,
+  statuses,
+  detailsBySongId,
+  needsDetails,
+  keptTogetherIds,
+  isLoved,
+}) {
   const getSongIndex = songId => library.songIndexById.get(songId);
   const getListedSong = songId => getSongById(library, songId);
 
@@ -19,7 +26,9 @@ export function createCopyLookup({ library, statuses, detailsBySongId, needsDeta
     hasDetails: songId => !needsDetails || detailsBySongId.get(songId) !== undefined,
     getPlaylistCount: songId =>
       library.playlistIndexesBySongIndex.get(getSongIndex(songId))?.length ?? 0,
-    isKept: songId => statuses[getSongIndex(songId)] === REVIEW_STATUS.keep,
+    /** True after a keep decision, and after "Keep both". */
+    isKept: songId =>
+      statuses[getSongIndex(songId)] === REVIEW_STATUS.keep || keptTogetherIds.has(songId),
     /** False for a song that is sorted out or has left the library. */
     isRemaining(songId) {
       const songIndex = getSongIndex(songId);

@@ -18,7 +18,7 @@ function listIdsBestFirst(songIds, lookup) {
 }
 
 /**
- * Resolves to `{ groups, songIds }`: the groups in order of title, and the Set of their songs.
+ * Resolves to `{ groups, groupIds, songIds }`: the groups in order of title, and two Sets of ids.
  * A group is `{ id, matchKind, members }`. A member is the array of song ids behind one card: one
  * copy in an identical group, and every copy of one recording in an alternate group.
  *
@@ -27,6 +27,7 @@ function listIdsBestFirst(songIds, lookup) {
 export async function findComparisonGroups(songs, lookup, onProgress) {
   const duplicateGroups = await findDuplicateGroups(songs, { onProgress });
   const copyIdsBySongId = new Map();
+  const groupIds = new Set();
   const songIds = new Set();
   const entries = [];
 
@@ -40,11 +41,12 @@ export async function findComparisonGroups(songs, lookup, onProgress) {
         copyIdsBySongId.set(songId, orderedIds);
       }
     });
+    groupIds.add(id);
     const sortKey = lookup.getListedSong(orderedIds[0]).title.toLowerCase();
     entries.push({ sortKey, group: { id, matchKind, members } });
   }
 
   await forEachInSlices(duplicateGroups, addGroup, GROUPS_PER_CHECK);
   const sortedEntries = await sortInSlices(entries, compareEntries);
-  return Object.freeze({ groups: sortedEntries.map(entry => entry.group), songIds });
+  return Object.freeze({ groups: sortedEntries.map(entry => entry.group), groupIds, songIds });
 }

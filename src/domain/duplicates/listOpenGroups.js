@@ -1,4 +1,4 @@
-import { getSongSizeBytes } from '../songSize';
+import { getSongSizeBytes, isSizeEstimated } from '../songSize';
 import { forEachInSlices } from '../timeSlicing';
 import { appendToMap } from './collections';
 
@@ -27,7 +27,13 @@ async function createKeptGroupMatcher(keptGroups) {
  */
 export async function listOpenGroups(groups, lookup, keptGroups) {
   const isKeptTogether = await createKeptGroupMatcher(keptGroups);
-  const openGroups = { identical: [], alternate: [], extraBytes: 0, keptGroupCount: 0 };
+  const openGroups = {
+    identical: [],
+    alternate: [],
+    extraBytes: 0,
+    hasEstimatedSizes: false,
+    keptGroupCount: 0,
+  };
 
   await forEachInSlices(groups, group => {
     const members = group.members.filter(songIds => songIds.some(lookup.isRemaining));
@@ -41,7 +47,9 @@ export async function listOpenGroups(groups, lookup, keptGroups) {
     openGroups[group.matchKind].push(group);
     if (group.matchKind === 'identical') {
       members.slice(1).forEach(([songId]) => {
-        openGroups.extraBytes += getSongSizeBytes(lookup.getListedSong(songId));
+        const song = lookup.getListedSong(songId);
+        openGroups.extraBytes += getSongSizeBytes(song);
+        openGroups.hasEstimatedSizes ||= isSizeEstimated(song);
       });
     }
   });

@@ -23,20 +23,24 @@ export function selectDuplicateGroupCount(state) {
   return openGroups && openGroups.identical.length + openGroups.alternate.length;
 }
 
+const selectKeptTogetherIds = createSelector([selectKeptGroups], groups => new Set(groups.flat()));
+
 export const selectCopyLookup = createSelector(
   [
     selectLibrary,
     state => selectReviewIndex(state).statuses,
     selectCopyDetails,
     selectUsesCatalog,
+    selectKeptTogetherIds,
     state => state.songDetails,
   ],
-  (library, statuses, detailsBySongId, needsDetails, songDetails) =>
+  (library, statuses, detailsBySongId, needsDetails, keptTogetherIds, songDetails) =>
     createCopyLookup({
       library,
       statuses,
       detailsBySongId,
       needsDetails,
+      keptTogetherIds,
       isLoved: song => selectIsLoved({ songDetails }, song),
     }),
 );

@@ -3,11 +3,10 @@ import { setPendingResult, setResult } from './duplicatesSlice';
 import { refreshOpenGroups } from './openGroupThunks';
 
 function haveSameGroups(left, right) {
-  if (left.groups.length !== right.groups.length) {
-    return false;
-  }
-  const leftIds = new Set(left.groups.map(group => group.id));
-  return right.groups.every(group => leftIds.has(group.id));
+  return (
+    left.groups.length === right.groups.length &&
+    right.groups.every(group => left.groupIds.has(group.id))
+  );
 }
 
 function showResult(result) {
