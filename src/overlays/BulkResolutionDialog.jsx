@@ -1,15 +1,13 @@
-import { StyleSheet, View } from 'react-native';
 import { formatCopyCount, formatLossWarning } from '../components/duplicates/copyLabels';
 import { Banner } from '../components/ui';
 import { formatCount, formatSize } from '../domain/formatting/formatNumbers';
-import { spacing } from '../theme';
 import { Dialog } from './Dialog';
 
 function PlanNotes({ plan }) {
   const lossWarning = formatLossWarning(plan);
   const skippedGroups = formatCount(plan.skippedGroupCount, 'group stays', 'groups stay');
   return (
-    <View style={styles.notes}>
+    <>
       {Boolean(lossWarning) && <Banner tone="warning" message={`Of these, ${lossWarning}`} />}
       {plan.uncheckedCount > 0 && (
         <Banner message="We haven’t been able to check every copy’s quality, or whether you love it." />
@@ -17,7 +15,7 @@ function PlanNotes({ plan }) {
       {plan.skippedGroupCount > 0 && (
         <Banner message={`${skippedGroups} in the list, because you kept another copy earlier.`} />
       )}
-    </View>
+    </>
   );
 }
 
@@ -53,7 +51,3 @@ export function BulkResolutionDialog({ isVisible, plan, onConfirm, onClose }) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  notes: { gap: spacing.sm },
-});

@@ -1,4 +1,4 @@
-import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { selectDecision } from '../../src/store/decisions/decisionSelectors';
 import { selectPreview } from '../../src/store/preview/previewSlice';
 import { createCopy, createIsrcPair, createLiveCopy } from '../support/duplicateFixtures';
@@ -88,6 +88,16 @@ test('previews a copy when its card is pressed', async () => {
   );
 });
 
+test('ignores a second tap that lands on the next group', async () => {
+  const nextPair = ['c', 'd'].map(id => createCopy(id, { title: 'Lamplight' }));
+  const { getDecision } = await renderDuplicates({ songs: [...createPair(), ...nextPair] });
+  const buttons = await screen.findAllByTestId('keep-best-copy-button');
+
+  await act(async () => buttons.forEach(button => fireEvent.press(button)));
+
+  expect(['b', 'd'].map(songId => getDecision(songId)?.type)).toEqual(['sortOut', undefined]);
+});
+
 test('returns the group on Undo', async () => {
   await renderDuplicates();
   await pressElement('keep-best-copy-button');
@@ -142,5 +152,5 @@ test('leads to the Paywall when isPro is false', async () => {
 
   await pressElement('unlock-duplicates-button');
 
-  expect(await screen.findByTestId('paywall-screen')).toBeOnTheScreen();
+  expect(await screen.findByTestId('paywall')).toBeOnTheScreen();
 });

@@ -1,14 +1,13 @@
 import { minBy } from 'lodash-es';
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { compareCopies } from '../../domain/duplicates/compareCopies';
 import { getVersionLabel } from '../../domain/duplicates/parseTitle';
 import { formatCount, formatInteger } from '../../domain/formatting/formatNumbers';
 import { getArtistLabel, getTitleLabel, joinLabels } from '../../domain/formatting/songLabels';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { selectCapabilities } from '../../store/app/appSelectors';
-import { selectCopyLookup } from '../../store/duplicates/duplicateSelectors';
+import { createComparisonSelector } from '../../store/duplicates/duplicateSelectors';
 import { spacing } from '../../theme';
 import { AppText, Button } from '../ui';
 import { CopyCard } from './CopyCard';
@@ -16,14 +15,22 @@ import { formatCopyCount, listFacts } from './copyLabels';
 import { CopyRow } from './CopyRow';
 import { PreviewStoreLink } from './PreviewStoreLink';
 
-/** Returns what sets a copy apart from the group's heading, which names `headingSong`. */
-function getDistinguishingLabel({ song, copyCount }, headingSong, fallbackLabel) {
-  const ownTitle = song.title !== headingSong.title && getTitleLabel(song);
-  return joinLabels(
-    getVersionLabel(song.title) || ownTitle || fallbackLabel,
-    song.artist !== headingSong.artist && getArtistLabel(song),
-    copyCount > 1 && `1 of ${formatCopyCount(copyCount)}`,
-  );
+/** Returns `getLabel(song)`: what sets a song apart from the others and from `headingSong`. */
+function createVersionLabeler(songs, headingSong, isIdentical) {
+  const haveSameTitle = songs.every(song => song.title === headingSong.title);
+  const hasVersionTags = !isIdentical && songs.some(song => getVersionLabel(song.title));
+
+  function getTitleDifference(song) {
+    const untaggedLabel = hasVersionTags ? 'Standard version' : null;
+    const ownTitle = song.title === headingSong.title ? null : getTitleLabel(song);
+    return getVersionLabel(song.title) ?? ownTitle ?? untaggedLabel;
+  }
+
+  return song =>
+    joinLabels(
+      !haveSameTitle && getTitleDifference(song),
+      song.artist !== headingSong.artist && getArtistLabel(song),
+    );
 }
 
 function formatKindLabel(isIdentical, copyCount) {
@@ -35,7 +42,7 @@ function formatKindLabel(isIdentical, copyCount) {
 
 export const DuplicateGroup = memo(function GroupComparison({ group, onKeepOne, onKeepAll }) {
   const capabilities = useSelector(selectCapabilities);
-  const comparison = compareCopies(group, useFocusedSelector(selectCopyLookup));
+  const comparison = useFocusedSelector(useMemo(() => createComparisonSelector(group), [group]));
   if (!comparison) {
     return null;
   }
@@ -46,8 +53,7 @@ export const DuplicateGroup = memo(function GroupComparison({ group, onKeepOne, 
   // The shortest title is the one without a version tag.
   const headingSong = minBy(songs, song => song.title.length || Infinity);
   const title = getTitleLabel(headingSong);
-  const hasVersionTags = !isIdentical && songs.some(song => getVersionLabel(song.title));
-  const untaggedLabel = hasVersionTags ? 'Standard version' : null;
+  const getCopyLabel = createVersionLabeler(songs, headingSong, isIdentical);
   const keepAllLabel = songs.length === 2 ? 'Keep both' : `Keep all ${formatInteger(songs.length)}`;
 
   const renderCopy = (copy, width) => (
@@ -55,7 +61,7 @@ export const DuplicateGroup = memo(function GroupComparison({ group, onKeepOne, 
       key={copy.song.id}
       copy={copy}
       facts={facts}
-      versionLabel={getDistinguishingLabel(copy, headingSong, untaggedLabel)}
+      versionLabel={getCopyLabel(copy.song)}
       bestReason={copy.song.id === bestSongId ? bestReason : null}
       isIdentical={isIdentical}
       width={width}
@@ -76,7 +82,7 @@ export const DuplicateGroup = memo(function GroupComparison({ group, onKeepOne, 
         </View>
         <PreviewStoreLink songs={songs} />
       </View>
-      <CopyRow key={group.id} copies={copies} renderCopy={renderCopy} />
+      <CopyRow copies={copies} renderCopy={renderCopy} />
       <Button
         variant="text"
         label={keepAllLabel}

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
+import { FlatList } from 'react-native';
 import { EmptyState } from '../ui';
 import { DuplicateGroup } from './DuplicateGroup';
 import { GroupListHeader } from './GroupListHeader';
@@ -17,8 +17,8 @@ const EMPTY_SECTIONS = {
   },
 };
 
-// Anchoring to the first visible group would scroll the list when that group is resolved.
-const NO_ANCHORING = { disabled: true };
+// One group nearly fills the screen, so the default batches would render ten screens at once.
+const WINDOW_PROPS = { initialNumToRender: 2, maxToRenderPerBatch: 1, windowSize: 5 };
 
 const getGroupId = group => group.id;
 
@@ -36,11 +36,11 @@ export function GroupList({ openGroups, actions, bulkResolution, footer, padding
   );
 
   return (
-    <FlashList
+    <FlatList
       data={openGroups[matchKind]}
       keyExtractor={getGroupId}
       renderItem={renderGroup}
-      maintainVisibleContentPosition={NO_ANCHORING}
+      {...WINDOW_PROPS}
       contentContainerStyle={{ paddingBottom }}
       ListHeaderComponent={
         <GroupListHeader

@@ -47,15 +47,16 @@ export function listFacts(copies, { hasPlayData }) {
   });
 }
 
-/** Returns "Kept earlier · In 2 playlists", or '' when neither applies to the copy. */
-export function formatCopyUsage({ playlistCount, isKept }) {
+export const formatCopyCount = count => formatCount(count, 'copy', 'copies');
+
+/** Returns "Kept earlier · In 2 playlists", or '' when nothing applies to the copy. */
+export function formatCopyUsage({ playlistCount, isKept, copyCount }) {
   return joinLabels(
     isKept && 'Kept earlier',
     playlistCount > 0 && `In ${formatCount(playlistCount, 'playlist')}`,
+    copyCount > 1 && `1 of ${formatCopyCount(copyCount)}`,
   );
 }
-
-export const formatCopyCount = count => formatCount(count, 'copy', 'copies');
 
 /** Returns "1 is loved and 2 are in playlists.", or '' when both counts are 0. */
 export function formatLossWarning({ lovedCount, inPlaylistCount }) {

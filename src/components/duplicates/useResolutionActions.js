@@ -1,4 +1,3 @@
-import { throttle } from 'lodash-es';
 import { useMemo } from 'react';
 import { useStore } from 'react-redux';
 import { useServices } from '../../hooks/useServices';
@@ -22,8 +21,23 @@ const DOUBLE_TAP_INTERVAL_MS = 400;
 
 const listSongIds = copies => copies.map(copy => copy.song.id);
 
+function createDoubleTapGuard() {
+  let isBlocked = false;
+  return async action => {
+    if (isBlocked) {
+      return;
+    }
+    isBlocked = true;
+    try {
+      await action();
+    } finally {
+      setTimeout(() => (isBlocked = false), DOUBLE_TAP_INTERVAL_MS);
+    }
+  };
+}
+
 function createActions({ store: { dispatch, getState }, haptics, showSnackbar }) {
-  const runSingleTap = throttle(action => action(), DOUBLE_TAP_INTERVAL_MS, { trailing: false });
+  const runSingleTap = createDoubleTapGuard();
 
   function offerUndo(message, undoAction) {
     dispatch(stopPreview());

@@ -1,4 +1,6 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { isEqual } from 'lodash-es';
+import { compareCopies } from '../../domain/duplicates/compareCopies';
 import { createCopyLookup } from '../../domain/duplicates/copyLookup';
 import { selectCapabilities } from '../app/appSelectors';
 import { selectLibrary, selectReviewIndex } from '../library/librarySelectors';
@@ -44,3 +46,11 @@ export const selectCopyLookup = createSelector(
       isLoved: song => selectIsLoved({ songDetails }, song),
     }),
 );
+
+/** The comparison keeps its identity across decisions on other groups, so its cards do not render. */
+export function createComparisonSelector(group) {
+  return createSelector([selectCopyLookup], lookup => compareCopies(group, lookup), {
+    memoize: lruMemoize,
+    memoizeOptions: { resultEqualityCheck: isEqual },
+  });
+}
