@@ -1,3 +1,7 @@
+import { ACHIEVEMENTS_RECORD, setAchievementsRecord } from './achievementsSlice';
+
 export function loadAchievementsRecord() {
-  return () => {};
+  return (dispatch, getState, { storage }) => {
+    dispatch(setAchievementsRecord(storage.recordStorage.readRecord(ACHIEVEMENTS_RECORD)));
+  };
 }

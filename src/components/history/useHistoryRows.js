@@ -1,0 +1,18 @@
+import { useCallback } from 'react';
+import { buildHistory } from '../../domain/history/buildHistory';
+import { listHistoryRows } from '../../domain/history/listHistoryRows';
+import { useAsyncResult } from '../../hooks/useAsyncResult';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
+import { selectLedger } from '../../store/decisions/decisionSelectors';
+
+/** Returns the rows that match `filter`, or undefined until they have been built once. */
+export function useHistoryRows(filter) {
+  const committed = useFocusedSelector(state => selectLedger(state).committed);
+  const { value: entries } = useAsyncResult(
+    useCallback(() => buildHistory(committed), [committed]),
+  );
+  const { value: rows } = useAsyncResult(
+    useCallback(async () => entries && listHistoryRows(entries, filter), [entries, filter]),
+  );
+  return rows;
+}

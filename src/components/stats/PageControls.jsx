@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
+import { AppText, IconButton } from '../ui';
+
+/** Steps through time. Page 0 is the latest. `name` prefixes the test IDs. */
+export function PageControls({ name, title, subtitle, unit, pageIndex, hasEarlierPage, onChange }) {
+  return (
+    <View style={styles.row}>
+      <View accessible aria-live="polite" style={styles.texts} testID={`${name}-readout`}>
+        <AppText variant="row">{title}</AppText>
+        <AppText variant="caption" color="textSecondary" isTabular>
+          {subtitle}
+        </AppText>
+      </View>
+      <IconButton
+        icon="chevronLeft"
+        iconSize={18}
+        label={`Earlier ${unit}`}
+        disabled={!hasEarlierPage}
+        onPress={() => onChange(pageIndex + 1)}
+        testID={`${name}-earlier`}
+      />
+      <IconButton
+        icon="chevronRight"
+        iconSize={18}
+        label={`Later ${unit}`}
+        disabled={pageIndex === 0}
+        onPress={() => onChange(pageIndex - 1)}
+        testID={`${name}-later`}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,17 @@
+import { formatInteger } from './formatNumbers';
+import { joinLabels } from './songLabels';
+
+const COUNT_LABELS = {
+  sortOut: 'sorted out',
+  keep: 'kept',
+  bookmark: 'bookmarked',
+  pending: 'pending',
+};
+
+/** Returns "3 sorted out · 12 kept", without the counts that are zero or missing. */
+export function formatDecisionCounts(counts) {
+  const parts = Object.entries(COUNT_LABELS)
+    .filter(([name]) => counts[name] > 0)
+    .map(([name, label]) => `${formatInteger(counts[name])} ${label}`);
+  return joinLabels(...parts) || 'No decisions';
+}

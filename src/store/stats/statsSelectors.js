@@ -1,0 +1,35 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { sum } from 'lodash-es';
+import { getDayNumber } from '../../domain/stats/dayNumbers';
+import { selectToday } from '../app/appSelectors';
+import {
+  selectDecisionTotals,
+  selectLedger,
+  selectOpenCount,
+} from '../decisions/decisionSelectors';
+import { selectIsPro } from '../entitlement/entitlementSlice';
+import { selectUnreviewedCount } from '../library/librarySelectors';
+import { selectActiveDates } from '../usage/usageSelectors';
+
+export const selectTodayNumber = state => getDayNumber(selectToday(state));
+
+export const selectCommittedCount = state =>
+  sum(Object.values(selectDecisionTotals(state).committedCounts));
+
+/** Counts from the decisions rather than the library, so deleting a sorted-out song changes nothing. */
+export const selectReviewedCount = state => selectCommittedCount(state) + selectOpenCount(state);
+
+/** 0 to 1. */
+export function selectReviewedShare(state) {
+  const reviewedCount = selectReviewedCount(state);
+  return reviewedCount === 0 ? 0 : reviewedCount / (reviewedCount + selectUnreviewedCount(state));
+}
+
+/** The input of `buildDetailedStats`, or null without Pro. */
+export const selectDetailedStatsLedger = state => (selectIsPro(state) ? selectLedger(state) : null);
+
+/** The streak calendar's Set of day numbers, or null without Pro. */
+export const selectCalendarDays = createSelector(
+  [selectIsPro, selectActiveDates],
+  (isPro, activeDates) => (isPro ? new Set(activeDates.map(getDayNumber)) : null),
+);
