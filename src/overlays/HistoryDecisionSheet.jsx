@@ -33,7 +33,7 @@ function getExplanation(decision, song) {
       : 'This song has left your library. It still counts in your stats.';
   }
   return isInSortOutPlaylist(decision)
-    ? 'Changed your mind? Take the song out of the playlist in your music app first. It then leaves the GB freed.'
+    ? 'Changed your mind? First take the song out of the playlist in your music app. Its size then comes off your GB freed.'
     : 'Changed your mind? The song can go back among those still to sort.';
 }
 

@@ -27,7 +27,13 @@ export function StatsScreen() {
         <FadeInView style={styles.content}>
           <ScreenTitle title="Your progress" />
           <SummaryCard />
-          {detailedStats && <ActivityCard countsByDay={detailedStats.countsByDay} />}
+          {detailedStats && (
+            <ActivityCard
+              page={detailedStats.activityPage}
+              range={detailedStats.activityRange}
+              onRangeChange={detailedStats.setActivityRange}
+            />
+          )}
           <StreakCard />
           <StatsLinks />
           <StorageCard />

@@ -44,6 +44,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 14, paddingVertical: spacing.md },
   texts: { flex: 1 },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: spacing.xs },
-  progress: { flexWrap: 'wrap', columnGap: spacing.md },
+  progress: { flexWrap: 'wrap', gap: spacing.sm },
   progressBar: { flexGrow: 1, minWidth: 48 },
 });

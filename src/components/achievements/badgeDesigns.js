@@ -144,7 +144,7 @@ export const BADGE_DESIGNS = {
     ],
   },
   months12: {
-    palette: 'cobalt',
+    palette: 'plum',
     layers: [
       fill('highlight', ...listRingPoints(12, () => 18).map(([x, y]) => circle(x, y, 2.3))),
       fill('primary', star(5, 12, 5.2)),

@@ -2,8 +2,9 @@ import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import { DECIDED_LABELS, getArtistLabel, joinLabels } from '../../domain/formatting/songLabels';
 import { selectSongById } from '../../store/library/librarySelectors';
+import { DECISION_ICONS } from '../song/decisionIcons';
 import { SongListItem } from '../song/SongListItem';
-import { DECISION_ICONS, getLibraryNote, getOriginLabel } from './historyLabels';
+import { getLibraryNote, getOriginLabel } from './historyLabels';
 
 export const HistoryListItem = memo(function DecisionRow({ decision, onPress }) {
   const { type, songId, songSnapshot } = decision;

@@ -1,7 +1,5 @@
 import { NOT_IN_LIBRARY } from '../../domain/decisions/decision';
 
-export const DECISION_ICONS = { sortOut: 'archive', keep: 'check', bookmark: 'bookmark' };
-
 const ORIGIN_LABELS = {
   phone: 'On this phone',
   batch: 'In a batch',

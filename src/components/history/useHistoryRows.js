@@ -8,11 +8,11 @@ import { selectLedger } from '../../store/decisions/decisionSelectors';
 /** Returns the rows that match `filter`, or undefined until they have been built once. */
 export function useHistoryRows(filter) {
   const committed = useFocusedSelector(state => selectLedger(state).committed);
-  const { value: entries } = useAsyncResult(
+  const { value: history } = useAsyncResult(
     useCallback(() => buildHistory(committed), [committed]),
   );
   const { value: rows } = useAsyncResult(
-    useCallback(async () => entries && listHistoryRows(entries, filter), [entries, filter]),
+    useCallback(async () => history && listHistoryRows(history, filter), [history, filter]),
   );
   return rows;
 }

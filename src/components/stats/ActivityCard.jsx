@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { formatDayRange } from '../../domain/formatting/formatDays';
 import { formatDecisionCounts } from '../../domain/formatting/formatDecisionCounts';
-import { addUpCounts, getActivityPage } from '../../domain/stats/activityPages';
 import { selectTodayNumber } from '../../store/stats/statsSelectors';
 import { spacing } from '../../theme';
 import { Chip, Skeleton } from '../ui';
@@ -16,18 +15,14 @@ import { StatsCard } from './StatsCard';
 const PERIOD_LABELS = { day: 'Days', week: 'Weeks' };
 const CONTENT_HEIGHT = 262;
 
-function ActivityPages({ countsByDay, period }) {
+const getBarKey = bar => `${bar.firstDay}-${bar.lastDay}`;
+
+function ActivityPage({ page, range, onRangeChange }) {
   const todayNumber = useSelector(selectTodayNumber);
-  const [pageIndex, setPageIndex] = useState(0);
-  const [selectedDay, setSelectedDay] = useState(null);
-  const { bars, hasEarlierPage } = getActivityPage({ countsByDay, todayNumber, period, pageIndex });
-  const selectedBar = bars.find(bar => bar.firstDay === selectedDay);
-  const pageTotals = {
-    firstDay: bars[0].firstDay,
-    lastDay: bars[bars.length - 1].lastDay,
-    ...addUpCounts(bars),
-  };
-  const readout = selectedBar ?? pageTotals;
+  const [selectedKey, setSelectedKey] = useState(null);
+  const { bars, summary, hasEarlierPage } = page;
+  const selectedBar = bars.find(bar => getBarKey(bar) === selectedKey);
+  const readout = selectedBar ?? summary;
 
   return (
     <>
@@ -35,34 +30,36 @@ function ActivityPages({ countsByDay, period }) {
         name="activity"
         title={formatDayRange(readout, todayNumber)}
         subtitle={formatDecisionCounts(readout)}
-        unit={`${period}s`}
-        pageIndex={pageIndex}
+        unit={`${range.period}s`}
+        pageIndex={range.pageIndex}
         hasEarlierPage={hasEarlierPage}
-        onChange={setPageIndex}
+        onChange={pageIndex => onRangeChange({ ...range, pageIndex })}
       />
       <ActivityChart
         bars={bars}
         selectedBar={selectedBar}
         todayNumber={todayNumber}
-        onBarPress={bar => setSelectedDay(bar === selectedBar ? null : bar.firstDay)}
+        emptyMessage={
+          hasEarlierPage ? 'Nothing sorted in this period' : 'Each day that you sort adds a bar'
+        }
+        onBarPress={bar => setSelectedKey(bar === selectedBar ? null : getBarKey(bar))}
       />
-      <ChartLegend series={pageTotals.pending > 0 ? ACTIVITY_SERIES : COMMITTED_SERIES} />
+      <ChartLegend series={summary.pending > 0 ? ACTIVITY_SERIES : COMMITTED_SERIES} />
     </>
   );
 }
 
-/** `countsByDay` is undefined while it loads. */
-export function ActivityCard({ countsByDay }) {
-  const [period, setPeriod] = useState('day');
+/** `range` is `{ period, pageIndex }`. `page` is undefined while it first loads. */
+export function ActivityCard({ page, range, onRangeChange }) {
   const periodChips = (
     <View style={styles.chips}>
-      {Object.entries(PERIOD_LABELS).map(([name, label]) => (
+      {Object.entries(PERIOD_LABELS).map(([period, label]) => (
         <Chip
-          key={name}
+          key={period}
           label={label}
-          isSelected={name === period}
-          onPress={() => setPeriod(name)}
-          testID={`activity-period-${name}`}
+          isSelected={period === range.period}
+          onPress={() => onRangeChange({ period, pageIndex: 0 })}
+          testID={`activity-period-${period}`}
         />
       ))}
     </View>
@@ -70,8 +67,8 @@ export function ActivityCard({ countsByDay }) {
 
   return (
     <StatsCard title="Activity" controls={periodChips} testID="stats-activity">
-      {countsByDay ? (
-        <ActivityPages key={period} countsByDay={countsByDay} period={period} />
+      {page ? (
+        <ActivityPage page={page} range={range} onRangeChange={onRangeChange} />
       ) : (
         <Skeleton height={CONTENT_HEIGHT} />
       )}

@@ -66,7 +66,7 @@ function BarCanvas({ layouts, width, selectedIndex }) {
 }
 
 /** Each column is a button whose label is the text equivalent of its bar. */
-export function ActivityChart({ bars, selectedBar, todayNumber, onBarPress }) {
+export function ActivityChart({ bars, selectedBar, todayNumber, emptyMessage, onBarPress }) {
   const [width, setWidth] = useState(0);
   const layouts = layOutBars(bars);
 
@@ -74,6 +74,16 @@ export function ActivityChart({ bars, selectedBar, todayNumber, onBarPress }) {
     <View style={styles.chart} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
       {width > 0 && (
         <BarCanvas layouts={layouts} width={width} selectedIndex={bars.indexOf(selectedBar)} />
+      )}
+      {bars.every(bar => bar.total === 0) && (
+        <AppText
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={1.5}
+          style={styles.emptyMessage}
+        >
+          {emptyMessage}
+        </AppText>
       )}
       {bars.map((bar, index) => {
         const isSelected = bar === selectedBar;
@@ -114,6 +124,7 @@ export function ActivityChart({ bars, selectedBar, todayNumber, onBarPress }) {
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row', marginHorizontal: -spacing.sm },
   canvasFrame: { position: 'absolute', pointerEvents: 'none' },
+  emptyMessage: { position: 'absolute', top: PLOT_HEIGHT / 3, left: 0, right: 0 },
   column: { flex: 1 },
   plot: { height: PLOT_HEIGHT, justifyContent: 'flex-end', marginBottom: 6 },
 });

@@ -9,11 +9,11 @@ import { StreakCalendar } from './StreakCalendar';
 
 function getStreakMessage(streak, isActiveToday) {
   if (isActiveToday) {
-    return 'Today counts. Come back tomorrow to add a day.';
+    return 'Today counts. See you tomorrow.';
   }
   return streak.current > 0
-    ? 'Keep or sort out one song today to carry it on.'
-    : 'Keep or sort out one song to start a streak.';
+    ? 'Sort one song today to carry it on.'
+    : 'Sort one song to start a streak.';
 }
 
 export function StreakCard() {

@@ -1,14 +1,25 @@
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
+import { useSelector } from 'react-redux';
 import { buildDetailedStats } from '../../domain/stats/buildDetailedStats';
 import { useAsyncResult } from '../../hooks/useAsyncResult';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
-import { selectDetailedStatsLedger } from '../../store/stats/statsSelectors';
+import { selectDetailedStatsLedger, selectTodayNumber } from '../../store/stats/statsSelectors';
 
-/** Returns null without Pro, and an empty object until the first result of `buildDetailedStats`. */
+const INITIAL_ACTIVITY_RANGE = { period: 'day', pageIndex: 0 };
+
+/**
+ * Returns null without Pro. With it, returns `activityRange`, its setter and, once they have
+ * loaded, the fields of `buildDetailedStats`.
+ */
 export function useDetailedStats() {
   const ledger = useFocusedSelector(selectDetailedStatsLedger);
-  const { value } = useAsyncResult(
-    useCallback(async () => ledger && buildDetailedStats(ledger), [ledger]),
+  const todayNumber = useSelector(selectTodayNumber);
+  const [activityRange, setActivityRange] = useState(INITIAL_ACTIVITY_RANGE);
+  const { value: stats } = useAsyncResult(
+    useCallback(
+      async () => ledger && buildDetailedStats(ledger, { ...activityRange, todayNumber }),
+      [activityRange, ledger, todayNumber],
+    ),
   );
-  return ledger && (value ?? {});
+  return ledger && { ...stats, activityRange, setActivityRange };
 }

@@ -16,7 +16,7 @@ const GOAL_FORMATTERS = {
   freedBytes: target => `Sort out ${formatWholeGigabytes(target)} of music`,
   longestStreak: target => `Sort on ${formatCount(target, 'day')} in a row`,
   finishedMonthCount: target => `Finish ${formatCount(target, 'month')}`,
-  resolvedDuplicateCount: target => `Resolve ${formatCount(target, 'set')} of duplicates`,
+  resolvedDuplicateCount: target => `Sort out ${formatCount(target, 'extra copy', 'extra copies')}`,
 };
 
 export function formatAchievementGoal({ metric, target }) {

@@ -4,23 +4,26 @@ import { createDayNumberResolver } from '../stats/dayNumbers';
 import { forEachInSlices } from '../timeSlicing';
 
 function compareNewestFirst(left, right) {
-  return right.createdAt - left.createdAt || (left.songId < right.songId ? -1 : 1);
+  return (
+    left.isRestored - right.isRestored ||
+    right.createdAt - left.createdAt ||
+    (left.songId < right.songId ? -1 : 1)
+  );
 }
 
 /**
- * Resolves to the `committed` decisions of a ledger as `{ decision, dayNumber }` entries, newest
- * first. Restored decisions have no real date, so they come last with a null `dayNumber`.
+ * Resolves to the `committed` decisions of a ledger as `{ decision, dayNumber }` `entries`, newest
+ * first, and their `snapshots` for search. Restored decisions have no real date, so they come last
+ * with a null `dayNumber`.
  */
 export async function buildHistory(committed) {
   const resolveDayNumber = createDayNumberResolver();
-  const datedEntries = [];
-  const restoredEntries = [];
+  const entries = [];
+  const snapshots = [];
   await forEachInSlices(await sortInSlices(listValues(committed), compareNewestFirst), decision => {
-    if (decision.isRestored) {
-      restoredEntries.push({ decision, dayNumber: null });
-    } else {
-      datedEntries.push({ decision, dayNumber: resolveDayNumber(decision.createdAt) });
-    }
+    const dayNumber = decision.isRestored ? null : resolveDayNumber(decision.createdAt);
+    entries.push({ decision, dayNumber });
+    snapshots.push(decision.songSnapshot);
   });
-  return datedEntries.concat(restoredEntries);
+  return { entries, snapshots };
 }

@@ -1,32 +1,22 @@
-import { foldText } from '../text/foldText';
+import { range } from 'lodash-es';
+import { searchSongs } from '../songList/searchSongs';
 import { forEachInSlices } from '../timeSlicing';
 
-const searchTextBySnapshot = new WeakMap();
-
-function getSearchText(snapshot) {
-  let searchText = searchTextBySnapshot.get(snapshot);
-  if (searchText === undefined) {
-    searchText = foldText(`${snapshot.title} ${snapshot.artist} ${snapshot.album}`);
-    searchTextBySnapshot.set(snapshot, searchText);
-  }
-  return searchText;
-}
-
 /**
- * Resolves to the entries of `buildHistory` that match every word of `query` and, unless it is
- * null, `type`. Each day starts with a `{ dayNumber, counts }` row.
+ * Resolves to the entries of a `buildHistory` result that match `query` and, unless it is null,
+ * `type`. Each day starts with a `{ dayNumber, counts }` row.
  */
-export async function listHistoryRows(entries, { query, type }) {
-  const words = foldText(query).split(/\s+/).filter(Boolean);
-  const isMatch = decision =>
-    (type === null || decision.type === type) &&
-    words.every(word => getSearchText(decision.songSnapshot).includes(word));
-
+export async function listHistoryRows({ entries, snapshots }, { query, type }) {
+  const entryIndexes = await searchSongs({
+    songs: snapshots,
+    songIndexes: range(entries.length),
+    query,
+  });
   const rows = [];
   let dayRow = null;
-  await forEachInSlices(entries, entry => {
-    const { decision, dayNumber } = entry;
-    if (!isMatch(decision)) {
+  await forEachInSlices(entryIndexes, entryIndex => {
+    const { decision, dayNumber } = entries[entryIndex];
+    if (type !== null && decision.type !== type) {
       return;
     }
     if (dayRow?.dayNumber !== dayNumber) {
@@ -34,7 +24,7 @@ export async function listHistoryRows(entries, { query, type }) {
       rows.push(dayRow);
     }
     dayRow.counts[decision.type] += 1;
-    rows.push(entry);
+    rows.push(entries[entryIndex]);
   });
   return rows;
 }

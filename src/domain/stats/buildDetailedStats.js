@@ -1,9 +1,8 @@
 import { groupBy, maxBy, orderBy, sumBy, uniqBy } from 'lodash-es';
-import { listDecisions } from '../decisions/decisionLedger';
 import { getDecade } from '../filters/decades';
 import { getGenreKey, UNKNOWN_GENRE_KEY } from '../filters/genres';
-import { forEachInSlices } from '../timeSlicing';
-import { createDayNumberResolver } from './dayNumbers';
+import { createActivityCounter } from './createActivityCounter';
+import { forEachValueInSlices } from './forEachValueInSlices';
 
 // A control character that no genre name contains.
 const GENRE_SEPARATOR = '\u001f';
@@ -11,7 +10,7 @@ const GENRE_SEPARATOR = '\u001f';
 function getCounts(countsByKey, key) {
   let counts = countsByKey.get(key);
   if (counts === undefined) {
-    counts = { sortOut: 0, keep: 0, pending: 0 };
+    counts = { sortOut: 0, keep: 0 };
     countsByKey.set(key, counts);
   }
   return counts;
@@ -59,33 +58,38 @@ function listDecades(countsByYear) {
 }
 
 /**
- * Resolves to the data of every chart. `countsByDay` maps a day number to the decisions made that
- * day. `genres` and `decades` count committed decisions, and end with the unknown one.
+ * Resolves to the data of every chart. `pageOptions` are those of `createActivityCounter`. `genres`
+ * and `decades` count committed decisions, and end with the unknown one.
  */
-export async function buildDetailedStats(ledger) {
-  const resolveDayNumber = createDayNumberResolver();
-  const countsByDay = new Map();
+export async function buildDetailedStats(ledger, pageOptions) {
+  const activityCounter = createActivityCounter(pageOptions);
   // Raw values are counted first and normalized afterwards, once for each distinct value.
   const countsByGenreList = new Map();
   const countsByYear = new Map();
 
-  await forEachInSlices(listDecisions(ledger), decision => {
-    const { type, songSnapshot } = decision;
+  await forEachValueInSlices(ledger.open, decision => {
+    if (decision.type !== 'bookmark') {
+      activityCounter.addDecision(decision);
+    }
+  });
+  await forEachValueInSlices(ledger.committed, decision => {
+    const { type } = decision;
     if (type === 'bookmark') {
       return;
     }
-    const isCommitted = decision.state === 'committed';
     // A restored decision's `createdAt` is when it was found, not when it was made.
     if (!decision.isRestored) {
-      getCounts(countsByDay, resolveDayNumber(decision.createdAt))[
-        isCommitted ? type : 'pending'
-      ] += 1;
+      activityCounter.addDecision(decision);
     }
-    if (isCommitted) {
-      getCounts(countsByGenreList, songSnapshot.genres.join(GENRE_SEPARATOR))[type] += 1;
-      getCounts(countsByYear, songSnapshot.releaseYear)[type] += 1;
-    }
+    const { genres, releaseYear } = decision.songSnapshot;
+    const genreList = genres.length === 1 ? genres[0] : genres.join(GENRE_SEPARATOR);
+    getCounts(countsByGenreList, genreList)[type] += 1;
+    getCounts(countsByYear, releaseYear)[type] += 1;
   });
 
-  return { countsByDay, genres: listGenres(countsByGenreList), decades: listDecades(countsByYear) };
+  return {
+    activityPage: activityCounter.page,
+    genres: listGenres(countsByGenreList),
+    decades: listDecades(countsByYear),
+  };
 }

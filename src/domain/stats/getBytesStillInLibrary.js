@@ -1,12 +1,11 @@
 import { isInSortOutPlaylist } from '../decisions/decision';
-import { listValues } from '../shardedMap';
 import { getSongSizeBytes } from '../songSize';
-import { forEachInSlices } from '../timeSlicing';
+import { forEachValueInSlices } from './forEachValueInSlices';
 
 /** Resolves to the part of the GB counter whose songs the user has not deleted yet, in bytes. */
 export async function getBytesStillInLibrary(ledger, { songIndexById }) {
   let byteCount = 0;
-  await forEachInSlices(listValues(ledger.committed), decision => {
+  await forEachValueInSlices(ledger.committed, decision => {
     if (isInSortOutPlaylist(decision) && songIndexById.has(decision.songId)) {
       byteCount += getSongSizeBytes(decision.songSnapshot);
     }

@@ -9,12 +9,13 @@ import { selectAchievementsRecord } from './achievementsSlice';
 /** Only committed decisions count, so Undo cannot leave an unlock behind. */
 export function selectAchievementMetrics(state) {
   const { keep, sortOut } = selectDecisionTotals(state).committedCounts;
+  const { finishedMonthKeys, committedDuplicateCount } = selectAchievementsRecord(state);
   return {
     reviewedCount: keep + sortOut,
     freedBytes: selectFreedBytes(state),
     longestStreak: selectStreak(state).longest,
-    finishedMonthCount: selectAchievementsRecord(state).finishedMonthKeys.length,
-    resolvedDuplicateCount: 0,
+    finishedMonthCount: finishedMonthKeys.length,
+    resolvedDuplicateCount: committedDuplicateCount,
   };
 }
 

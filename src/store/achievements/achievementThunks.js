@@ -1,6 +1,9 @@
 import { ACHIEVEMENTS, listNewlyReachedKeys } from '../../domain/achievements/achievementTable';
 import { findFinishedMonthKeys } from '../../domain/achievements/findFinishedMonthKeys';
+import { getValue } from '../../domain/shardedMap';
+import { forEachValueInSlices } from '../../domain/stats/forEachValueInSlices';
 import { selectLedger } from '../decisions/decisionSelectors';
+import { selectResolvedDuplicateCount } from '../duplicates/duplicateSelectors';
 import { selectLibrary, selectReviewIndex } from '../library/librarySelectors';
 import { saveRecord } from '../persistence/persistenceThunks';
 import { selectAchievementMetrics, selectHasAchievementNotice } from './achievementSelectors';
@@ -21,22 +24,38 @@ function updateRecord(changes) {
   };
 }
 
-function recordFinishedMonths() {
+async function countCommittedDuplicates(state) {
+  const resolvedCopies = state.duplicates.resolvedCopies.bySongId;
+  let duplicateCount = selectResolvedDuplicateCount(state);
+  await forEachValueInSlices(selectLedger(state).open, ({ songId }) => {
+    duplicateCount -= getValue(resolvedCopies, songId) ? 1 : 0;
+  });
+  return duplicateCount;
+}
+
+/** Stores the two metrics that have no running total. */
+function recordProgress() {
   return async (dispatch, getState) => {
     const state = getState();
     const ledger = selectLedger(state);
-    const knownKeys = selectAchievementsRecord(state).finishedMonthKeys;
-    const newKeys = await findFinishedMonthKeys({
+    const record = selectAchievementsRecord(state);
+    const newMonthKeys = await findFinishedMonthKeys({
       library: selectLibrary(state),
       reviewIndex: selectReviewIndex(state),
       ledger,
-      knownKeys,
+      knownKeys: record.finishedMonthKeys,
     });
-    // The search yields, so the user can reopen a song or clear all data in the middle of it.
+    const committedDuplicateCount = await countCommittedDuplicates(state);
+
+    // Counting yields, so the user can reopen a song or clear all data in the middle of it.
     if (selectLedger(getState()).committed !== ledger.committed) {
-      await dispatch(recordFinishedMonths());
-    } else if (newKeys.length > 0) {
-      dispatch(updateRecord({ finishedMonthKeys: [...knownKeys, ...newKeys] }));
+      await dispatch(recordProgress());
+    } else if (
+      newMonthKeys.length > 0 ||
+      committedDuplicateCount !== record.committedDuplicateCount
+    ) {
+      const finishedMonthKeys = [...record.finishedMonthKeys, ...newMonthKeys];
+      dispatch(updateRecord({ finishedMonthKeys, committedDuplicateCount }));
     }
   };
 }
@@ -61,7 +80,7 @@ function recordUnlocks() {
 export function updateAchievements() {
   return (dispatch, getState, { tasks }) =>
     tasks.runCoalesced('updateAchievements', async () => {
-      await dispatch(recordFinishedMonths());
+      await dispatch(recordProgress());
       dispatch(recordUnlocks());
     });
 }

@@ -9,6 +9,7 @@ const initialState = {
   unannouncedKeys: [],
   // Stored because a month leaves the library when the user deletes its last song.
   finishedMonthKeys: [],
+  committedDuplicateCount: 0,
 };
 
 export const achievementsSlice = createSlice({
