@@ -14,7 +14,7 @@ export const bookmarksScenarios = [
   {
     name: 'bookmarks-preview',
     ...withBookmarks,
-    steps: [{ press: 'song-demo-song-46' }, { waitFor: 'store-link' }],
+    steps: [{ press: 'song-demo-song-46' }, { waitFor: 'remove-bookmark-button' }],
   },
   {
     name: 'bookmarks-selection',

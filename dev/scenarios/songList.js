@@ -2,6 +2,7 @@ import { EMPTY_FILTER } from '../../src/domain/filters/songFilter';
 import { ALL_SONGS_SOURCE, FORGOTTEN_SOURCE } from '../../src/domain/library/songSources';
 import { commitDecisions } from '../../src/store/commit/commitDecisions';
 import { decideLibrarySongs } from './decideLibrarySongs';
+import { spendActions } from './sortingSetUp';
 
 const INDIE_FILTER = {
   ...EMPTY_FILTER,
@@ -20,14 +21,15 @@ const selectSongs = (...songNumbers) =>
 
 const searchFor = text => ({ type: 'song-search-field', text });
 
-function withGenreCount(genreCount) {
-  return ({ songs, playlists }) => ({
+const GENRE_PREFIXES = ['', 'Nordic ', 'Modern ', 'Classic ', 'Latin ', 'Lo-Fi ', 'Deep '];
+
+function addSubgenres({ songs, playlists }) {
+  const getGenres = (song, index) =>
+    song.genres.map(genre => GENRE_PREFIXES[index % GENRE_PREFIXES.length] + genre);
+  return {
+    songs: songs.map((song, index) => ({ ...song, genres: getGenres(song, index) })),
     playlists,
-    songs: songs.map((song, index) => ({
-      ...song,
-      genres: [`${song.genres[0] ?? 'Folk'} ${index % genreCount}`],
-    })),
-  });
+  };
 }
 
 async function reviewFirstSongs({ store }) {
@@ -42,10 +44,15 @@ const listScenarios = [
   { name: 'list-android', platform: 'android', steps: [{ press: 'song-demo-song-2' }] },
   {
     name: 'list-playlist',
+    routes: openList({ source: { type: 'playlist', key: 'demo-playlist-4' } }),
+    steps: [{ waitFor: 'song-row' }],
+  },
+  {
+    name: 'list-long-title',
     routes: openList({ source: { type: 'playlist', key: 'demo-playlist-8' } }),
     steps: [{ waitFor: 'song-row' }],
   },
-  { name: 'list-preview', steps: [{ press: 'song-demo-song-2' }, { waitFor: 'store-link' }] },
+  { name: 'list-preview', steps: [{ press: 'song-demo-song-2' }] },
   {
     name: 'list-offline',
     afterStart: ({ services }) => services.networkMonitor.setConnected(false),
@@ -99,7 +106,7 @@ const batchScenarios = [
   },
   {
     name: 'batch-over-allowance',
-    afterStart: ({ store }) => decideLibrarySongs(store, 'keep', songs => songs.slice(-20)),
+    afterStart: context => spendActions(context, 20),
     steps: [
       { press: 'select-all-button' },
       { press: 'batch-sortOut-button' },
@@ -134,9 +141,19 @@ const filterScenarios = [
   },
   {
     name: 'filter-many-genres',
-    library: withGenreCount(6),
+    library: addSubgenres,
     routes: openList({ openFacet: 'genre' }),
-    steps: [{ press: 'more-genres-button' }, { waitFor: 'genre-search-field' }],
+    steps: [{ press: 'genre-more-button' }, { waitFor: 'genre-search-field' }],
+  },
+  {
+    name: 'filter-genre-search',
+    library: addSubgenres,
+    routes: openList({ openFacet: 'genre' }),
+    steps: [
+      { press: 'genre-more-button' },
+      { type: 'genre-search-field', text: 'folk' },
+      { press: 'all-genres-option-folk' },
+    ],
   },
   {
     name: 'filter-no-match',

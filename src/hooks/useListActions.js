@@ -27,33 +27,39 @@ export function useListActions(songSource, onSongsHandled) {
   const closePrompt = () => setPrompt(current => ({ ...current, isVisible: false }));
   const openPaywall = feature => navigation.navigate('Paywall', { feature });
 
-  function reportBatch(songs, type, result) {
-    const { batchId, songIds, requestedCount, lockedCount } = result;
+  function showBatchSnackbar({ songs, type, result }) {
+    const { batchId, songIds } = result;
     const message = describeBatch({ songs, type, result });
-    if (songIds.length > 0) {
-      dispatch(triggerHaptic('success'));
-      const onAction = () => dispatch(undoDecisions({ songIds, batchId }));
-      showSnackbar({ message, actionLabel: 'Undo', onAction });
-    } else if (message) {
-      showSnackbar({ message });
+    const undoAction = songIds.length > 0 && {
+      actionLabel: 'Undo',
+      onAction: () => dispatch(undoDecisions({ songIds, batchId })),
+    };
+    if (message) {
+      showSnackbar({ message, ...undoAction });
     }
+  }
+
+  function reportBatch(batch) {
+    const { songIds, requestedCount, lockedCount } = batch.result;
+    dispatch(triggerHaptic(lockedCount > 0 ? 'warning' : 'success'));
+    onSongsHandled(songIds.length < requestedCount ? songIds : batch.songs.map(song => song.id));
     if (lockedCount > 0) {
-      setPrompt({ kind: 'lockedSongs', isVisible: true, type, lockedCount });
+      setPrompt({ kind: 'lockedSongs', isVisible: true, ...batch });
+    } else {
+      showBatchSnackbar(batch);
     }
-    onSongsHandled(songIds.length < requestedCount ? songIds : songs.map(song => song.id));
   }
 
   function decideSongs(songs, type, { allowsPartial = false } = {}) {
     const result = dispatch(decideListedSongs({ songSource, songs, type, allowsPartial }));
-    const { status, allowedCount, requestedCount } = result;
-    if (status === 'proRequired') {
+    if (result.status === 'proRequired') {
       openPaywall(songSource.key);
-    } else if (status !== 'limitReached') {
-      reportBatch(songs, type, result);
-    } else if (allowedCount === 0) {
+    } else if (result.status !== 'limitReached') {
+      reportBatch({ songs, type, result });
+    } else if (result.allowedCount === 0) {
       openPaywall('dailyLimit');
     } else {
-      setPrompt({ kind: 'allowance', isVisible: true, songs, type, allowedCount, requestedCount });
+      setPrompt({ kind: 'allowance', isVisible: true, songs, type, result });
     }
   }
 
@@ -87,6 +93,11 @@ export function useListActions(songSource, onSongsHandled) {
     onApplyPartially() {
       closePrompt();
       decideSongs(prompt.songs, prompt.type, { allowsPartial: true });
+    },
+    // Undo waits for the dialog, under which it would time out.
+    onAcknowledge() {
+      closePrompt();
+      showBatchSnackbar(prompt);
     },
     onGoPro() {
       closePrompt();

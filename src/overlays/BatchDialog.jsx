@@ -5,7 +5,8 @@ import { selectSettings } from '../store/settings/settingsSlice';
 import { Dialog } from './Dialog';
 
 function AllowanceDialog({ prompt, onApplyPartially, onGoPro, onClose }) {
-  const { isVisible, type, allowedCount, requestedCount } = prompt;
+  const { isVisible, type, result } = prompt;
+  const { allowedCount, requestedCount } = result;
   const verb = DECISION_LABELS[type];
   const firstSongs = allowedCount === 1 ? 'the first song' : `the first ${allowedCount}`;
   return (
@@ -25,19 +26,20 @@ function AllowanceDialog({ prompt, onApplyPartially, onGoPro, onClose }) {
   );
 }
 
-function LockedSongsDialog({ prompt, onClose }) {
-  const { isVisible, type, lockedCount } = prompt;
+function LockedSongsDialog({ prompt, onAcknowledge }) {
+  const { isVisible, type, result } = prompt;
+  const { lockedCount } = result;
   const playlistName = useSelector(state => selectSettings(state).sortOutPlaylistName);
   const [subject, object] = lockedCount === 1 ? ['It is', 'it'] : ['They are', 'them'];
   const verb = DECISION_LABELS[type].toLowerCase();
   return (
     <Dialog
       isVisible={isVisible}
-      onClose={onClose}
+      onClose={onAcknowledge}
       icon="playlist"
       title={`Skipped ${formatCount(lockedCount, 'song')}`}
       message={`${subject} already in your “${playlistName}” playlist. To ${verb} ${object}, first take ${object} out of that playlist in your music app, then reopen ${object} in History.`}
-      actions={[{ label: 'OK', onPress: onClose }]}
+      actions={[{ label: 'OK', onPress: onAcknowledge }]}
       testID="locked-songs-dialog"
     />
   );

@@ -12,6 +12,7 @@ import { formatCount } from '../domain/formatting/formatNumbers';
 import { useFilterDraft } from '../hooks/useFilterDraft';
 import { selectCapabilities } from '../store/app/appSelectors';
 import { spacing } from '../theme';
+import { GenreSheet } from './GenreSheet';
 import { Sheet } from './Sheet';
 
 function DecadeFacet({ facets, filter, onChange }) {
@@ -61,37 +62,52 @@ export function FilterSheet({ isVisible, songList, initialFilter, firstFacet, on
   if (isVisible && countedList !== songList) {
     setCountedList(songList);
   }
-  const { filter, updateFilter, facets, songCount } = useFilterDraft(countedList, initialFilter);
+  const draft = useFilterDraft(countedList, initialFilter);
+  const { filter, updateFilter, facets, songCount } = draft;
+  const [showsAllGenres, setShowsAllGenres] = useState(false);
   const availableFacets = FACETS.filter(facet => hasPlayData || !facet.needsPlayData);
 
   return (
-    <Sheet
-      isVisible={isVisible}
-      onClose={onClose}
-      title="Filters"
-      actionLabel={countActiveValues(filter) > 0 ? 'Reset' : undefined}
-      onAction={() => updateFilter(EMPTY_FILTER)}
-      footer={
-        <Button
-          label={getApplyLabel(songCount)}
-          isLoading={songCount === null}
-          disabled={songCount === 0}
-          aria-live="polite"
-          onPress={() => onApply(filter)}
-          testID="apply-filter-button"
-        />
-      }
-      testID="filter-sheet"
-    >
-      <View style={styles.facets}>
-        {sortBy(availableFacets, facet => facet.name !== firstFacet).map(({ name, Facet }) => (
-          <Facet key={name} facets={facets} filter={filter} onChange={updateFilter} />
-        ))}
-      </View>
-    </Sheet>
+    <>
+      <Sheet
+        isVisible={isVisible}
+        onClose={onClose}
+        title="Filters"
+        actionLabel={countActiveValues(filter) > 0 ? 'Reset' : undefined}
+        onAction={() => updateFilter(EMPTY_FILTER)}
+        footer={
+          <Button
+            label={getApplyLabel(songCount)}
+            isLoading={songCount === null}
+            disabled={songCount === 0}
+            aria-live="polite"
+            onPress={() => onApply(filter)}
+            testID="apply-filter-button"
+          />
+        }
+        testID="filter-sheet"
+      >
+        <View style={styles.facets}>
+          {sortBy(availableFacets, facet => facet.name !== firstFacet).map(({ name, Facet }) => (
+            <Facet
+              key={name}
+              facets={facets}
+              filter={filter}
+              onChange={updateFilter}
+              onShowMore={() => setShowsAllGenres(true)}
+            />
+          ))}
+        </View>
+      </Sheet>
+      <GenreSheet
+        isVisible={showsAllGenres}
+        draft={draft}
+        onClose={() => setShowsAllGenres(false)}
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  facets: { gap: spacing.lg, paddingBottom: spacing.sm },
+  facets: { gap: spacing.md },
 });

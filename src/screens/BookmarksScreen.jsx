@@ -35,7 +35,7 @@ export function BookmarksScreen({ navigation }) {
       {songCount > 0 && (
         <View style={styles.tools}>
           <AppText variant="caption" color="textSecondary" style={styles.hint}>
-            Tap a song to preview it
+            Tap a song for a preview and more
           </AppText>
           <SelectAllButton selection={selection} style={styles.selectAll} />
         </View>

@@ -11,7 +11,7 @@ import { SongListEmptyState } from '../components/songList/SongListEmptyState';
 import { SongListRow } from '../components/songList/SongListRow';
 import { SongListTools } from '../components/songList/SongListTools';
 import { VirtualSongList } from '../components/songList/VirtualSongList';
-import { Screen, ScreenHeader } from '../components/ui';
+import { EdgeFade, Screen, ScreenHeader } from '../components/ui';
 import { getSourceTitle } from '../domain/formatting/getSourceTitle';
 import { BOOKMARKS_SOURCE, isSameSource } from '../domain/library/songSources';
 import { useListActions } from '../hooks/useListActions';
@@ -38,6 +38,7 @@ function SongListContent({ source, filter, focusesSearch, openFacet, onBack }) {
 
   const title = getSourceTitle(library, source);
   const hasSongs = songList?.songIndexes.length > 0;
+  const isSourceEmpty = songList?.sourceIndexes.length === 0;
   const isBookmarkList = isSameSource(source, BOOKMARKS_SOURCE);
 
   if (songList === null) {
@@ -56,13 +57,15 @@ function SongListContent({ source, filter, focusesSearch, openFacet, onBack }) {
         summary={getListSummary({ library, source, songList })}
         onSwipe={hasSongs && (() => actions.swipeSongs(songList))}
       />
-      <SongListTools
-        list={list}
-        focusesSearch={focusesSearch}
-        hasReviewedToggle={!isBookmarkList}
-        onFilter={openFilterSheet}
-        onSort={openSortSheet}
-      />
+      {!isSourceEmpty && (
+        <SongListTools
+          list={list}
+          focusesSearch={focusesSearch}
+          hasReviewedToggle={!isBookmarkList}
+          onFilter={openFilterSheet}
+          onSort={openSortSheet}
+        />
+      )}
     </View>
   );
 
@@ -86,6 +89,7 @@ function SongListContent({ source, filter, focusesSearch, openFacet, onBack }) {
         onScroll={event => setIsTitleHidden(event.nativeEvent.contentOffset.y > TITLE_HEIGHT)}
         contentContainerStyle={{ paddingBottom: barBottom + BATCH_BAR_CLEARANCE }}
       />
+      <EdgeFade edge="bottom" height={barBottom + spacing.xxl} />
       <BatchActionBar
         selection={selection}
         actions={actions}

@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { formatPlayCount } from '../../domain/formatting/formatSongFacts';
 import {
   DECISION_LABELS,
@@ -5,31 +6,37 @@ import {
   getTitleLabel,
   joinLabels,
 } from '../../domain/formatting/songLabels';
+import { spacing } from '../../theme';
 import { DECISION_STYLES } from '../songList/decisionStyles';
-import { SelectableSongRow } from '../songList/SelectableSongRow';
+import { CHECKBOX_WIDTH, SelectableSongRow } from '../songList/SelectableSongRow';
+import { useIsPreviewed } from '../songList/useIsPreviewed';
+import { StoreLinkButton } from '../swipe/StoreLinkButton';
 import { Button, IconButton } from '../ui';
 
 const DECISION_TYPES = ['sortOut', 'keep'];
 
-/** Its own buttons give way to the batch actions while `isSelecting`. */
+/** Its own decision buttons give way to the batch actions while `isSelecting`. */
 export function BookmarkRow({ actions, isSelecting, ...rowProps }) {
   const { song } = rowProps;
-  const removeButton = (
-    <Button
-      variant="text"
-      size="small"
-      icon="minus"
-      label="Remove"
-      aria-label={`Remove the bookmark of ${getTitleLabel(song)}`}
-      onPress={() => actions.removeBookmarks([song])}
-      testID="remove-bookmark-button"
-    />
+  const footer = useIsPreviewed(song) && (
+    <View style={styles.footer}>
+      <Button
+        variant="secondary"
+        size="small"
+        icon="minus"
+        label="Remove bookmark"
+        onPress={() => actions.removeBookmarks([song])}
+        style={styles.removeButton}
+        testID="remove-bookmark-button"
+      />
+      <StoreLinkButton song={song} />
+    </View>
   );
 
   return (
     <SelectableSongRow
       subtitle={joinLabels(getArtistLabel(song), formatPlayCount(song))}
-      previewAction={removeButton}
+      footer={footer}
       {...rowProps}
     >
       {!isSelecting &&
@@ -46,3 +53,14 @@ export function BookmarkRow({ actions, isSelecting, ...rowProps }) {
     </SelectableSongRow>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingLeft: CHECKBOX_WIDTH,
+    paddingRight: spacing.lg,
+  },
+  removeButton: { flexShrink: 1 },
+});

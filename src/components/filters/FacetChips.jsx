@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../domain/formatting/formatNumbers';
 import { radii, spacing } from '../../theme';
-import { Chip, SectionHeader, Skeleton } from '../ui';
+import { AppText, Chip, SectionHeader, Skeleton } from '../ui';
 
 const PLACEHOLDER_WIDTHS = [92, 70, 104, 84, 116, 76];
 
@@ -12,7 +12,14 @@ function renderPlaceholder(width) {
 }
 
 /** `options` come from facetOptions.js, and are null while they load. */
-export function FacetChips({ title, options, onSelect, header, children, testID }) {
+export function FacetChips({
+  title,
+  options,
+  emptyMessage = 'No songs to count.',
+  onSelect,
+  children,
+  testID,
+}) {
   const renderOption = ({ value, label, count, isSelected }) => (
     <Chip
       key={String(value)}
@@ -29,7 +36,7 @@ export function FacetChips({ title, options, onSelect, header, children, testID 
   return (
     <View style={styles.facet} testID={`${testID}-facet`}>
       <SectionHeader title={title} variant="label" />
-      {header}
+      {options?.length === 0 && <AppText color="textSecondary">{emptyMessage}</AppText>}
       <View style={styles.chips}>
         {options ? options.map(renderOption) : PLACEHOLDER_WIDTHS.map(renderPlaceholder)}
         {children}

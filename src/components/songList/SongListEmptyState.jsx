@@ -11,7 +11,7 @@ function describeEmptyList({ songList, criteria, updateCriteria }, hasHiddenRevi
       title: 'Nothing to sort here',
       message: hasHiddenReviewedSongs
         ? 'You have reviewed every song in this list.'
-        : 'This list has no songs. Go back and pick another.',
+        : 'There are no songs in this list.',
     };
   }
   if (songList.searchedIndexes.length === 0) {

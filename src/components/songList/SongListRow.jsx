@@ -4,9 +4,11 @@ import { useSelector } from 'react-redux';
 import { DECIDED_LABELS } from '../../domain/formatting/songLabels';
 import { REVIEW_STATUS } from '../../domain/library/reviewIndex';
 import { selectToday } from '../../store/app/appSelectors';
+import { StoreLinkButton } from '../swipe/StoreLinkButton';
 import { DECISION_STYLES } from './decisionStyles';
 import { getSongSubtitle } from './getSongSubtitle';
 import { SelectableSongRow } from './SelectableSongRow';
+import { useIsPreviewed } from './useIsPreviewed';
 
 const DECISION_TYPE_BY_STATUS = invert(REVIEW_STATUS);
 
@@ -17,11 +19,14 @@ function getStatusNote(status) {
 
 export const SongListRow = memo(function SongListRowContent({ status, orderKey, ...rowProps }) {
   const today = useSelector(selectToday);
+  const isPreviewed = useIsPreviewed(rowProps.song);
   return (
     <SelectableSongRow
       subtitle={getSongSubtitle(rowProps.song, orderKey, today)}
       note={getStatusNote(status)}
       {...rowProps}
-    />
+    >
+      {isPreviewed && <StoreLinkButton song={rowProps.song} />}
+    </SelectableSongRow>
   );
 });

@@ -34,6 +34,7 @@ export function VirtualSongList({ songList, selection, renderRow, ...listProps }
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets
+      testID="song-list"
       {...listProps}
     />
   );

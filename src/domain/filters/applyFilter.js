@@ -1,5 +1,5 @@
 import { castArray } from 'lodash-es';
-import { forEachInSlices } from '../timeSlicing';
+import { forEachChunkInSlices } from '../songList/chunkedPasses';
 import { loadFacetIndex } from './facetIndex';
 import { ANY_TIME, hasPlayCountRange } from './songFilter';
 
@@ -7,28 +7,63 @@ function isInPlayCountRange(playCount, { minPlayCount, maxPlayCount }) {
   return playCount !== null && playCount >= minPlayCount && playCount <= (maxPlayCount ?? Infinity);
 }
 
-/** Returns, for each facet, whether each value of its column passes `filter`. */
-function matchColumnValues({ genre, decade, playCount, lastPlayed }, filter) {
+/** `matches` says whether each value of `column` passes the filter; `counts` starts at zero. */
+function createTally({ values, valueIndexes }, isMatch) {
+  return { values, valueIndexes, matches: values.map(isMatch), counts: values.map(() => 0) };
+}
+
+function createTallies({ genre, decade, playCount, lastPlayed }, filter) {
   const { genreKeys, decades } = filter;
   return {
-    genreMatches: genre.values.map(
+    genre: createTally(
+      genre,
       keys => genreKeys.length === 0 || keys.some(key => genreKeys.includes(key)),
     ),
-    decadeMatches: decade.values.map(value => decades.length === 0 || decades.includes(value)),
-    playCountMatches: playCount.values.map(
+    decade: createTally(decade, value => decades.length === 0 || decades.includes(value)),
+    playCount: createTally(
+      playCount,
       value => !hasPlayCountRange(filter) || isInPlayCountRange(value, filter),
     ),
-    lastPlayedMatches: lastPlayed.values.map(
+    lastPlayed: createTally(
+      lastPlayed,
       value => filter.lastPlayed === ANY_TIME || filter.lastPlayed === value,
     ),
   };
 }
 
-function sumCountsByOption(column, valueCounts) {
+/** Counts each song in the facets where it passes all others, and appends it if it passes all. */
+function tallySongs(songIndexes, { genre, decade, playCount, lastPlayed }, matchingIndexes) {
+  for (let position = 0; position < songIndexes.length; position += 1) {
+    const songIndex = songIndexes[position];
+    if (!playCount.matches[playCount.valueIndexes[songIndex]]) {
+      continue;
+    }
+    const genreIndex = genre.valueIndexes[songIndex];
+    const decadeIndex = decade.valueIndexes[songIndex];
+    const lastPlayedIndex = lastPlayed.valueIndexes[songIndex];
+    const matchesGenre = genre.matches[genreIndex];
+    const matchesDecade = decade.matches[decadeIndex];
+    const matchesLastPlayed = lastPlayed.matches[lastPlayedIndex];
+    if (matchesDecade && matchesLastPlayed) {
+      genre.counts[genreIndex] += 1;
+    }
+    if (matchesGenre && matchesLastPlayed) {
+      decade.counts[decadeIndex] += 1;
+    }
+    if (matchesGenre && matchesDecade) {
+      lastPlayed.counts[lastPlayedIndex] += 1;
+    }
+    if (matchesGenre && matchesDecade && matchesLastPlayed) {
+      matchingIndexes.push(songIndex);
+    }
+  }
+}
+
+function sumCountsByOption({ values, counts }) {
   const countByOption = new Map();
-  valueCounts.forEach((count, valueIndex) => {
+  counts.forEach((count, valueIndex) => {
     if (count > 0) {
-      castArray(column.values[valueIndex]).forEach(option => {
+      castArray(values[valueIndex]).forEach(option => {
         countByOption.set(option, (countByOption.get(option) ?? 0) + count);
       });
     }
@@ -43,47 +78,16 @@ function sumCountsByOption(column, valueCounts) {
  */
 export async function applyFilter({ songs, songIndexes, filter, today }) {
   const facetIndex = await loadFacetIndex(songs, today);
-  const { genre, decade, playCount, lastPlayed } = facetIndex;
-  const { genreMatches, decadeMatches, playCountMatches, lastPlayedMatches } = matchColumnValues(
-    facetIndex,
-    filter,
-  );
-  const genreCounts = genre.values.map(() => 0);
-  const decadeCounts = decade.values.map(() => 0);
-  const lastPlayedCounts = lastPlayed.values.map(() => 0);
+  const tallies = createTallies(facetIndex, filter);
   const matchingIndexes = [];
-
-  await forEachInSlices(songIndexes, songIndex => {
-    if (!playCountMatches[playCount.valueIndexes[songIndex]]) {
-      return;
-    }
-    const genreIndex = genre.valueIndexes[songIndex];
-    const decadeIndex = decade.valueIndexes[songIndex];
-    const lastPlayedIndex = lastPlayed.valueIndexes[songIndex];
-    const matchesGenre = genreMatches[genreIndex];
-    const matchesDecade = decadeMatches[decadeIndex];
-    const matchesLastPlayed = lastPlayedMatches[lastPlayedIndex];
-    if (matchesDecade && matchesLastPlayed) {
-      genreCounts[genreIndex] += 1;
-    }
-    if (matchesGenre && matchesLastPlayed) {
-      decadeCounts[decadeIndex] += 1;
-    }
-    if (matchesGenre && matchesDecade) {
-      lastPlayedCounts[lastPlayedIndex] += 1;
-    }
-    if (matchesGenre && matchesDecade && matchesLastPlayed) {
-      matchingIndexes.push(songIndex);
-    }
-  });
-
+  await forEachChunkInSlices(songIndexes, part => tallySongs(part, tallies, matchingIndexes));
   return {
     songIndexes: matchingIndexes,
-    genreNameByKey: genre.nameByKey,
+    genreNameByKey: facetIndex.genre.nameByKey,
     counts: {
-      genre: sumCountsByOption(genre, genreCounts),
-      decade: sumCountsByOption(decade, decadeCounts),
-      lastPlayed: sumCountsByOption(lastPlayed, lastPlayedCounts),
+      genre: sumCountsByOption(tallies.genre),
+      decade: sumCountsByOption(tallies.decade),
+      lastPlayed: sumCountsByOption(tallies.lastPlayed),
     },
   };
 }

@@ -1,12 +1,14 @@
 import { foldText } from '../text/foldText';
 import { forEachInSlices } from '../timeSlicing';
-import { filterInSlices } from './filterInSlices';
+import { filterInSlices } from './chunkedPasses';
 import { getCachedValue } from './getCachedValue';
 
 // Without these, "dont" finds "Don’t" and "rem" finds "R.E.M.".
 const IGNORED_PUNCTUATION_PATTERN = /['.]/g;
 
 const toSearchText = text => foldText(text).replace(IGNORED_PUNCTUATION_PATTERN, '');
+
+const lastSearchByIndexes = new WeakMap();
 
 async function buildSearchIndex(songs) {
   const searchTexts = [];
@@ -23,16 +25,20 @@ export function loadSearchIndex(songs) {
 
 /** Resolves to the `songIndexes` whose title, artist and album together hold every word of `query`. */
 export async function searchSongs({ songs, songIndexes, query }) {
-  const terms = toSearchText(query).split(/\s+/).filter(Boolean);
-  if (terms.length === 0) {
+  const queryText = toSearchText(query).trim();
+  if (queryText === '') {
     return songIndexes;
   }
   const searchTexts = await loadSearchIndex(songs);
-  let matchingIndexes = songIndexes;
-  for (const term of terms) {
+  // Typing on can only narrow the result, so most keystrokes search the previous matches alone.
+  const lastSearch = lastSearchByIndexes.get(songIndexes);
+  const isNarrowing = lastSearch !== undefined && queryText.startsWith(lastSearch.queryText);
+  let matchingIndexes = isNarrowing ? lastSearch.matchingIndexes : songIndexes;
+  for (const term of queryText.split(/\s+/)) {
     matchingIndexes = await filterInSlices(matchingIndexes, songIndex =>
       searchTexts[songIndex].includes(term),
     );
   }
+  lastSearchByIndexes.set(songIndexes, { queryText, matchingIndexes });
   return matchingIndexes;
 }

@@ -10,12 +10,13 @@ export function remapSelection(selection, { songs, songIndexById }) {
     return selection;
   }
   const mask = new Uint8Array(songs.length);
-  selection.mask.forEach((isSelected, previousIndex) => {
-    const songIndex = isSelected ? songIndexById.get(selection.songs[previousIndex].id) : undefined;
+  const { songs: previousSongs, mask: previousMask } = selection;
+  for (let index = 0; index < previousSongs.length; index += 1) {
+    const songIndex = previousMask[index] ? songIndexById.get(previousSongs[index].id) : undefined;
     if (songIndex !== undefined) {
       mask[songIndex] = 1;
     }
-  });
+  }
   return { songs, mask };
 }
 

@@ -1,0 +1,106 @@
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { EMPTY_FILTER } from '../../../src/domain/filters/songFilter';
+import { createSong } from '../../support/createSong';
+import { pressElement } from '../../support/renderApp';
+import { expectListedSongIds, renderSongList } from '../../support/renderSongList';
+
+const SONGS = [
+  createSong('s0', { genres: ['Jazz'], releaseYear: 1961, playCount: 0 }),
+  createSong('s1', { genres: ['Pop'], releaseYear: 1965, playCount: 4 }),
+  createSong('s2', { genres: ['Pop'], releaseYear: 2012, playCount: 250 }),
+];
+
+const JAZZ_FILTER = { ...EMPTY_FILTER, genreKeys: ['jazz'] };
+
+const renderSheet = (params, fields) =>
+  renderSongList({ songs: SONGS, params: { openFacet: 'all', ...params }, ...fields });
+
+const dismissSheet = async () =>
+  fireEvent(await screen.findByTestId('filter-sheet'), 'accessibilityEscape');
+
+test('updates the other facets and the song count when a genre is selected', async () => {
+  await renderSheet();
+
+  await pressElement('genre-option-pop');
+
+  expect(await screen.findByText('Show 2 songs')).toBeOnTheScreen();
+  expect(screen.getByLabelText('1960s, 1 song')).toBeOnTheScreen();
+});
+
+test('filters the list by the play-count range when it is applied', async () => {
+  await renderSheet();
+  fireEvent(await screen.findByTestId('min-play-count-slider'), 'valueChange', 2);
+
+  await pressElement('apply-filter-button');
+
+  await expectListedSongIds(['s1', 's2']);
+});
+
+test('clears the draft with Reset', async () => {
+  await renderSheet({ filter: JAZZ_FILTER });
+  await screen.findByText('Show 1 song');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Reset' }));
+
+  expect(await screen.findByText('Show 3 songs')).toBeOnTheScreen();
+});
+
+test('discards the draft when the sheet is dismissed', async () => {
+  await renderSongList({ songs: SONGS });
+  await pressElement('filter-button');
+  await pressElement('genre-option-jazz');
+  await screen.findByText('Show 1 song');
+  await dismissSheet();
+
+  await pressElement('filter-button');
+
+  expect(await screen.findByText('Show 3 songs')).toBeOnTheScreen();
+});
+
+test('leaves the list when the sheet that a Home chip opened is dismissed', async () => {
+  await renderSheet();
+
+  await dismissSheet();
+
+  await waitFor(() =>
+    expect(screen.queryByTestId('song-list-screen', { includeHiddenElements: true })).toBeNull(),
+  );
+});
+
+test('puts the facet that openFacet names first', async () => {
+  await renderSheet({ openFacet: 'lastPlayed' });
+
+  const [firstFacet] = await screen.findAllByTestId(/-facet$/);
+
+  expect(firstFacet.props.testID).toBe('last-played-facet');
+});
+
+test('omits the play facets when the platform has no play data', async () => {
+  await renderSheet({}, { platform: 'android' });
+
+  const facets = await screen.findAllByTestId(/-facet$/);
+
+  expect(facets.map(facet => facet.props.testID)).toEqual(['genre-facet', 'decade-facet']);
+});
+
+test('finds one of 200 genres by name', async () => {
+  const songs = Array.from({ length: 200 }, (_, index) =>
+    createSong(`s${index}`, { genres: [`Style ${index}`] }),
+  );
+  await renderSheet({}, { songs });
+  await pressElement('genre-more-button');
+  // The mock renders both sheets as modal siblings, so each one hides the other.
+  const queryOptions = { includeHiddenElements: true };
+
+  fireEvent.changeText(await screen.findByTestId('genre-search-field', queryOptions), 'style 99');
+
+  expect(await screen.findByTestId('all-genres-option-style99', queryOptions)).toBeOnTheScreen();
+});
+
+test('removes an active value with its chip', async () => {
+  await renderSongList({ songs: SONGS, params: { filter: { ...JAZZ_FILTER, decades: [1960] } } });
+
+  await pressElement('active-genre-jazz');
+
+  await expectListedSongIds(['s0', 's1']);
+});
