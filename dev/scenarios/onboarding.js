@@ -1,8 +1,7 @@
 import { SCHEMA_VERSION } from '../../src/storage/schemaVersion';
 import { SCHEMA_VERSION_KEY } from '../../src/storage/storageKeys';
 import { resumeApp } from '../../src/store/app/appThunks';
-import { recordDecisions } from '../../src/store/decisions/recordDecisions';
-import { selectLibrary } from '../../src/store/library/librarySelectors';
+import { decideLibrarySongs } from './decideLibrarySongs';
 
 const setAuthorization =
   status =>
@@ -24,8 +23,7 @@ const failListing =
 const changeAuthorizationAfterSorting =
   status =>
   ({ store, services }) => {
-    const songs = selectLibrary(store.getState()).songs.slice(0, 12);
-    store.dispatch(recordDecisions({ songs, type: 'sortOut', source: 'batch' }));
+    decideLibrarySongs(store, 'sortOut', songs => songs.slice(0, 12));
     services.musicLibrary.setAuthorizationStatus(status);
     return store.dispatch(resumeApp());
   };

@@ -1,6 +1,5 @@
-import { recordDecisions } from '../../src/store/decisions/recordDecisions';
-import { selectLibrary } from '../../src/store/library/librarySelectors';
 import { renameSortOutPlaylist } from '../../src/store/settings/settingsThunks';
+import { decideLibrarySongs } from './decideLibrarySongs';
 
 const SETTINGS_ROUTE = { name: 'Tabs', params: { screen: 'Settings' } };
 const SCROLL_TO_END = { scrollTo: 'clear-data-row' };
@@ -36,8 +35,7 @@ export const settingsScenarios = [
   }),
   createSettingsScenario('settings-clear-data', {
     afterStart({ store }) {
-      const songs = selectLibrary(store.getState()).songs.slice(0, 7);
-      store.dispatch(recordDecisions({ songs, type: 'keep', source: 'batch' }));
+      decideLibrarySongs(store, 'keep', songs => songs.slice(0, 7));
     },
     steps: [SCROLL_TO_END, { press: 'clear-data-row' }],
   }),

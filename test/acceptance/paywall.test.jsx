@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { selectDecision } from '../../src/store/decisions/decisionSelectors';
 import { selectIsPro } from '../../src/store/entitlement/entitlementSlice';
-import { pressElement, renderApp } from '../support/renderApp';
+import { selectCurrentSong } from '../../src/store/swipeSession/swipeSessionSelectors';
+import { pressElement, renderApp, swipeCard } from '../support/renderApp';
 
 const ROUTES_WITH_NEXT_ROUTE = [
   { name: 'Tabs' },
@@ -87,6 +89,18 @@ describe('purchase', () => {
     await pressElement('purchase-button');
 
     expect(await screen.findByTestId('remaining-actions')).toHaveTextContent('Pro');
+  });
+
+  test('returns to the card that reached the daily limit, which can then be decided', async () => {
+    const { store } = await renderApp({ scenario: 'swipe-limit-reached' });
+    const song = selectCurrentSong(store.getState());
+    await swipeCard('left');
+    await pressElement('purchase-button');
+    await waitUntilClosed();
+
+    await swipeCard('left');
+
+    await waitFor(() => expect(selectDecision(store.getState(), song.id)?.type).toBe('sortOut'));
   });
 
   test('replaces the Paywall with nextRoute', async () => {

@@ -69,6 +69,15 @@ test('applies the selected theme', async () => {
   expect(screen.getByTestId('settings')).toHaveStyle({ backgroundColor: palettes.rose.background });
 });
 
+test.each([
+  ['settings', 'Voice, watch and Mac'],
+  ['settings-android', 'Voice and earbuds'],
+])('%s titles the Companions row %j', async (scenario, expectedTitle) => {
+  await renderApp({ scenario });
+
+  expect(screen.getByTestId('companions-row')).toHaveTextContent(expectedTitle, { exact: false });
+});
+
 test('shows the version in package.json', async () => {
   await renderApp({ scenario: 'settings' });
 
