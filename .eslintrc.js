@@ -76,6 +76,6 @@ module.exports = {
     },
     { files: ['test/**'], env: { jest: true, node: true } },
     { files: ['*.mjs'], env: { node: true } },
-    { files: ['dev/preview/**', 'test/e2e/**'], env: { browser: true } },
+    { files: ['dev/automation/**', 'dev/preview/**', 'test/e2e/**'], env: { browser: true } },
   ],
 };

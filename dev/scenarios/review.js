@@ -54,6 +54,14 @@ export const reviewScenarios = [
   { name: 'review-empty', afterStart: undefined },
   { name: 'review-change', steps: [{ press: 'change-decision' }] },
   { name: 'review-warnings', afterStart: sortOutFavourites },
+  {
+    name: 'review-large',
+    isPro: true,
+    afterStart({ store }) {
+      const songs = selectLibrary(store.getState()).songs.slice(0, 5000);
+      store.dispatch(recordDecisions({ songs, type: 'sortOut', source: 'batch' }));
+    },
+  },
   { name: 'review-queued', afterStart: queueOfflineCommit },
   {
     name: 'review-failed',

@@ -14,7 +14,7 @@ const DRAG_STEP_COUNT = 12;
  * Registers the hooks of one test file and returns `openPreview(query, pageOptions)`, which resolves
  * to a Playwright page. A console warning or error, or an external request, fails the test.
  */
-export function setUpPreview() {
+export function setUpPreview({ preparePage } = {}) {
   let server;
   let browser;
   const monitoredPages = [];
@@ -40,6 +40,7 @@ export function setUpPreview() {
       ...pageOptions,
     });
     monitoredPages.push(monitoredPage);
+    await preparePage?.(monitoredPage.page);
     await monitoredPage.page.goto(`${server.url}?${new URLSearchParams(query)}`);
     await waitUntilStarted(monitoredPage.page);
     return monitoredPage.page;

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useSelector } from 'react-redux';
 import { formatCount } from '../../domain/formatting/formatNumbers';
 import { ALL_SONGS_SOURCE } from '../../domain/library/songSources';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { selectRemainingActionCount, selectStreak } from '../../store/usage/usageSelectors';
 import { FIXED_BAR_MAX_FONT_SCALE } from '../../theme';
 import { Chip, IconButton } from '../ui';
@@ -9,8 +9,8 @@ import { FloatingHeader } from './FloatingHeader';
 
 export function AppHeader() {
   const navigation = useNavigation();
-  const streakDayCount = useSelector(state => selectStreak(state).current);
-  const remainingActionCount = useSelector(selectRemainingActionCount);
+  const streakDayCount = useFocusedSelector(state => selectStreak(state).current);
+  const remainingActionCount = useFocusedSelector(selectRemainingActionCount);
   const isUnlimited = remainingActionCount === Infinity;
 
   return (
