@@ -58,6 +58,8 @@ export const swipeScenarios = [
   },
   {
     name: 'swipe-nothing-to-sort',
-    routes: [{ name: 'Tabs' }, { name: 'Swipe', params: { source: { type: 'month', key: '' } } }],
+    library: ({ songs }) => ({ songs, playlists: [{ id: 'new', name: 'Road trip', songIds: [] }] }),
+    routes: [{ name: 'Tabs' }],
+    steps: [{ press: 'playlist-tile' }, { waitFor: 'nothing-to-sort' }],
   },
 ].map(scenario => ({ routes: SWIPE_ROUTES, afterStart: swipeLatestMonth, ...scenario }));

@@ -19,7 +19,7 @@ export function CommitProgress() {
     <EmptyState
       illustration="loading"
       title={songCount > 0 ? `Moving ${formatCount(songCount, 'song')}` : 'Saving'}
-      message="You can leave this screen. Nothing will be lost."
+      message="It’s safe to leave this screen."
       testID="commit-progress"
     >
       {songCount > 0 && (

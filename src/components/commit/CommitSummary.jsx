@@ -7,7 +7,7 @@ import { triggerHaptic } from '../../store/settings/settingsThunks';
 import { spacing } from '../../theme';
 import { Illustration } from '../illustrations';
 import { CommitQueueBanner } from '../review/CommitQueueBanner';
-import { FadeInView, ScreenTitle, StatTile } from '../ui';
+import { FadeInView, ScreenTitle, StatTile, StatTileRow } from '../ui';
 import { describeCommitResult } from './describeCommitResult';
 import { NextSteps } from './NextSteps';
 
@@ -34,22 +34,20 @@ export function CommitSummary({ result }) {
       </View>
       {result.queuedCount > 0 && <CommitQueueBanner />}
       {movedCount + failedCount > 0 && (
-        <View style={styles.tiles}>
-          <StatTile value={movedCount} label="Moved" style={styles.tile} testID="moved-count" />
+        <StatTileRow>
+          <StatTile value={movedCount} label="Moved" testID="moved-count" />
           <StatTile
             value={failedCount}
             label="Failed"
             color={failedCount > 0 ? 'error' : undefined}
-            style={styles.tile}
             testID="failed-count"
           />
           <StatTile
             value={`${result.isSizeEstimated ? '~' : ''}${formatGigabytes(freedBytes)}`}
             label="GB freed"
             color="accentStrong"
-            style={styles.tile}
           />
-        </View>
+        </StatTileRow>
       )}
       {movedCount > 0 && <NextSteps playlistName={playlistName} />}
     </FadeInView>
@@ -65,6 +63,4 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.lg,
   },
   heading: { alignItems: 'center', paddingBottom: spacing.sm },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: { flexGrow: 1 },
 });

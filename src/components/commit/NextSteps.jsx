@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
-import { formatGigabytes } from '../../domain/formatting/formatNumbers';
+import { formatSize } from '../../domain/formatting/formatNumbers';
 import { getBytesStillInLibrary } from '../../domain/stats/getBytesStillInLibrary';
 import { useAsyncResult } from '../../hooks/useAsyncResult';
 import { selectCapabilities } from '../../store/app/appSelectors';
@@ -23,11 +23,13 @@ function useStorageNote() {
   if (remainingBytes === undefined) {
     return null;
   }
-  return (
-    `Of the ${formatGigabytes(freedBytes)} GB you’ve sorted out, ` +
-    `${formatGigabytes(remainingBytes)} GB is still in your library.` +
-    (estimatedSizeCount > 0 ? ' Sizes are estimated from song length.' : '')
-  );
+  const total = formatSize(freedBytes);
+  const share =
+    remainingBytes === freedBytes
+      ? `All ${total}`
+      : `${formatSize(remainingBytes)} of the ${total}`;
+  const estimateNote = estimatedSizeCount > 0 ? ' Sizes are estimated from song length.' : '';
+  return `${share} you’ve sorted out is still in your library.${estimateNote}`;
 }
 
 /** Explains that the playlist frees nothing by itself, and how to finish or go back. */

@@ -36,7 +36,7 @@ export function MonthCelebration({ source }) {
         <DecisionCountTiles
           variant="plain"
           counts={countSongsByStatus(month, reviewIndex)}
-          labels={DECIDED_LABELS}
+          labels={{ ...DECIDED_LABELS, bookmark: 'For later' }}
         />
         {nextMonth && (
           <Button

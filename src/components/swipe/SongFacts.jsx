@@ -7,15 +7,15 @@ import {
   formatSongSize,
   UNKNOWN_LABEL,
 } from '../../domain/formatting/formatSongFacts';
-import { selectCapabilities, selectToday } from '../../store/app/appSelectors';
+import { selectToday } from '../../store/app/appSelectors';
 import { spacing } from '../../theme';
 import { AppText } from '../ui';
 
 const formatKnown = (value, format) => (value === null ? UNKNOWN_LABEL : format(value));
 
-function listFacts(song, { hasPlayData, today }) {
+function listFacts(song, today) {
   const size = { label: 'Size', value: formatSongSize(song) };
-  if (hasPlayData) {
+  if (song.playCount !== null || song.lastPlayedAt !== null) {
     return [
       { label: 'Plays', value: formatKnown(song.playCount, formatInteger) },
       { label: 'Last played', value: formatLastPlayed(song, today) },
@@ -30,12 +30,11 @@ function listFacts(song, { hasPlayData, today }) {
 }
 
 export function SongFacts({ song, style }) {
-  const { hasPlayData } = useSelector(selectCapabilities);
   const today = useSelector(selectToday);
 
   return (
     <View style={[styles.row, style]}>
-      {listFacts(song, { hasPlayData, today }).map(({ label, value }) => (
+      {listFacts(song, today).map(({ label, value }) => (
         <View key={label} accessible aria-label={`${label}: ${value}`} style={styles.fact}>
           <AppText variant="block" color={value === UNKNOWN_LABEL ? 'textSecondary' : undefined}>
             {value}

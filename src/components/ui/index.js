@@ -30,6 +30,7 @@ export * from './Skeleton';
 export * from './SnackbarProvider';
 export * from './Spinner';
 export * from './StatTile';
+export * from './StatTileRow';
 export * from './Switch';
 export * from './TextField';
 export * from './TranslucentPanel';
