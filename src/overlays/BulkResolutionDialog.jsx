@@ -45,7 +45,6 @@ export function BulkResolutionDialog({ isVisible, plan, onConfirm, onClose }) {
     <Dialog
       isVisible={isVisible}
       onClose={onClose}
-      icon="copy"
       testID="bulk-resolve-dialog"
       {...getDialogProps(plan, { onConfirm, onClose })}
     />

@@ -14,7 +14,7 @@ function getNote(copy, bestReason, isIdentical) {
   if (bestReason) {
     return { text: BEST_REASON_LABELS[bestReason], color: 'keep' };
   }
-  const kindLabel = isIdentical ? 'Extra copy' : 'Other version';
+  const kindLabel = isIdentical ? 'Extra copy' : 'Alternative';
   return copy.song.loved
     ? { text: joinLabels(kindLabel, 'Loved'), color: 'sortOut' }
     : { text: kindLabel, color: 'textSecondary' };

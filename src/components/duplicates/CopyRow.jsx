@@ -1,7 +1,9 @@
+import { clamp } from 'lodash-es';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../theme';
 
 const CARD_GAP = 10;
+const MIN_CARD_WIDTH = 133;
 const MAX_CARD_WIDTH = 220;
 
 // How much of a third card shows, as the cue that the row scrolls.
@@ -17,7 +19,7 @@ export function CopyRow({ copies, renderCopy }) {
   const isScrollable = copies.length > visibleCount;
   const rowWidth = width - 2 * spacing.screen - (isScrollable ? PEEK_WIDTH : 0);
   const fittingWidth = (rowWidth - CARD_GAP * (visibleCount - 1)) / visibleCount;
-  const cardWidth = Math.min(MAX_CARD_WIDTH * fontScale, fittingWidth);
+  const cardWidth = clamp(fittingWidth, MIN_CARD_WIDTH, MAX_CARD_WIDTH * fontScale);
 
   if (!isScrollable) {
     return <View style={styles.row}>{copies.map(copy => renderCopy(copy, cardWidth))}</View>;

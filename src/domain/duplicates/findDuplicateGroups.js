@@ -1,10 +1,10 @@
+import { sortInSlices } from '../sortInSlices';
 import { forEachInSlices } from '../timeSlicing';
 import { appendToMap } from './collections';
 import { createDisjointSets } from './disjointSets';
 import { findBestCopy } from './findBestCopy';
 import { findCandidates } from './findCandidates';
 import { matchTitles } from './matchTitles';
-import { sortGroups } from './sortGroups';
 
 const PROGRESS_INTERVAL = 2048;
 
@@ -14,6 +14,10 @@ const CANDIDATE_PROGRESS_SHARE = 0.5;
 function createGroup(matchKind, songIds, identifyingSongIds) {
   const id = `${matchKind}:${identifyingSongIds.join(',')}`;
   return { id, songIds, matchKind, resolvedKeepId: null };
+}
+
+function sortGroups(groups) {
+  return sortInSlices(groups, (left, right) => (left.id < right.id ? -1 : 1));
 }
 
 function getSortedIds(songs) {
