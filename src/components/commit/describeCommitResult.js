@@ -19,7 +19,7 @@ export function describeCommitResult(result, playlistName) {
     return {
       illustration: 'committed',
       title: `${formatCount(movedDecisions.length, 'song')} sorted out`,
-      message: joinLabels(`Now in “${playlistName}”`, localSummary),
+      message: `Now in “${playlistName}”\n${localSummary}`.trim(),
     };
   }
   return failedCount > 0

@@ -7,12 +7,14 @@ import { SongArtwork } from '../song/SongArtwork';
 import { AppText, ArtworkBackdrop, IconBadge, PressableScale } from '../ui';
 
 const ARTWORK_WINDOW_WIDTH_RATIO = 0.26;
+const NARROW_WINDOW_WIDTH = 360;
 
 // The card is dark in every theme, so its button keeps the light palette.
 const BUTTON_COLORS = palettes.light;
 
 export function SourceHeroCard({ heading, title, song, songCount, actionLabel, onPress }) {
-  const artworkSize = Math.round(useWindowDimensions().width * ARTWORK_WINDOW_WIDTH_RATIO);
+  const { width } = useWindowDimensions();
+  const artworkSize = Math.round(width * ARTWORK_WINDOW_WIDTH_RATIO);
   const backdropUrl = useArtworkUrl(song);
   const countLabel = `${formatCount(songCount, 'song')} left`;
 
@@ -30,7 +32,11 @@ export function SourceHeroCard({ heading, title, song, songCount, actionLabel, o
         <AppText variant="label" color="onArtwork">
           {heading}
         </AppText>
-        <AppText variant="section" color="onArtwork" numberOfLines={2}>
+        <AppText
+          variant={width < NARROW_WINDOW_WIDTH ? 'block' : 'section'}
+          color="onArtwork"
+          numberOfLines={2}
+        >
           {title}
         </AppText>
         <AppText variant="caption" color="onArtwork">

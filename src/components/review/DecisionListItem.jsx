@@ -14,9 +14,9 @@ import { AppText, Button, IconButton } from '../ui';
 const MIN_WIDTH_FOR_LABEL = 350;
 
 const WARNING_NOTES = {
-  loved: { icon: 'heartFilled', text: 'You love this song', color: 'accentStrong' },
-  frequentlyPlayed: { icon: 'play', text: 'You play this a lot', color: 'accentStrong' },
-  lastCopy: { icon: 'copy', text: 'No other copy is kept', color: 'accentStrong' },
+  loved: { icon: 'heartFilled', text: 'Loved', color: 'accentStrong' },
+  frequentlyPlayed: { icon: 'play', text: 'Played often', color: 'accentStrong' },
+  lastCopy: { icon: 'copy', text: 'No copy kept', color: 'accentStrong' },
 };
 
 const FAILURE_REASONS = {

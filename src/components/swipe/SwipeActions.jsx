@@ -57,7 +57,7 @@ export function SwipeActions({ song, dragRatio, actions }) {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    justifyContent: 'space-between',
-    paddingHorizontal: spacing.screen,
+    justifyContent: 'space-evenly',
+    paddingHorizontal: spacing.xs,
   },
 });

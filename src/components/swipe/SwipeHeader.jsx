@@ -10,14 +10,15 @@ import { selectSwipeableCount } from '../../store/swipeSession/swipeSessionSelec
 import { selectRemainingActionCount } from '../../store/usage/usageSelectors';
 import { spacing } from '../../theme';
 import { IconButton, ProgressBar, ScreenHeader } from '../ui';
+import { useIsCompactHeight } from './useIsCompactHeight';
 
-function getPositionLabel(card, songCount, swipeableCount) {
+function getPositionLabel({ card, songCount, swipeableCount, isCompact }) {
   if (!card) {
     return 'Done';
   }
   return card.isSecondPass
     ? `${formatInteger(Math.max(1, swipeableCount))} skipped`
-    : `${formatInteger(card.position + 1)} of ${formatInteger(songCount)}`;
+    : [card.position + 1, songCount].map(formatInteger).join(isCompact ? '/' : ' of ');
 }
 
 export function SwipeHeader({ session, cards: [card, nextCard], onShuffle }) {
@@ -26,6 +27,7 @@ export function SwipeHeader({ session, cards: [card, nextCard], onShuffle }) {
   const title = useSelector(state => getSourceTitle(selectLibrary(state), source));
   const swipeableCount = useSelector(selectSwipeableCount);
   const remainingActionCount = useSelector(selectRemainingActionCount);
+  const isCompact = useIsCompactHeight();
   const passedCount = card && !card.isSecondPass ? card.position : order.length - swipeableCount;
 
   function openList() {
@@ -43,7 +45,7 @@ export function SwipeHeader({ session, cards: [card, nextCard], onShuffle }) {
         onBack={navigation.goBack}
         title={title}
         subtitle={joinLabels(
-          getPositionLabel(card, order.length, swipeableCount),
+          getPositionLabel({ card, songCount: order.length, swipeableCount, isCompact }),
           remainingActionCount !== Infinity && `${remainingActionCount} left today`,
         )}
       >

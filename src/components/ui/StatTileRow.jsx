@@ -2,11 +2,9 @@ import { Children } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../theme';
 
-const MIN_TILE_WIDTH = 84;
-
 /** Gives its tiles equal widths, and wraps them when large text needs the room. */
-export function StatTileRow({ children }) {
-  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
+export function StatTileRow({ minTileWidth = 84, children }) {
+  const flexBasis = minTileWidth * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>
       {Children.map(children, tile => (
