@@ -44,7 +44,7 @@ const listScenarios = [
   { name: 'list-android', platform: 'android', steps: [{ press: 'song-demo-song-2' }] },
   {
     name: 'list-playlist',
-    routes: openList({ source: { type: 'playlist', key: 'demo-playlist-4' } }),
+    routes: openList({ source: { type: 'playlist', key: 'demo-playlist-2' } }),
     steps: [{ waitFor: 'song-row' }],
   },
   {
@@ -152,7 +152,7 @@ const filterScenarios = [
     steps: [
       { press: 'genre-more-button' },
       { type: 'genre-search-field', text: 'folk' },
-      { press: 'all-genres-option-folk' },
+      { press: 'genre-option-folk' },
     ],
   },
   {

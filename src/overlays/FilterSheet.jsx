@@ -3,16 +3,17 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { FacetChips } from '../components/filters/FacetChips';
+import { GenreBrowser } from '../components/filters/GenreBrowser';
 import { GenreFacet } from '../components/filters/GenreFacet';
 import { PlayCountFacet } from '../components/filters/PlayCountFacet';
 import { Button } from '../components/ui';
 import { listDecadeOptions, listLastPlayedOptions } from '../domain/filters/facetOptions';
 import { countActiveValues, EMPTY_FILTER } from '../domain/filters/songFilter';
 import { formatCount } from '../domain/formatting/formatNumbers';
+import { useAndroidBack } from '../hooks/useAndroidBack';
 import { useFilterDraft } from '../hooks/useFilterDraft';
 import { selectCapabilities } from '../store/app/appSelectors';
 import { spacing } from '../theme';
-import { GenreSheet } from './GenreSheet';
 import { Sheet } from './Sheet';
 
 function DecadeFacet({ facets, filter, onChange }) {
@@ -51,60 +52,70 @@ function getApplyLabel(songCount) {
   return songCount === 0 ? 'No songs match' : `Show ${formatCount(songCount, 'song')}`;
 }
 
+function FacetList({ firstFacet, ...facetProps }) {
+  const { hasPlayData } = useSelector(selectCapabilities);
+  const availableFacets = FACETS.filter(facet => hasPlayData || !facet.needsPlayData);
+  return (
+    <View style={styles.facets}>
+      {sortBy(availableFacets, facet => facet.name !== firstFacet).map(({ name, Facet }) => (
+        <Facet key={name} {...facetProps} />
+      ))}
+    </View>
+  );
+}
+
 /**
  * Edits a copy of `initialFilter` until `onApply(filter)`; give each opening its own `key`. The
  * facet named `firstFacet` goes to the top, so that it is in view on any phone.
  */
 export function FilterSheet({ isVisible, songList, initialFilter, firstFacet, onApply, onClose }) {
-  const { hasPlayData } = useSelector(selectCapabilities);
   // A closed sheet holds its last list, so that a search does not recount facets that nobody sees.
   const [countedList, setCountedList] = useState(songList);
   if (isVisible && countedList !== songList) {
     setCountedList(songList);
   }
-  const draft = useFilterDraft(countedList, initialFilter);
-  const { filter, updateFilter, facets, songCount } = draft;
+  const { filter, updateFilter, facets, songCount } = useFilterDraft(countedList, initialFilter);
   const [showsAllGenres, setShowsAllGenres] = useState(false);
-  const availableFacets = FACETS.filter(facet => hasPlayData || !facet.needsPlayData);
+  const showFacetList = () => setShowsAllGenres(false);
+  useAndroidBack(isVisible && showsAllGenres, showFacetList);
+
+  const facetProps = { facets, filter, onChange: updateFilter };
+  const headerProps = showsAllGenres
+    ? { title: 'Genres', actionLabel: 'All filters', onAction: showFacetList }
+    : {
+        title: 'Filters',
+        actionLabel: countActiveValues(filter) > 0 ? 'Reset' : undefined,
+        onAction: () => updateFilter(EMPTY_FILTER),
+      };
+  const applyButton = (
+    <Button
+      label={getApplyLabel(songCount)}
+      isLoading={songCount === null}
+      disabled={songCount === 0}
+      aria-live="polite"
+      onPress={() => onApply(filter)}
+      testID="apply-filter-button"
+    />
+  );
 
   return (
-    <>
-      <Sheet
-        isVisible={isVisible}
-        onClose={onClose}
-        title="Filters"
-        actionLabel={countActiveValues(filter) > 0 ? 'Reset' : undefined}
-        onAction={() => updateFilter(EMPTY_FILTER)}
-        footer={
-          <Button
-            label={getApplyLabel(songCount)}
-            isLoading={songCount === null}
-            disabled={songCount === 0}
-            aria-live="polite"
-            onPress={() => onApply(filter)}
-            testID="apply-filter-button"
-          />
-        }
-        testID="filter-sheet"
-      >
-        <View style={styles.facets}>
-          {sortBy(availableFacets, facet => facet.name !== firstFacet).map(({ name, Facet }) => (
-            <Facet
-              key={name}
-              facets={facets}
-              filter={filter}
-              onChange={updateFilter}
-              onShowMore={() => setShowsAllGenres(true)}
-            />
-          ))}
-        </View>
-      </Sheet>
-      <GenreSheet
-        isVisible={showsAllGenres}
-        draft={draft}
-        onClose={() => setShowsAllGenres(false)}
-      />
-    </>
+    <Sheet
+      isVisible={isVisible}
+      onClose={onClose}
+      footer={applyButton}
+      testID="filter-sheet"
+      {...headerProps}
+    >
+      {showsAllGenres ? (
+        <GenreBrowser {...facetProps} />
+      ) : (
+        <FacetList
+          firstFacet={firstFacet}
+          onShowMore={() => setShowsAllGenres(true)}
+          {...facetProps}
+        />
+      )}
+    </Sheet>
   );
 }
 

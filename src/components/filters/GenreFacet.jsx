@@ -16,7 +16,6 @@ export function GenreFacet({
   optionLimit = TOP_GENRE_COUNT,
   onChange,
   onShowMore,
-  testID = 'genre',
 }) {
   const queryKey = getGenreKey(query);
   const foundOptions = (facets ? listGenreOptions(facets) : []).filter(option =>
@@ -31,7 +30,7 @@ export function GenreFacet({
       options={facets && options}
       emptyMessage={queryKey ? 'No genre in this list has that name.' : undefined}
       onSelect={key => onChange({ genreKeys: xor(filter.genreKeys, [key]) })}
-      testID={testID}
+      testID="genre"
     >
       {remainingCount > 0 && (
         <Button
@@ -40,7 +39,7 @@ export function GenreFacet({
           label={`${formatInteger(remainingCount)} more`}
           aria-label="Show more genres"
           onPress={onShowMore}
-          testID={`${testID}-more-button`}
+          testID="genre-more-button"
         />
       )}
     </FacetChips>

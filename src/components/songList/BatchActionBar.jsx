@@ -1,8 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 import { formatInteger } from '../../domain/formatting/formatNumbers';
 import { DECISION_LABELS } from '../../domain/formatting/songLabels';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { FIXED_BAR_MAX_FONT_SCALE, layout, radii, spacing, useTheme } from '../../theme';
 import { PendingDecisionsBar } from '../review/PendingDecisionsBar';
 import { AppText, FadeInView, Icon, IconButton, PressableScale, TranslucentPanel } from '../ui';
@@ -35,24 +35,9 @@ function BatchButton({ icon, color, backgroundColor, label, ...pressableProps })
   );
 }
 
-function useClearOnAndroidBack(clearSelection) {
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') {
-        return undefined;
-      }
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        clearSelection();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [clearSelection]),
-  );
-}
-
 function SelectionBar({ selection, actions, isBookmarkList, bottom }) {
   const { selectedCount, hiddenCount, clearSelection, listSongs } = selection;
-  useClearOnAndroidBack(clearSelection);
+  useAndroidBack(useIsFocused(), clearSelection);
 
   const renderDecisionButton = type => (
     <BatchButton

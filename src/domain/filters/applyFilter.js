@@ -1,5 +1,5 @@
 import { castArray } from 'lodash-es';
-import { forEachChunkInSlices } from '../songList/chunkedPasses';
+import { filterInSlices } from '../songList/filterInSlices';
 import { loadFacetIndex } from './facetIndex';
 import { ANY_TIME, hasPlayCountRange } from './songFilter';
 
@@ -31,12 +31,14 @@ function createTallies({ genre, decade, playCount, lastPlayed }, filter) {
   };
 }
 
-/** Counts each song in the facets where it passes all others, and appends it if it passes all. */
-function tallySongs(songIndexes, { genre, decade, playCount, lastPlayed }, matchingIndexes) {
-  for (let position = 0; position < songIndexes.length; position += 1) {
-    const songIndex = songIndexes[position];
+/**
+ * Returns a function that counts a song in each facet when it passes the other three, and
+ * returns whether it passes all four.
+ */
+function createSongCounter({ genre, decade, playCount, lastPlayed }) {
+  return songIndex => {
     if (!playCount.matches[playCount.valueIndexes[songIndex]]) {
-      continue;
+      return false;
     }
     const genreIndex = genre.valueIndexes[songIndex];
     const decadeIndex = decade.valueIndexes[songIndex];
@@ -53,10 +55,8 @@ function tallySongs(songIndexes, { genre, decade, playCount, lastPlayed }, match
     if (matchesGenre && matchesDecade) {
       lastPlayed.counts[lastPlayedIndex] += 1;
     }
-    if (matchesGenre && matchesDecade && matchesLastPlayed) {
-      matchingIndexes.push(songIndex);
-    }
-  }
+    return matchesGenre && matchesDecade && matchesLastPlayed;
+  };
 }
 
 function sumCountsByOption({ values, counts }) {
@@ -79,8 +79,7 @@ function sumCountsByOption({ values, counts }) {
 export async function applyFilter({ songs, songIndexes, filter, today }) {
   const facetIndex = await loadFacetIndex(songs, today);
   const tallies = createTallies(facetIndex, filter);
-  const matchingIndexes = [];
-  await forEachChunkInSlices(songIndexes, part => tallySongs(part, tallies, matchingIndexes));
+  const matchingIndexes = await filterInSlices(songIndexes, createSongCounter(tallies));
   return {
     songIndexes: matchingIndexes,
     genreNameByKey: facetIndex.genre.nameByKey,

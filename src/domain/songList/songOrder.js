@@ -5,7 +5,7 @@ import { getSongSizeBytes } from '../songSize';
 import { sortInSlices } from '../sortInSlices';
 import { foldText } from '../text/foldText';
 import { forEachInSlices } from '../timeSlicing';
-import { filterInSlices } from './chunkedPasses';
+import { filterInSlices } from './filterInSlices';
 import { getCachedValue } from './getCachedValue';
 
 const MAX_SHUFFLE_SEED = 2 ** 31 - 1;

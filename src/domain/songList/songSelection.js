@@ -11,10 +11,16 @@ export function remapSelection(selection, { songs, songIndexById }) {
   }
   const mask = new Uint8Array(songs.length);
   const { songs: previousSongs, mask: previousMask } = selection;
+  // Songs mostly keep their neighbours, and following the shift spares a Map lookup for each.
+  let shift = 0;
   for (let index = 0; index < previousSongs.length; index += 1) {
-    const songIndex = previousMask[index] ? songIndexById.get(previousSongs[index].id) : undefined;
-    if (songIndex !== undefined) {
-      mask[songIndex] = 1;
+    if (previousMask[index] === 1) {
+      const song = previousSongs[index];
+      const songIndex = songs[index + shift] === song ? index + shift : songIndexById.get(song.id);
+      if (songIndex !== undefined) {
+        mask[songIndex] = 1;
+        shift = songIndex - index;
+      }
     }
   }
   return { songs, mask };
@@ -54,9 +60,8 @@ export function summarizeSelection(selection, { selectableIndexes, songIndexes }
 
 /** Returns the selected songs in list order, visible songs before hidden ones. */
 export function listSelectedSongs(selection, { selectableIndexes, songIndexes }) {
-  const hiddenSelection = setSongsSelected(selection, songIndexes, false);
-  return songIndexes
-    .filter(songIndex => selection.mask[songIndex] === 1)
-    .concat(selectableIndexes.filter(songIndex => hiddenSelection.mask[songIndex] === 1))
-    .map(songIndex => selection.songs[songIndex]);
+  const visibleIndexes = songIndexes.filter(songIndex => selection.mask[songIndex] === 1);
+  const hiddenMask = setSongsSelected(selection, visibleIndexes, false).mask;
+  const hiddenIndexes = selectableIndexes.filter(songIndex => hiddenMask[songIndex] === 1);
+  return visibleIndexes.concat(hiddenIndexes).map(songIndex => selection.songs[songIndex]);
 }

@@ -89,12 +89,10 @@ test('finds one of 200 genres by name', async () => {
   );
   await renderSheet({}, { songs });
   await pressElement('genre-more-button');
-  // The mock renders both sheets as modal siblings, so each one hides the other.
-  const queryOptions = { includeHiddenElements: true };
 
-  fireEvent.changeText(await screen.findByTestId('genre-search-field', queryOptions), 'style 99');
+  fireEvent.changeText(await screen.findByTestId('genre-search-field'), 'style 99');
 
-  expect(await screen.findByTestId('all-genres-option-style99', queryOptions)).toBeOnTheScreen();
+  expect(await screen.findByTestId('genre-option-style99')).toBeOnTheScreen();
 });
 
 test('removes an active value with its chip', async () => {
