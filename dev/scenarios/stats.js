@@ -1,6 +1,7 @@
 import { times } from 'lodash-es';
 import { refreshLibrary } from '../../src/store/library/refreshLibrary';
 import { commitDecisions } from '../../src/store/commit/commitDecisions';
+import { enableReminder } from '../../src/store/reminders/reminderThunks';
 import { DEFAULT_SETTINGS } from '../../src/store/settings/settingsSlice';
 import { generateLibrary } from '../demo/generateLibrary';
 import {
@@ -10,6 +11,7 @@ import {
 } from './support/recordPastDecisions';
 
 const STATS_TAB = { name: 'Tabs', params: { screen: 'Stats' } };
+const SETTINGS_ROUTES = [{ name: 'Tabs', params: { screen: 'Settings' } }];
 const ACHIEVEMENTS_ROUTES = [STATS_TAB, { name: 'Achievements' }];
 
 const THREE_YEAR_ACTION_COUNTS = times(3 * 365, daysAgo =>
@@ -110,4 +112,20 @@ const achievementScenarios = [
   },
 ];
 
-export const statsScenarios = [...statsTabScenarios, ...achievementScenarios];
+const reminderScenarios = [
+  { name: 'reminders', routes: SETTINGS_ROUTES, steps: [{ scrollTo: 'reminder-settings' }] },
+  {
+    name: 'reminders-time',
+    routes: SETTINGS_ROUTES,
+    afterStart: ({ store }) => store.dispatch(enableReminder('isDailyReminderEnabled')),
+    steps: [{ press: 'reminder-time' }, { scrollTo: 'reminder-settings' }],
+  },
+  {
+    name: 'reminders-refused',
+    routes: SETTINGS_ROUTES,
+    beforeStart: ({ notificationScheduler }) => notificationScheduler.setPermissionResult(false),
+    steps: [{ press: 'daily-reminder-switch' }, { scrollTo: 'notifications-blocked' }],
+  },
+];
+
+export const statsScenarios = [...statsTabScenarios, ...achievementScenarios, ...reminderScenarios];

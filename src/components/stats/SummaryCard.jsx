@@ -82,7 +82,7 @@ export function SummaryCard() {
           <Divider />
           <ListItem
             icon="clock"
-            title={`${formatInteger(openCount)} more pending`}
+            title={`${formatInteger(openCount)} pending`}
             subtitle={formatDecisionCounts(totals.openCounts)}
             onPress={() => navigation.navigate('Review')}
             testID="stats-pending"
