@@ -1,4 +1,6 @@
 import { times } from 'lodash-es';
+import { ACHIEVEMENTS } from '../../src/domain/achievements/achievementTable';
+import { setAchievementsRecord } from '../../src/store/achievements/achievementsSlice';
 import { refreshLibrary } from '../../src/store/library/refreshLibrary';
 import { commitDecisions } from '../../src/store/commit/commitDecisions';
 import { enableReminder } from '../../src/store/reminders/reminderThunks';
@@ -94,7 +96,19 @@ const statsTabScenarios = [
   { name: 'stats-pro-three-years', ...threeYears, steps: [{ press: 'activity-period-week' }] },
 ];
 
+function unlockAllAchievements({ store, services }) {
+  const unlocks = ACHIEVEMENTS.map(({ key }) => [key, services.clock.getCurrentTime()]);
+  store.dispatch(setAchievementsRecord({ unlockedAtByKey: Object.fromEntries(unlocks) }));
+}
+
 const achievementScenarios = [
+  {
+    name: 'achievements-complete',
+    isPro: true,
+    routes: ACHIEVEMENTS_ROUTES,
+    afterStart: unlockAllAchievements,
+    steps: [{ scrollTo: 'achievement-duplicates25' }],
+  },
   { name: 'achievements', ...pro, routes: ACHIEVEMENTS_ROUTES },
   { name: 'achievements-empty', isPro: true, routes: ACHIEVEMENTS_ROUTES },
   { name: 'achievements-locked', routes: ACHIEVEMENTS_ROUTES },
@@ -102,7 +116,7 @@ const achievementScenarios = [
     name: 'achievements-three-years',
     ...threeYears,
     routes: ACHIEVEMENTS_ROUTES,
-    steps: [{ scrollTo: 'achievement-streak100' }],
+    steps: [{ scrollTo: 'achievement-freed5' }],
   },
   {
     name: 'achievements-notice',

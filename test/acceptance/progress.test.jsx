@@ -38,13 +38,25 @@ describe('Stats', () => {
     expect(screen.getByTestId('storage-counter')).toHaveTextContent(/0\.75/);
 
     await pressElement('streak-count');
-    expect(await screen.findByText('5 songs reviewed, 15 still to sort')).toBeOnTheScreen();
+    expect(await screen.findByTestId('stats-reviewed')).toHaveTextContent(
+      '5 reviewed15 still to sort',
+    );
     ['Sorted out: 3', 'Kept: 2', 'GB freed: 0.75'].forEach(label =>
       expect(screen.getByLabelText(label)).toBeOnTheScreen(),
     );
 
     await pressElement('open-history');
     expect(await screen.findByTestId('history-day')).toHaveTextContent(/3 sorted out · 2 kept/);
+  });
+
+  test('shows the totals of 50,000 decisions in its first render', async () => {
+    await renderWithCommit({
+      library: () => ({ songs: createSongs(50000), playlists: [] }),
+      keepCount: 50000,
+      isPro: true,
+    });
+
+    expect(screen.getByTestId('stats-total-keep')).toHaveTextContent(/^50\D?000/);
   });
 
   test('shows pending decisions apart from the totals', async () => {

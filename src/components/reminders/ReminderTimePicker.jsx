@@ -7,7 +7,7 @@ import { AppText, Chip, FadeInView, Icon, IconButton, ListItem } from '../ui';
 
 const PRESETS = [
   { label: 'Morning', minuteOfDay: 8 * minutesInHour },
-  { label: 'Midday', minuteOfDay: 12 * minutesInHour },
+  { label: 'Noon', minuteOfDay: 12 * minutesInHour },
   { label: 'Evening', minuteOfDay: 18 * minutesInHour },
 ];
 

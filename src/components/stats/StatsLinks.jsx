@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { orderBy } from 'lodash-es';
-import { StyleSheet, View } from 'react-native';
+import { maxBy } from 'lodash-es';
 import { ACHIEVEMENTS } from '../../domain/achievements/achievementTable';
 import { formatUnlockedCount } from '../../domain/formatting/achievementLabels';
 import { formatCount } from '../../domain/formatting/formatNumbers';
@@ -11,19 +10,9 @@ import { selectCommittedCount } from '../../store/stats/statsSelectors';
 import { AchievementBadge } from '../achievements/AchievementBadge';
 import { Icon, ListGroup, ListItem } from '../ui';
 
-const SHOWN_BADGE_COUNT = 2;
-
-function LatestBadges({ achievements }) {
-  const unlocked = achievements.filter(achievement => achievement.unlockedAt !== null);
-  return (
-    <View style={styles.badges}>
-      {orderBy(unlocked, 'unlockedAt', 'desc')
-        .slice(0, SHOWN_BADGE_COUNT)
-        .map(achievement => (
-          <AchievementBadge key={achievement.key} achievement={achievement} size={32} />
-        ))}
-    </View>
-  );
+function LatestBadge({ achievements }) {
+  const latestAchievement = maxBy(achievements, 'unlockedAt');
+  return latestAchievement ? <AchievementBadge achievement={latestAchievement} size={36} /> : null;
 }
 
 export function StatsLinks() {
@@ -53,7 +42,7 @@ export function StatsLinks() {
         }
         trailing={
           achievements ? (
-            <LatestBadges achievements={achievements} />
+            <LatestBadge achievements={achievements} />
           ) : (
             <Icon name="lock" size={18} color="textSecondary" />
           )
@@ -65,7 +54,3 @@ export function StatsLinks() {
     </ListGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  badges: { flexDirection: 'row', gap: 2 },
-});

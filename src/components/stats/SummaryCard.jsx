@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { clamp } from 'lodash-es';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatDecisionCounts } from '../../domain/formatting/formatDecisionCounts';
-import { formatCount, formatGigabytes, formatInteger } from '../../domain/formatting/formatNumbers';
+import { formatGigabytes, formatInteger } from '../../domain/formatting/formatNumbers';
 import { DECIDED_LABELS } from '../../domain/formatting/songLabels';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { selectDecisionTotals, selectOpenCount } from '../../store/decisions/decisionSelectors';
@@ -26,9 +26,13 @@ function ReviewedCounts() {
   const reviewedCount = useFocusedSelector(selectReviewedCount);
   const unreviewedCount = useFocusedSelector(selectUnreviewedCount);
   return (
-    <AppText color="textSecondary" isTabular style={styles.counts} testID="stats-reviewed">
-      {`${formatCount(reviewedCount, 'song')} reviewed, ${formatInteger(unreviewedCount)} still to sort`}
-    </AppText>
+    <View accessible style={styles.counts} testID="stats-reviewed">
+      <AppText variant="bodyStrong" isTabular>{`${formatInteger(reviewedCount)} reviewed`}</AppText>
+      <AppText
+        color="textSecondary"
+        isTabular
+      >{`${formatInteger(unreviewedCount)} still to sort`}</AppText>
+    </View>
   );
 }
 
@@ -96,8 +100,8 @@ export function SummaryCard() {
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
-  counts: { flex: 1 },
+  counts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   totals: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
-  total: { width: '50%' },
+  total: { minWidth: '50%' },
   pending: { marginBottom: -spacing.md },
 });

@@ -6,5 +6,5 @@ export const COMMITTED_SERIES = [
 
 export const ACTIVITY_SERIES = [
   ...COMMITTED_SERIES,
-  { name: 'pending', label: 'Pending', color: 'outline' },
+  { name: 'pending', label: 'Pending', color: 'borderStrong' },
 ];

@@ -1,6 +1,8 @@
 import { formatInteger } from './formatNumbers';
 import { joinLabels } from './songLabels';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const COUNT_LABELS = {
   sortOut: 'sorted out',
   keep: 'kept',
@@ -12,6 +14,6 @@ const COUNT_LABELS = {
 export function formatDecisionCounts(counts) {
   const parts = Object.entries(COUNT_LABELS)
     .filter(([name]) => counts[name] > 0)
-    .map(([name, label]) => `${formatInteger(counts[name])} ${label}`);
+    .map(([name, label]) => `${formatInteger(counts[name])}${NO_BREAK_SPACE}${label}`);
   return joinLabels(...parts) || 'No decisions';
 }
