@@ -43,7 +43,7 @@ export function useSongSelection(loadedList) {
 
   return {
     ...summary,
-    mask: selection.mask,
+    isSongSelected: songIndex => selection.mask[songIndex] === 1,
     changeSelection,
     toggleAll: () => changeSelection(songList.songIndexes, !summary.isAllSelected),
     listSongs: () => listSelectedSongs(selection, songList),

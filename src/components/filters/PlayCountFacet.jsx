@@ -1,4 +1,5 @@
 import Slider from '@react-native-community/slider';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getPlayCountRangeLabel } from '../../domain/filters/filterLabels';
 import {
@@ -13,6 +14,9 @@ import { AppText, SectionHeader } from '../ui';
 
 function PlayCountSlider({ title, label, playCount, onStepChange, testID }) {
   const { colors } = useTheme();
+  const stepIndex = getStepIndex(playCount);
+  // `value` moves the thumb, so it is held during a drag: a late value would fight the finger.
+  const [dragStartIndex, setDragStartIndex] = useState(null);
   return (
     <View style={styles.row}>
       <AppText aria-hidden color="textSecondary" style={styles.title}>
@@ -21,11 +25,13 @@ function PlayCountSlider({ title, label, playCount, onStepChange, testID }) {
       <Slider
         accessibilityLabel={label}
         aria-valuetext={playCount === null ? 'No limit' : formatCount(playCount, 'play')}
-        value={getStepIndex(playCount)}
+        value={dragStartIndex ?? stepIndex}
         maximumValue={LAST_STEP_INDEX}
         step={1}
         tapToSeek
         onValueChange={value => onStepChange(Math.round(value))}
+        onSlidingStart={() => setDragStartIndex(stepIndex)}
+        onSlidingComplete={() => setDragStartIndex(null)}
         minimumTrackTintColor={colors.accent}
         maximumTrackTintColor={colors.outline}
         thumbTintColor={colors.accent}

@@ -106,8 +106,10 @@ const styles = StyleSheet.create({
   },
   count: { flexGrow: 1, minWidth: 52, marginLeft: -spacing.sm },
   button: {
-    flexBasis: 78,
+    flexGrow: 2,
     flexShrink: 1,
+    minWidth: 50,
+    paddingHorizontal: 6,
     height: 48,
     alignItems: 'center',
     justifyContent: 'center',

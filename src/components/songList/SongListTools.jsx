@@ -24,7 +24,7 @@ export function SongListTools({ list, focusesSearch, hasReviewedToggle, onFilter
           onChangeText={text => updateCriteria({ query: text })}
           onFocus={() => loadSearchIndex(songs)}
           autoFocus={focusesSearch}
-          placeholder="Title, artist, album"
+          placeholder="Search songs"
           aria-label="Search by title, artist or album"
           style={styles.search}
           testID="song-search-field"

@@ -19,7 +19,7 @@ export function VirtualSongList({ songList, selection, renderRow, ...listProps }
     renderRow({
       song: songList.songs[songIndex],
       songIndex,
-      isSelected: selection.mask[songIndex] === 1,
+      isSelected: selection.isSongSelected(songIndex),
       onChangeSelection: selection.changeSelection,
     });
 
