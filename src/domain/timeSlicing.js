@@ -3,20 +3,36 @@ const SLICE_DURATION_MS = 16;
 // Reading the clock for every item would cost more than the work on the item.
 const DEFAULT_CHECK_INTERVAL = 256;
 
+// One plain pass over this many items takes about 5 ms on Hermes.
+const LONG_STEP_ITEM_COUNT = 20000;
+
 export function yieldToEventLoop() {
   return new Promise(resolve => setTimeout(resolve, 0));
 }
 
 let sliceStartedAt = 0;
 
+const hasSliceElapsed = () => Date.now() - sliceStartedAt >= SLICE_DURATION_MS;
+
+async function startNextSlice() {
+  await yieldToEventLoop();
+  sliceStartedAt = Date.now();
+}
+
 /**
  * Yields once the current slice has run for `SLICE_DURATION_MS`. All passes share one slice, so
  * consecutive short passes cannot add up to one long task.
  */
 export async function yieldIfSliceElapsed() {
-  if (Date.now() - sliceStartedAt >= SLICE_DURATION_MS) {
-    await yieldToEventLoop();
-    sliceStartedAt = Date.now();
+  if (hasSliceElapsed()) {
+    await startNextSlice();
+  }
+}
+
+/** Gives a step over `itemCount` items that cannot be sliced a task of its own, if it is long. */
+export async function yieldBeforeLongStep(itemCount) {
+  if (itemCount > LONG_STEP_ITEM_COUNT) {
+    await startNextSlice();
   }
 }
 
@@ -25,17 +41,21 @@ export async function yieldIfSliceElapsed() {
  * Pass a lower `checkInterval` when one item takes longer than about 0.05 ms.
  */
 export async function forEachInSlices(items, visitItem, checkInterval = DEFAULT_CHECK_INTERVAL) {
-  for (let startIndex = 0; startIndex < items.length; startIndex += checkInterval) {
-    if (startIndex > 0) {
-      await yieldIfSliceElapsed();
-    }
-    visitRange(items, visitItem, startIndex, Math.min(items.length, startIndex + checkInterval));
+  let index = visitSlice(items, visitItem, 0, checkInterval);
+  while (index < items.length) {
+    await startNextSlice();
+    index = visitSlice(items, visitItem, index, checkInterval);
   }
 }
 
-// A loop inside an async function compiles to a slow state machine on Hermes.
-function visitRange(items, visitItem, startIndex, endIndex) {
-  for (let index = startIndex; index < endIndex; index += 1) {
-    visitItem(items[index], index);
-  }
+// Returns the next index. A loop inside an async function compiles to slower code on Hermes.
+function visitSlice(items, visitItem, startIndex, checkInterval) {
+  let index = startIndex;
+  do {
+    const endIndex = Math.min(items.length, index + checkInterval);
+    for (; index < endIndex; index += 1) {
+      visitItem(items[index], index);
+    }
+  } while (index < items.length && !hasSliceElapsed());
+  return index;
 }

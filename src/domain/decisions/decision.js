@@ -37,6 +37,28 @@ export function createDecision({ id, song, type, source, batchId, createdAt, rep
   };
 }
 
+/** Returns `{ ...decision, ...fields }`. On Hermes a literal copies faster than a spread. */
+export function updateDecision(decision, fields) {
+  const copy = {
+    id: decision.id,
+    songId: decision.songId,
+    type: decision.type,
+    state: decision.state,
+    source: decision.source,
+    batchId: decision.batchId,
+    createdAt: decision.createdAt,
+    confirmedAt: decision.confirmedAt,
+    writeStartedAt: decision.writeStartedAt,
+    committedAt: decision.committedAt,
+    playlistId: decision.playlistId,
+    error: decision.error,
+    isRestored: decision.isRestored,
+    songSnapshot: decision.songSnapshot,
+    replacedDecision: decision.replacedDecision,
+  };
+  return Object.assign(copy, fields);
+}
+
 export function getCommittedFields(committedAt, playlistId = null) {
   return {
     state: 'committed',

@@ -1,7 +1,13 @@
-import { createShardedMapDraft, EMPTY_SHARDED_MAP, getValue, listValues } from '../shardedMap';
+import {
+  createShardedMapDraft,
+  EMPTY_SHARDED_MAP,
+  forEachValueInSlices,
+  getValue,
+  listValues,
+} from '../shardedMap';
 import { getSongSizeBytes, isSizeEstimated } from '../songSize';
 import { forEachInSlices } from '../timeSlicing';
-import { isInSortOutPlaylist, isQueued } from './decision';
+import { isInSortOutPlaylist, isQueued, updateDecision } from './decision';
 
 /**
  * The active decision of each song, with running totals. `open` holds pending and failed decisions.
@@ -26,6 +32,11 @@ export function getDecision(ledger, songId) {
 
 export function listDecisions(ledger) {
   return listValues(ledger.open).concat(listValues(ledger.committed));
+}
+
+export async function forEachDecisionInSlices(ledger, visitDecision) {
+  await forEachValueInSlices(ledger.open, visitDecision);
+  await forEachValueInSlices(ledger.committed, visitDecision);
 }
 
 /** `sign` is 1 to count `decision` and -1 to stop counting it. */
@@ -85,7 +96,9 @@ export function applyChangeToLedger(ledger, { undoneSongIds, savedDecisions, upd
     draft.addDecision(decision);
   });
   updates?.forEach(({ songIds, fields }) => {
-    songIds.forEach(songId => draft.addDecision({ ...draft.removeDecision(songId), ...fields }));
+    songIds.forEach(songId =>
+      draft.addDecision(updateDecision(draft.removeDecision(songId), fields)),
+    );
   });
   return draft.finish();
 }

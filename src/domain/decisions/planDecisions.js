@@ -22,8 +22,8 @@ export function planDecisions(ledger, songs, type) {
 }
 
 /** Creates the decision for one planned song. A catalog-only song has nothing left to commit. */
-export function createPlannedDecision({ isConfirmed, ...decisionFields }) {
-  const { song, type, createdAt } = decisionFields;
+export function createPlannedDecision(decisionFields) {
+  const { song, type, createdAt, isConfirmed } = decisionFields;
   const decision = createDecision(decisionFields);
   if (!song.inLibrary) {
     return { ...decision, ...getCommittedFields(createdAt), error: NOT_IN_LIBRARY };

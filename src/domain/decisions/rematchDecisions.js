@@ -36,7 +36,8 @@ function isSameSong(decision, addedSong, removedSong) {
  * library beside the original. Resolves to `[{ decision, songId }]`.
  */
 export async function rematchDecisions({ orphanedDecisions, addedSongs, removedSongs }) {
-  const matchesBySongId = new Map();
+  const matches = [];
+  const matchedSongs = new Set();
   const matchedDecisions = new Set();
   for (const getKey of MATCH_KEY_GETTERS) {
     const addedSongsByKey = await indexByKey(addedSongs, getKey);
@@ -48,13 +49,14 @@ export async function rematchDecisions({ orphanedDecisions, addedSongs, removedS
         addedSong !== undefined &&
         addedSong !== AMBIGUOUS &&
         !matchedDecisions.has(decision) &&
-        !matchesBySongId.has(addedSong.id) &&
+        !matchedSongs.has(addedSong) &&
         isSameSong(decision, addedSong, removedSongsByKey.get(key))
       ) {
-        matchesBySongId.set(addedSong.id, { decision, songId: addedSong.id });
+        matches.push({ decision, songId: addedSong.id });
+        matchedSongs.add(addedSong);
         matchedDecisions.add(decision);
       }
     });
   }
-  return Array.from(matchesBySongId.values());
+  return matches;
 }

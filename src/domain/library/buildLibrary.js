@@ -1,5 +1,6 @@
 import { orderBy } from 'lodash-es';
 import { forEachInSlices, yieldIfSliceElapsed } from '../timeSlicing';
+import { indexPlaylists, NO_MEMBERSHIPS } from './indexPlaylists';
 import { createMonthNumberResolver, describeMonth } from './months';
 
 export const MAX_SONG_COUNT = 250000;
@@ -14,7 +15,7 @@ export const EMPTY_LIBRARY = Object.freeze({
   months: [],
   monthIndexBySongIndex: new Uint16Array(0),
   playlists: [],
-  playlistIndexesBySongIndex: new Map(),
+  playlistIndexesBySongIndex: NO_MEMBERSHIPS,
 });
 
 export function getSongById(library, songId) {
@@ -43,34 +44,15 @@ async function indexMonths(songs) {
   }));
   const months = orderBy(unorderedMonths, month => month.startTime ?? -Infinity, 'desc');
 
-  await yieldIfSliceElapsed();
   const monthIndexBySongIndex = new Uint16Array(songs.length);
-  months.forEach((month, monthIndex) => {
-    month.songIndexes.forEach(songIndex => (monthIndexBySongIndex[songIndex] = monthIndex));
-  });
-  return { months, monthIndexBySongIndex };
-}
-
-async function indexPlaylists(listedPlaylists, songIndexById) {
-  const playlists = [];
-  const playlistIndexesBySongIndex = new Map();
-  for (const { id, name, songIds } of listedPlaylists) {
-    const playlistIndex = playlists.length;
-    const songIndexes = [];
-    const missingSongIds = new Set();
+  for (const [monthIndex, { songIndexes }] of months.entries()) {
     await yieldIfSliceElapsed();
-    await forEachInSlices(songIds, songId => {
-      const songIndex = songIndexById.get(songId);
-      if (songIndex === undefined) {
-        missingSongIds.add(songId);
-      } else if (!playlistIndexesBySongIndex.get(songIndex)?.includes(playlistIndex)) {
-        songIndexes.push(songIndex);
-        appendToGroup(playlistIndexesBySongIndex, songIndex, playlistIndex);
-      }
-    });
-    playlists.push({ id, name, songIndexes, missingSongCount: missingSongIds.size });
+    await forEachInSlices(
+      songIndexes,
+      songIndex => (monthIndexBySongIndex[songIndex] = monthIndex),
+    );
   }
-  return { playlists, playlistIndexesBySongIndex };
+  return { months, monthIndexBySongIndex };
 }
 
 export async function indexSongIds(songs) {
@@ -85,6 +67,6 @@ export async function buildLibrary({ songs, songIndexById, playlists }) {
     songs,
     songIndexById,
     ...(await indexMonths(songs)),
-    ...(await indexPlaylists(playlists, songIndexById)),
+    ...(await indexPlaylists(playlists, songs.length, songIndexById)),
   });
 }

@@ -1,5 +1,5 @@
-import { listDecisions } from '../decisions/decisionLedger';
-import { forEachInSlices, yieldIfSliceElapsed } from '../timeSlicing';
+import { forEachDecisionInSlices } from '../decisions/decisionLedger';
+import { forEachInSlices, yieldBeforeLongStep } from '../timeSlicing';
 import { BOOKMARKS_SOURCE, isForgotten, isNeverPlayed, isSameSource } from './songSources';
 
 export const REVIEW_STATUS = { unreviewed: 0, bookmark: 1, keep: 2, sortOut: 3 };
@@ -32,7 +32,10 @@ export const EMPTY_REVIEW_INDEX = Object.freeze(
   createReviewIndex({ songs: [], months: [], playlists: [] }, 0),
 );
 
-/** `sign` is 1 to count the song under its current status and -1 to stop counting it. */
+/**
+ * `sign` is 1 to count the song under its current status and -1 to stop counting it.
+ * Playlists are counted apart, because a full count is faster by playlist than by song.
+ */
 function adjustCounts(reviewIndex, library, songIndex, sign) {
   const status = reviewIndex.statuses[songIndex];
   reviewIndex.songCountByStatus[status] += sign;
@@ -44,11 +47,16 @@ function adjustCounts(reviewIndex, library, songIndex, sign) {
   }
   const song = library.songs[songIndex];
   reviewIndex.unreviewedCountByMonth[library.monthIndexBySongIndex[songIndex]] += sign;
-  library.playlistIndexesBySongIndex.get(songIndex)?.forEach(playlistIndex => {
-    reviewIndex.unreviewedCountByPlaylist[playlistIndex] += sign;
-  });
   reviewIndex.neverPlayedCount += isNeverPlayed(song) ? sign : 0;
   reviewIndex.forgottenCount += isForgotten(song, reviewIndex.forgottenBefore) ? sign : 0;
+}
+
+function countWithStatus(statuses, songIndexes, status) {
+  let count = 0;
+  for (let position = 0; position < songIndexes.length; position += 1) {
+    count += statuses[songIndexes[position]] === status ? 1 : 0;
+  }
+  return count;
 }
 
 /** Makes `swipeableCount` follow the songs of a new swipe session. */
@@ -57,18 +65,18 @@ export function trackSwipeSession(reviewIndex, songIndexes, source) {
   const swipeableStatus = getSwipeableStatus(source);
   const swipeSessionMask = new Uint8Array(statuses.length);
   let swipeableCount = 0;
-  songIndexes.forEach(songIndex => {
+  for (let position = 0; position < songIndexes.length; position += 1) {
+    const songIndex = songIndexes[position];
     swipeSessionMask[songIndex] = 1;
     swipeableCount += statuses[songIndex] === swipeableStatus ? 1 : 0;
-  });
+  }
   return Object.freeze({ ...reviewIndex, swipeSessionMask, swipeableStatus, swipeableCount });
 }
 
 export async function buildReviewIndex({ library, ledger, forgottenBefore, swipeSession }) {
   const { songIndexById } = library;
   const reviewIndex = createReviewIndex(library, forgottenBefore);
-  await yieldIfSliceElapsed();
-  await forEachInSlices(listDecisions(ledger), decision => {
+  await forEachDecisionInSlices(ledger, decision => {
     const songIndex = songIndexById.get(decision.songId);
     if (songIndex !== undefined) {
       reviewIndex.statuses[songIndex] = REVIEW_STATUS[decision.type];
@@ -77,15 +85,22 @@ export async function buildReviewIndex({ library, ledger, forgottenBefore, swipe
   await forEachInSlices(library.songs, (song, songIndex) => {
     adjustCounts(reviewIndex, library, songIndex, 1);
   });
+  const countPlaylist = ({ songIndexes }, playlistIndex) => {
+    const count = countWithStatus(reviewIndex.statuses, songIndexes, REVIEW_STATUS.unreviewed);
+    reviewIndex.unreviewedCountByPlaylist[playlistIndex] = count;
+  };
+  await forEachInSlices(library.playlists, countPlaylist, 1);
   if (!swipeSession) {
     return Object.freeze(reviewIndex);
   }
   const sessionSongIndexes = [];
   await forEachInSlices(swipeSession.order, songId => {
-    if (songIndexById.has(songId)) {
-      sessionSongIndexes.push(songIndexById.get(songId));
+    const songIndex = songIndexById.get(songId);
+    if (songIndex !== undefined) {
+      sessionSongIndexes.push(songIndex);
     }
   });
+  await yieldBeforeLongStep(sessionSongIndexes.length);
   return trackSwipeSession(reviewIndex, sessionSongIndexes, swipeSession.source);
 }
 
@@ -104,11 +119,17 @@ export function applyChangeToReviewIndex(reviewIndex, library, { undoneSongIds, 
 
   function setStatus(songId, status) {
     const songIndex = library.songIndexById.get(songId);
-    if (songIndex !== undefined) {
-      adjustCounts(nextIndex, library, songIndex, -1);
-      nextIndex.statuses[songIndex] = status;
-      adjustCounts(nextIndex, library, songIndex, 1);
+    if (songIndex === undefined) {
+      return;
     }
+    const wasUnreviewed = nextIndex.statuses[songIndex] === REVIEW_STATUS.unreviewed;
+    const unreviewedChange = Number(status === REVIEW_STATUS.unreviewed) - Number(wasUnreviewed);
+    library.playlistIndexesBySongIndex.get(songIndex).forEach(playlistIndex => {
+      nextIndex.unreviewedCountByPlaylist[playlistIndex] += unreviewedChange;
+    });
+    adjustCounts(nextIndex, library, songIndex, -1);
+    nextIndex.statuses[songIndex] = status;
+    adjustCounts(nextIndex, library, songIndex, 1);
   }
 
   undoneSongIds?.forEach(songId => setStatus(songId, REVIEW_STATUS.unreviewed));

@@ -1,6 +1,6 @@
 import { isInSortOutPlaylist } from '../../domain/decisions/decision';
 import { findLastCopySongIds } from '../../domain/duplicates/findLastCopySongIds';
-import { listValues } from '../../domain/shardedMap';
+import { forEachValueInSlices } from '../../domain/shardedMap';
 import { forEachInSlices } from '../../domain/timeSlicing';
 import { selectLedger } from '../decisions/decisionSelectors';
 import { selectLibrary, selectSongById } from '../library/librarySelectors';
@@ -26,12 +26,12 @@ function loadLovedFlags(songIds, reloads) {
 
 async function listOtherSortedOutSongIds(ledger) {
   const songIds = [];
-  await forEachInSlices(listValues(ledger.committed), decision => {
+  await forEachValueInSlices(ledger.committed, decision => {
     if (isInSortOutPlaylist(decision)) {
       songIds.push(decision.songId);
     }
   });
-  await forEachInSlices(listValues(ledger.open), decision => {
+  await forEachValueInSlices(ledger.open, decision => {
     if (decision.type === 'sortOut') {
       songIds.push(decision.songId);
     }

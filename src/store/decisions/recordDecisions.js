@@ -12,15 +12,19 @@ import { MAX_DECISIONS_PER_CHANGE, saveChange } from '../persistence/persistence
 import { selectRemainingActionCount } from '../usage/usageSelectors';
 import { selectLedger } from './decisionSelectors';
 
-function saveDecisions(songs, firstIndex, { date, swipeMove, ...decisionFields }) {
+function saveDecisions(songs, firstIndex, fields) {
   return (dispatch, getState) => {
     const ledger = selectLedger(getState());
-    const { batchId, type } = decisionFields;
+    const { type, source, batchId, createdAt, isConfirmed, date, swipeMove } = fields;
     const savedDecisions = songs.map((song, index) =>
       createPlannedDecision({
-        ...decisionFields,
         id: `${batchId}-${firstIndex + index}`,
         song,
+        type,
+        source,
+        batchId,
+        createdAt,
+        isConfirmed,
         replacedDecision: getDecision(ledger, song.id),
       }),
     );

@@ -3,11 +3,11 @@ import {
   createDecision,
   getCommittedFields,
   isInSortOutPlaylist,
+  updateDecision,
 } from '../../domain/decisions/decision';
-import { getDecision, listDecisions } from '../../domain/decisions/decisionLedger';
+import { forEachDecisionInSlices, getDecision } from '../../domain/decisions/decisionLedger';
 import { rematchDecisions } from '../../domain/decisions/rematchDecisions';
 import { getSongById } from '../../domain/library/buildLibrary';
-import { forEachInSlices } from '../../domain/timeSlicing';
 import { selectLedger } from '../decisions/decisionSelectors';
 import { saveChangesInSlices } from '../persistence/saveChangesInSlices';
 
@@ -18,11 +18,14 @@ export function moveDecisionsToNewIds({ songIndexById, addedSongs, removedSongs 
       return true;
     }
     const orphanedDecisions = [];
-    await forEachInSlices(listDecisions(selectLedger(getState())), decision => {
+    await forEachDecisionInSlices(selectLedger(getState()), decision => {
       if (!songIndexById.has(decision.songId)) {
         orphanedDecisions.push(decision);
       }
     });
+    if (orphanedDecisions.length === 0) {
+      return true;
+    }
     const matches = await rematchDecisions({ orphanedDecisions, addedSongs, removedSongs });
     return dispatch(
       saveChangesInSlices(matches, (part, ledger) => {
@@ -33,7 +36,7 @@ export function moveDecisionsToNewIds({ songIndexById, addedSongs, removedSongs 
           ? null
           : {
               undoneSongIds: moves.map(({ moved }) => moved.songId),
-              savedDecisions: moves.map(({ moved, songId }) => ({ ...moved, songId })),
+              savedDecisions: moves.map(({ moved, songId }) => updateDecision(moved, { songId })),
             };
       }),
     );
@@ -43,7 +46,7 @@ export function moveDecisionsToNewIds({ songIndexById, addedSongs, removedSongs 
 function createRestoredSortOut(song, createdAt) {
   const id = nanoid();
   const fields = { id, song, type: 'sortOut', source: 'phone', batchId: id, createdAt };
-  return { ...createDecision(fields), isRestored: true };
+  return updateDecision(createDecision(fields), { isRestored: true });
 }
 
 /** Commits a sort-out for each song in the app's `playlist` that lacks one, as after a reinstall. */
@@ -60,7 +63,7 @@ export function restoreSortOuts(playlist, library) {
           }
           const sortOut =
             decision?.type === 'sortOut' ? decision : createRestoredSortOut(song, currentTime);
-          return { ...sortOut, ...getCommittedFields(currentTime, playlist.id) };
+          return updateDecision(sortOut, getCommittedFields(currentTime, playlist.id));
         });
         return savedDecisions.length > 0 ? { savedDecisions } : null;
       }),

@@ -7,7 +7,7 @@ import {
   requiresPro,
 } from '../../domain/library/songSources';
 import { createShuffledOrder } from '../../domain/shuffle';
-import { forEachInSlices } from '../../domain/timeSlicing';
+import { forEachInSlices, yieldBeforeLongStep } from '../../domain/timeSlicing';
 import { selectIsPro } from '../entitlement/entitlementSlice';
 import {
   selectLibrary,
@@ -79,6 +79,7 @@ export function startSwipeSession({ source, songs: listedSongs, filter = null })
     if (order.length === 0) {
       return { status: 'empty' };
     }
+    await yieldBeforeLongStep(order.length);
     // A refresh that lands while the songs are listed invalidates their indexes.
     if (selectLibrary(getState()).songs !== library.songs) {
       return dispatch(startSwipeSession({ source, songs: listedSongs, filter }));

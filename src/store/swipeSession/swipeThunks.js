@@ -2,7 +2,7 @@ import { nanoid } from '@reduxjs/toolkit';
 import { createUndoChange } from '../../domain/decisions/decision';
 import { createShuffledOrder } from '../../domain/shuffle';
 import { getStepPosition, isSwipeable } from '../../domain/swipeProgress';
-import { forEachInSlices } from '../../domain/timeSlicing';
+import { forEachInSlices, yieldBeforeLongStep } from '../../domain/timeSlicing';
 import { selectDecision } from '../decisions/decisionSelectors';
 import { recordDecisions } from '../decisions/recordDecisions';
 import { saveChange, saveRecord } from '../persistence/persistenceThunks';
@@ -104,13 +104,14 @@ export function shuffleRemainingCards() {
       (isSwipeable(context, songId) ? remainingSongIds : decidedSongIds).push(songId);
     });
     const { order: shuffledSongIds, shuffleSeed } = await createShuffledOrder(remainingSongIds);
+    const order = session.order.slice(0, cardIndex).concat(shuffledSongIds, decidedSongIds);
+    await yieldBeforeLongStep(order.length);
 
     // Shuffling a large session yields, and the user may have moved on meanwhile.
     const latestContext = selectSwipeContext(getState());
     if (latestContext.order !== context.order || latestContext.progress !== context.progress) {
       return;
     }
-    const order = session.order.slice(0, cardIndex).concat(shuffledSongIds, decidedSongIds);
     const shuffledSession = { ...session, order, shuffleSeed };
     if (dispatch(saveRecord(SWIPE_SESSION_RECORD, shuffledSession))) {
       dispatch(reorderSwipeSession(shuffledSession));
