@@ -17,6 +17,10 @@ export function createUsage(actionsUsedByDate) {
   return { ...EMPTY_USAGE, otherDates: actionsUsedByDate };
 }
 
+export function getActionsUsedByDate({ latestDate, latestActionsUsed, otherDates }) {
+  return latestDate === null ? otherDates : { ...otherDates, [latestDate]: latestActionsUsed };
+}
+
 /** Returns the dates that have at least one action, oldest first. */
 export function listActiveDates({ latestDate, otherDates }) {
   const dates = Object.keys(otherDates);

@@ -11,16 +11,34 @@ const PASS_COUNT = 2;
  */
 export const INITIAL_PROGRESS = Object.freeze({ position: 0, isPinned: false, lastStep: null });
 
+function linkStep(previousStep, { songId, position, batchId }) {
+  return { songId, position, batchId, previousStep };
+}
+
 /** Applies the `swipeMove` of a journal change (see docs/storage.md). */
-export function applySwipeMove(progress, { position, isPinned, step, undoneStepCount = 0 }) {
-  let { lastStep } = progress;
+export function applySwipeMove(progress, swipeMove) {
+  const { position, isPinned, step, undoneStepCount = 0, allSteps } = swipeMove;
+  let lastStep = allSteps ? allSteps.reduce(linkStep, null) : progress.lastStep;
   for (let count = 0; count < undoneStepCount && lastStep; count += 1) {
     lastStep = lastStep.previousStep;
   }
   if (step) {
-    lastStep = { ...step, previousStep: lastStep };
+    lastStep = linkStep(lastStep, step);
   }
   return Object.freeze({ position, isPinned, lastStep });
+}
+
+/** Returns the steps of `progress`, oldest first, without those that a commit has made final. */
+export function listOpenSteps(progress, ledger) {
+  const steps = [];
+  for (let step = progress.lastStep; step; step = step.previousStep) {
+    const { songId, position, batchId } = step;
+    const decision = getDecision(ledger, songId);
+    if (decision?.state !== 'committed' || decision.type === 'bookmark') {
+      steps.push({ songId, position, batchId });
+    }
+  }
+  return steps.reverse();
 }
 
 function getStatus({ library, reviewIndex }, songId) {

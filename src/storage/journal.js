@@ -6,7 +6,14 @@ import { JOURNAL_PREFIX, listKeysWithPrefix } from './storageKeys';
 // Appending rewrites the last page, so this length bounds the cost of a swipe.
 const MAX_PAGE_LENGTH = 16384;
 
-const CHANGE_FIELDS = ['undoneSongIds', 'savedDecisions', 'updates', 'usage', 'swipeMove'];
+const CHANGE_FIELDS = [
+  'undoneSongIds',
+  'savedDecisions',
+  'updates',
+  'usage',
+  'actionsUsedByDate',
+  'swipeMove',
+];
 
 function encodeChange(change) {
   return JSON.stringify({ ...change, savedDecisions: change.savedDecisions?.map(encodeDecision) });
@@ -28,6 +35,7 @@ function decodeChange(line) {
 export function createJournal(keyValueStorage, quarantine) {
   let lastPageNumber = 0;
   let lastPageText = '';
+  let lineCount = 0;
 
   const getPageKey = pageNumber => JOURNAL_PREFIX + pageNumber;
 
@@ -42,16 +50,32 @@ export function createJournal(keyValueStorage, quarantine) {
     lastPageText = text;
   }
 
+  /** Returns the number of the page that the next change starts. */
+  function closeLastPage() {
+    if (lastPageText !== '') {
+      lastPageNumber += 1;
+      lastPageText = '';
+    }
+    return lastPageNumber;
+  }
+
+  const removePage = pageNumber => keyValueStorage.removeItem(getPageKey(pageNumber));
+
   return {
+    /** Counts the lines that the next launch would replay. */
+    getLineCount: () => lineCount,
+
     /** Passes each readable change to `visitChange`, oldest first. Resolves to the damaged pages. */
     async replayChanges(visitChange) {
       const damagedPages = [];
+      lineCount = 0;
       const replayPage = pageNumber => {
         const text = keyValueStorage.getItem(getPageKey(pageNumber)) ?? '';
         const lines = text.split('\n');
         const readableLines = lines.filter(
           line => !isError(attempt(() => visitChange(decodeChange(line)))),
         );
+        lineCount += readableLines.length;
         const isDamaged = readableLines.length < lines.length;
         if (isDamaged) {
           damagedPages.push({ pageNumber, text, readableLines });
@@ -83,6 +107,33 @@ export function createJournal(keyValueStorage, quarantine) {
       } else {
         writeLastPage(lastPageNumber + 1, line);
       }
+      lineCount += 1;
+    },
+
+    /**
+     * Replaces every page with a snapshot. `writeSnapshot(addChange)` restates the whole state, each
+     * part as it is at that moment, and other changes may be appended meanwhile. The old pages go
+     * only afterwards, oldest first, so an interruption at any point replays to the same state.
+     */
+    async compactPages(writeSnapshot) {
+      const firstPageNumber = closeLastPage();
+      const oldLineCount = lineCount;
+      const snapshotPageNumbers = [];
+      try {
+        await writeSnapshot(change => {
+          const pageNumber = closeLastPage();
+          writeLastPage(pageNumber, encodeChange(change));
+          snapshotPageNumbers.push(pageNumber);
+          closeLastPage();
+        });
+      } catch (error) {
+        // On a full disk, half a snapshot would take the space that the next swipe needs.
+        snapshotPageNumbers.forEach(removePage);
+        throw error;
+      }
+      const oldPageNumbers = listPageNumbers().filter(pageNumber => pageNumber < firstPageNumber);
+      await forEachInSlices(oldPageNumbers, removePage, 1);
+      lineCount += snapshotPageNumbers.length - oldLineCount;
     },
 
     /**
@@ -96,7 +147,8 @@ export function createJournal(keyValueStorage, quarantine) {
       } else {
         lastPageText = '';
       }
-      pageNumbers.forEach(pageNumber => keyValueStorage.removeItem(getPageKey(pageNumber)));
+      pageNumbers.forEach(removePage);
+      lineCount = retainedChanges.length;
     },
   };
 }

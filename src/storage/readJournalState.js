@@ -18,6 +18,9 @@ export async function readJournalState(journal, swipeSessionId) {
       // A decision is missing when the line that saved it was damaged.
       songIds.forEach(songId => Object.assign(decisionsBySongId.get(songId) ?? {}, fields));
     });
+    if (change.actionsUsedByDate) {
+      Object.assign(actionsUsedByDate, change.actionsUsedByDate);
+    }
     if (change.usage) {
       actionsUsedByDate[change.usage.date] = change.usage.actionsUsed;
     }

@@ -4,6 +4,7 @@ import { startAchievementTracking } from '../achievements/startAchievementTracki
 import { loadCachedEntitlement, refreshEntitlement } from '../entitlement/entitlementThunks';
 import { selectHasLibrary } from '../library/librarySelectors';
 import { synchronizeLibrary } from '../library/synchronizeLibrary';
+import { compactJournal } from '../persistence/compactJournal';
 import { loadStoredData } from '../persistence/loadStoredData';
 import { startReminders } from '../reminders/startReminders';
 import { startRemoteCommands } from '../remote/startRemoteCommands';
@@ -52,6 +53,9 @@ export function resumeApp() {
       dispatch(refreshEntitlement()),
       dispatch(synchronizeLibrary({ includesListing })),
     ]);
+    if (appLifecycle.isForeground()) {
+      await dispatch(compactJournal());
+    }
   };
 }
 
