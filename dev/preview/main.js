@@ -1,5 +1,9 @@
 import { loadRuntime } from './loadRuntime';
 
+// With this function present, React's development build lists every changed prop for its profiler,
+// which takes seconds for an array of 100,000 songs.
+console.timeStamp = undefined;
+
 const wideWindowQuery = matchMedia('(min-width: 760px)');
 
 async function startSession(query) {

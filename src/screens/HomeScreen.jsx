@@ -70,7 +70,7 @@ export function HomeScreen() {
           renderItem={({ item }) => (
             <MonthGridRow row={item} library={library} columnCount={columnCount} />
           )}
-          ListHeaderComponent={<HomeHeader library={library} reviewIndex={reviewIndex} />}
+          ListHeaderComponent={HomeHeader}
           drawDistance={DRAW_DISTANCE}
           maintainVisibleContentPosition={{ disabled: true }}
           showsVerticalScrollIndicator={false}

@@ -9,17 +9,17 @@ import { ResumeSessionCard } from './ResumeSessionCard';
 import { SmartFilterTiles } from './SmartFilterTiles';
 
 /** Everything above the month grid. */
-export function HomeHeader({ library, reviewIndex }) {
+export function HomeHeader() {
   return (
     <FadeInView style={styles.container}>
       <View style={styles.summary}>
         <HomeGreeting />
         <HomeBanner />
-        <ResumeSessionCard library={library} reviewIndex={reviewIndex} />
+        <ResumeSessionCard />
       </View>
       <FilterShortcuts />
       <SmartFilterTiles />
-      <PlaylistCarousel library={library} reviewIndex={reviewIndex} />
+      <PlaylistCarousel />
     </FadeInView>
   );
 }

@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { formatCount, formatInteger } from '../../domain/formatting/formatNumbers';
 import { getPlaylistTitle } from '../../domain/formatting/getSourceTitle';
 import { listCoverSongs } from '../../domain/library/libraryOverview';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
+import { selectLibrary, selectReviewIndex } from '../../store/library/librarySelectors';
 import { spacing } from '../../theme';
 import { SongArtwork } from '../song/SongArtwork';
 import { AppText, Card, IconBadge, SectionHeader } from '../ui';
@@ -42,7 +44,9 @@ const PlaylistTile = memo(function PlaylistTile({ library, playlist, unreviewedC
   );
 });
 
-export function PlaylistCarousel({ library, reviewIndex }) {
+export function PlaylistCarousel() {
+  const library = useFocusedSelector(selectLibrary);
+  const { unreviewedCountByPlaylist } = useFocusedSelector(selectReviewIndex);
   if (library.playlists.length === 0) {
     return null;
   }
@@ -57,13 +61,13 @@ export function PlaylistCarousel({ library, reviewIndex }) {
       <FlashList
         horizontal
         data={library.playlists}
-        extraData={reviewIndex}
+
         keyExtractor={playlist => playlist.id}
         renderItem={({ item, index }) => (
           <PlaylistTile
             library={library}
             playlist={item}
-            unreviewedCount={reviewIndex.unreviewedCountByPlaylist[index]}
+            unreviewedCount={unreviewedCountByPlaylist[index]}
           />
         )}
         showsHorizontalScrollIndicator={false}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { getMonthTitle, getSourceTitle } from '../../domain/formatting/getSourceTitle';
 import { findNextMonth, listCoverSongs } from '../../domain/library/libraryOverview';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
+import { selectLibrary, selectReviewIndex } from '../../store/library/librarySelectors';
 import {
   selectCurrentSong,
   selectSwipeableCount,
@@ -11,8 +12,10 @@ import { Card, EmptyState } from '../ui';
 import { SourceHeroCard } from './SourceHeroCard';
 
 /** Offers the unfinished session, else the next month, else says that everything is sorted. */
-export function ResumeSessionCard({ library, reviewIndex }) {
+export function ResumeSessionCard() {
   const navigation = useNavigation();
+  const library = useFocusedSelector(selectLibrary);
+  const reviewIndex = useFocusedSelector(selectReviewIndex);
   const session = useFocusedSelector(selectSwipeSession);
   const currentSong = useFocusedSelector(selectCurrentSong);
   const swipeableCount = useFocusedSelector(selectSwipeableCount);
