@@ -69,7 +69,7 @@ export async function buildDetailedStats(ledger, pageOptions) {
 
   await forEachValueInSlices(ledger.open, decision => {
     if (decision.type !== 'bookmark') {
-      activityCounter.addDecision(decision);
+      activityCounter.addDecision(decision.createdAt, 'pending');
     }
   });
   await forEachValueInSlices(ledger.committed, decision => {
@@ -79,7 +79,7 @@ export async function buildDetailedStats(ledger, pageOptions) {
     }
     // A restored decision's `createdAt` is when it was found, not when it was made.
     if (!decision.isRestored) {
-      activityCounter.addDecision(decision);
+      activityCounter.addDecision(decision.createdAt, type);
     }
     const { genres, releaseYear } = decision.songSnapshot;
     const genreList = genres.length === 1 ? genres[0] : genres.join(GENRE_SEPARATOR);
@@ -88,7 +88,7 @@ export async function buildDetailedStats(ledger, pageOptions) {
   });
 
   return {
-    activityPage: activityCounter.page,
+    activityPage: activityCounter.getPage(),
     genres: listGenres(countsByGenreList),
     decades: listDecades(countsByYear),
   };

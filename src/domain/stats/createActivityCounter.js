@@ -1,4 +1,4 @@
-import { range, sortedLastIndex } from 'lodash-es';
+import { range, sumBy } from 'lodash-es';
 import { DAYS_PER_WEEK, getLocalTime, getWeekStart } from './dayNumbers';
 
 const PERIODS = {
@@ -6,8 +6,18 @@ const PERIODS = {
   week: { dayCount: DAYS_PER_WEEK, barCount: 8, getStart: getWeekStart },
 };
 
-function createBar(firstDay, dayCount) {
-  return { firstDay, lastDay: firstDay + dayCount - 1, sortOut: 0, keep: 0, pending: 0, total: 0 };
+function createBar(firstDay, dayCount, countsList) {
+  const sortOut = sumBy(countsList, 'sortOut');
+  const keep = sumBy(countsList, 'keep');
+  const pending = sumBy(countsList, 'pending');
+  return {
+    firstDay,
+    lastDay: firstDay + dayCount - 1,
+    sortOut,
+    keep,
+    pending,
+    total: sortOut + keep + pending,
+  };
 }
 
 /**
@@ -19,24 +29,26 @@ export function createActivityCounter({ todayNumber, period, pageIndex }) {
   const firstDay = getStart(todayNumber) - ((pageIndex + 1) * barCount - 1) * dayCount;
   const boundaryDays = range(barCount + 1).map(index => firstDay + index * dayCount);
   const boundaryTimes = boundaryDays.map(dayNumber => getLocalTime(dayNumber));
-  const page = {
-    bars: boundaryDays.slice(0, barCount).map(dayNumber => createBar(dayNumber, dayCount)),
-    summary: createBar(firstDay, barCount * dayCount),
-    hasEarlierPage: false,
+  const barCounts = range(barCount).map(() => ({ sortOut: 0, keep: 0, pending: 0 }));
+  let hasEarlierPage = false;
+
+  return {
+    /** `seriesName` is `sortOut`, `keep` or `pending`. */
+    addDecision(createdAt, seriesName) {
+      if (createdAt < boundaryTimes[0]) {
+        hasEarlierPage = true;
+      } else if (createdAt < boundaryTimes[barCount]) {
+        let barIndex = barCount - 1;
+        while (createdAt < boundaryTimes[barIndex]) {
+          barIndex -= 1;
+        }
+        barCounts[barIndex][seriesName] += 1;
+      }
+    },
+    getPage: () => ({
+      bars: barCounts.map((counts, index) => createBar(boundaryDays[index], dayCount, [counts])),
+      summary: createBar(firstDay, barCount * dayCount, barCounts),
+      hasEarlierPage,
+    }),
   };
-
-  function addDecision({ createdAt, state, type }) {
-    if (createdAt < boundaryTimes[0]) {
-      page.hasEarlierPage = true;
-    } else if (createdAt < boundaryTimes[barCount]) {
-      const bar = page.bars[sortedLastIndex(boundaryTimes, createdAt) - 1];
-      const seriesName = state === 'committed' ? type : 'pending';
-      bar[seriesName] += 1;
-      bar.total += 1;
-      page.summary[seriesName] += 1;
-      page.summary.total += 1;
-    }
-  }
-
-  return { page, addDecision };
 }
