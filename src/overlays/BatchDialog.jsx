@@ -38,7 +38,7 @@ function LockedSongsDialog({ prompt, onAcknowledge }) {
       onClose={onAcknowledge}
       icon="playlist"
       title={`Skipped ${formatCount(lockedCount, 'song')}`}
-      message={`${subject} already in your “${playlistName}” playlist. To ${verb} ${object}, first take ${object} out of that playlist in your music app, then reopen ${object} in History.`}
+      message={`${subject} already in your “${playlistName}” playlist. To ${verb} ${object}, first take ${object} out of that playlist in your music app, then choose “Sort this song again” in History.`}
       actions={[{ label: 'OK', onPress: onAcknowledge }]}
       testID="locked-songs-dialog"
     />
