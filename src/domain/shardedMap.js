@@ -5,7 +5,7 @@ import { forEachInSlices } from './timeSlicing';
  * only the shards that it changes, so its cost barely depends on the number of entries.
  */
 const SHARD_COUNT = 2048;
-const SHARDS_PER_CHECK = 16;
+const SHARDS_PER_CHECK = 32;
 
 export const EMPTY_SHARDED_MAP = new Array(SHARD_COUNT).fill(new Map());
 
@@ -36,15 +36,16 @@ export function getValue(shardedMap, key) {
   return shardedMap[getShardIndex(key)].get(key);
 }
 
-export function listValues(shardedMap) {
+export function listValues(shardedMap, isIncluded = () => true) {
   const values = [];
-  const addValue = value => values.push(value);
+  const addValue = value => isIncluded(value) && values.push(value);
   shardedMap.forEach(shard => shard.forEach(addValue));
   return values;
 }
 
 export async function forEachValueInSlices(shardedMap, visitValue) {
-  await forEachInSlices(shardedMap, shard => shard.forEach(visitValue), SHARDS_PER_CHECK);
+  const shards = shardedMap.filter(shard => shard.size > 0);
+  await forEachInSlices(shards, shard => shard.forEach(visitValue), SHARDS_PER_CHECK);
 }
 
 // `new Map(shard)` allocates an array for each entry, and is several times slower on Hermes.

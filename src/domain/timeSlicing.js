@@ -1,4 +1,5 @@
-const SLICE_DURATION_MS = 16;
+// A timer can wait for the next frame. A slice that overran its 16.7 ms frame would idle for another.
+const SLICE_DURATION_MS = 12;
 
 // Reading the clock for every item would cost more than the work on the item.
 const DEFAULT_CHECK_INTERVAL = 256;

@@ -1,3 +1,5 @@
+import { internGenres } from './internGenres';
+
 const DECISION_ROW_LENGTH = 22;
 
 export function encodeDecision(decision) {
@@ -52,7 +54,7 @@ export function decodeDecision(row) {
       artist: row[15],
       album: row[16],
       durationMs: row[17],
-      genres: row[18],
+      genres: internGenres(row[18]),
       releaseYear: row[19],
       fileSizeBytes: row[20],
     },

@@ -1,6 +1,6 @@
 import { chunk, range } from 'lodash-es';
 import { indexSongIds } from '../domain/library/buildLibrary';
-import { forEachInSlices } from '../domain/timeSlicing';
+import { forEachInSlices, yieldIfSliceElapsed } from '../domain/timeSlicing';
 import { decodeSong, encodeSong } from './songRows';
 import { LIBRARY_PREFIX, listKeysWithPrefix, removeKeysWithPrefix } from './storageKeys';
 
@@ -26,6 +26,7 @@ export function createLibraryCache(keyValueStorage) {
   async function readSongs({ firstPageNumber, endPageNumber }) {
     const songs = [];
     const songIndexById = new Map();
+    await yieldIfSliceElapsed();
     const readPage = pageNumber => {
       const page = readJson(getPageKey(pageNumber));
       page.removedSongIds.forEach(songId => {
@@ -49,6 +50,7 @@ export function createLibraryCache(keyValueStorage) {
 
   async function readPlaylists({ playlistIds }) {
     const playlists = [];
+    await yieldIfSliceElapsed();
     const readPlaylist = playlistId => {
       const { name, songIds } = readJson(getPlaylistKey(playlistId));
       playlists.push({ id: playlistId, name, songIds: songIds.slice() });

@@ -1,23 +1,15 @@
 import { createUsage } from '../domain/dailyUsage';
-import { buildLedger } from '../domain/decisions/decisionLedger';
+import { createLedgerDraft, EMPTY_LEDGER } from '../domain/decisions/decisionLedger';
 import { applySwipeMove, INITIAL_PROGRESS } from '../domain/swipeProgress';
 
-/**
- * Replays `journal` into the ledger, the usage and the progress of the session `swipeSessionId`.
- * Decisions are updated in place here: nothing else holds them yet, and copying would slow launch.
- */
+/** Replays `journal` into the ledger, the usage and the progress of the session `swipeSessionId`. */
 export async function readJournalState(journal, swipeSessionId) {
-  const decisionsBySongId = new Map();
+  const ledgerDraft = createLedgerDraft(EMPTY_LEDGER);
   const actionsUsedByDate = {};
   let progress = INITIAL_PROGRESS;
 
   const damagedPages = await journal.replayChanges(change => {
-    change.undoneSongIds?.forEach(songId => decisionsBySongId.delete(songId));
-    change.savedDecisions?.forEach(decision => decisionsBySongId.set(decision.songId, decision));
-    change.updates?.forEach(({ songIds, fields }) => {
-      // A decision is missing when the line that saved it was damaged.
-      songIds.forEach(songId => Object.assign(decisionsBySongId.get(songId) ?? {}, fields));
-    });
+    ledgerDraft.applyChange(change);
     if (change.actionsUsedByDate) {
       Object.assign(actionsUsedByDate, change.actionsUsedByDate);
     }
@@ -29,8 +21,6 @@ export async function readJournalState(journal, swipeSessionId) {
     }
   });
 
-  const decisions = [];
-  decisionsBySongId.forEach(decision => decisions.push(decision));
-  const ledger = await buildLedger(decisions);
+  const ledger = ledgerDraft.finish();
   return { ledger, usage: createUsage(actionsUsedByDate), progress, damagedPages };
 }

@@ -1,3 +1,5 @@
+import { internGenres } from './internGenres';
+
 // Rows omit the field names, which halves the text that a launch has to parse.
 const SONG_ROW_LENGTH = 19;
 
@@ -36,7 +38,7 @@ export function decodeSong(row) {
     title: row[2],
     artist: row[3],
     album: row[4],
-    genres: row[5],
+    genres: internGenres(row[5]),
     releaseYear: row[6],
     durationMs: row[7],
     playCount: row[8],

@@ -1,3 +1,4 @@
+import { sum } from 'lodash-es';
 import {
   createShardedMapDraft,
   EMPTY_SHARDED_MAP,
@@ -30,6 +31,10 @@ export function getDecision(ledger, songId) {
   return getValue(ledger.open, songId) ?? getValue(ledger.committed, songId);
 }
 
+export function countDecisions({ totals }) {
+  return sum([...Object.values(totals.openCounts), ...Object.values(totals.committedCounts)]);
+}
+
 export function listDecisions(ledger) {
   return listValues(ledger.open).concat(listValues(ledger.committed));
 }
@@ -53,7 +58,8 @@ function adjustTotals(totals, decision, sign) {
   }
 }
 
-function createLedgerDraft(ledger) {
+/** Collects the decision fields of journal changes (see docs/storage.md) into a new ledger. */
+export function createLedgerDraft(ledger) {
   const open = createShardedMapDraft(ledger.open);
   const committed = createShardedMapDraft(ledger.committed);
   const totals = {
@@ -61,17 +67,38 @@ function createLedgerDraft(ledger) {
     openCounts: { ...ledger.totals.openCounts },
     committedCounts: { ...ledger.totals.committedCounts },
   };
+
+  function addDecision(decision) {
+    (decision.state === 'committed' ? committed : open).setValue(decision.songId, decision);
+    adjustTotals(totals, decision, 1);
+  }
+
+  function removeDecision(songId) {
+    const decision = open.removeValue(songId) ?? committed.removeValue(songId);
+    if (decision) {
+      adjustTotals(totals, decision, -1);
+    }
+    return decision;
+  }
+
+  function applyUpdate(songId, fields) {
+    const decision = removeDecision(songId);
+    // In a replay, the line that saved the decision may be damaged or already compacted.
+    if (decision) {
+      addDecision(updateDecision(decision, fields));
+    }
+  }
+
   return {
-    addDecision(decision) {
-      (decision.state === 'committed' ? committed : open).setValue(decision.songId, decision);
-      adjustTotals(totals, decision, 1);
-    },
-    removeDecision(songId) {
-      const decision = open.removeValue(songId) ?? committed.removeValue(songId);
-      if (decision) {
-        adjustTotals(totals, decision, -1);
-      }
-      return decision;
+    applyChange({ undoneSongIds, savedDecisions, updates }) {
+      undoneSongIds?.forEach(removeDecision);
+      savedDecisions?.forEach(decision => {
+        removeDecision(decision.songId);
+        addDecision(decision);
+      });
+      updates?.forEach(({ songIds, fields }) => {
+        songIds.forEach(songId => applyUpdate(songId, fields));
+      });
     },
     finish: () => Object.freeze({ open: open.finish(), committed: committed.finish(), totals }),
   };
@@ -80,25 +107,15 @@ function createLedgerDraft(ledger) {
 /** `decisions` holds at most one decision per song. */
 export async function buildLedger(decisions) {
   const draft = createLedgerDraft(EMPTY_LEDGER);
-  await forEachInSlices(decisions, draft.addDecision);
+  await forEachInSlices(decisions, decision => draft.applyChange({ savedDecisions: [decision] }));
   return draft.finish();
 }
 
-/** Applies the decision fields of a journal change (see docs/storage.md). */
-export function applyChangeToLedger(ledger, { undoneSongIds, savedDecisions, updates }) {
-  if (!undoneSongIds && !savedDecisions && !updates) {
+export function applyChangeToLedger(ledger, change) {
+  if (!change.undoneSongIds && !change.savedDecisions && !change.updates) {
     return ledger;
   }
   const draft = createLedgerDraft(ledger);
-  undoneSongIds?.forEach(draft.removeDecision);
-  savedDecisions?.forEach(decision => {
-    draft.removeDecision(decision.songId);
-    draft.addDecision(decision);
-  });
-  updates?.forEach(({ songIds, fields }) => {
-    songIds.forEach(songId =>
-      draft.addDecision(updateDecision(draft.removeDecision(songId), fields)),
-    );
-  });
+  draft.applyChange(change);
   return draft.finish();
 }

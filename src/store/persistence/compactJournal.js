@@ -1,10 +1,10 @@
-import { chunk, sum } from 'lodash-es';
+import { chunk } from 'lodash-es';
 import { getActionsUsedByDate } from '../../domain/dailyUsage';
-import { forEachDecisionInSlices } from '../../domain/decisions/decisionLedger';
+import { countDecisions, forEachDecisionInSlices } from '../../domain/decisions/decisionLedger';
 import { listOpenSteps } from '../../domain/swipeProgress';
 import { forEachInSlices } from '../../domain/timeSlicing';
 import { isStorageError } from '../../storage/createStorage';
-import { selectDecision, selectDecisionTotals, selectLedger } from '../decisions/decisionSelectors';
+import { selectDecision, selectLedger } from '../decisions/decisionSelectors';
 import { LIBRARY_LOCK } from '../locks';
 import { applyChange } from './persistenceActions';
 import { MAX_DECISIONS_PER_CHANGE } from './persistenceThunks';
@@ -14,9 +14,7 @@ export const MIN_COMPACTED_LINE_COUNT = 500;
 const LINES_PER_DECISION = 0.02;
 
 function selectMaxLineCount(state) {
-  const { openCounts, committedCounts } = selectDecisionTotals(state);
-  const decisionCount = sum([...Object.values(openCounts), ...Object.values(committedCounts)]);
-  return MIN_COMPACTED_LINE_COUNT + decisionCount * LINES_PER_DECISION;
+  return MIN_COMPACTED_LINE_COUNT + countDecisions(selectLedger(state)) * LINES_PER_DECISION;
 }
 
 /** The state drops the final steps too, because a later Undo counts steps from the last one. */

@@ -1,6 +1,8 @@
 import { isQueued } from '../../domain/decisions/decision';
+import { countDecisions } from '../../domain/decisions/decisionLedger';
 import { buildLibrary } from '../../domain/library/buildLibrary';
 import { listValues } from '../../domain/shardedMap';
+import { yieldBeforeLongStep } from '../../domain/timeSlicing';
 import { readJournalState } from '../../storage/readJournalState';
 import { ensureSchemaVersion } from '../../storage/schemaVersion';
 import { loadAchievementsRecord } from '../achievements/loadAchievementsRecord';
@@ -37,6 +39,7 @@ export function loadStoredData() {
 
     const session = recordStorage.readRecord(SWIPE_SESSION_RECORD);
     const { damagedPages, ...journalState } = await readJournalState(journal, session?.id);
+    await yieldBeforeLongStep(countDecisions(journalState.ledger));
     dispatch(restoreJournalState({ ...journalState, session }));
     if (damagedPages.length > 0) {
       dispatch(repairJournal(damagedPages));
