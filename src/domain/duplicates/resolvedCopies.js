@@ -1,5 +1,4 @@
-import { listDecisions } from '../decisions/decisionLedger';
-import { createShardedMapDraft, EMPTY_SHARDED_MAP } from '../shardedMap';
+import { createShardedMapDraft, EMPTY_SHARDED_MAP, listValues } from '../shardedMap';
 
 /** Starts the `batchId` of every decision made on the Duplicates screen. */
 export const RESOLUTION_BATCH_PREFIX = 'duplicates-';
@@ -36,6 +35,8 @@ export function applyChangeToResolvedCopies(resolvedCopies, { undoneSongIds, sav
 }
 
 export function buildResolvedCopies(ledger) {
-  const savedDecisions = listDecisions(ledger).filter(isResolvedCopy);
+  const savedDecisions = [ledger.open, ledger.committed].flatMap(decisions =>
+    listValues(decisions, isResolvedCopy),
+  );
   return applyChangeToResolvedCopies(EMPTY_RESOLVED_COPIES, { savedDecisions });
 }

@@ -2,7 +2,7 @@ import { groupBy, maxBy, orderBy, sumBy, uniqBy } from 'lodash-es';
 import { getDecade } from '../filters/decades';
 import { getGenreKey, UNKNOWN_GENRE_KEY } from '../filters/genres';
 import { createActivityCounter } from './createActivityCounter';
-import { forEachValueInSlices } from './forEachValueInSlices';
+import { forEachValueInSlices } from '../shardedMap';
 
 // A control character that no genre name contains.
 const GENRE_SEPARATOR = '\u001f';

@@ -1,6 +1,6 @@
 import { isInSortOutPlaylist } from '../decisions/decision';
 import { getSongSizeBytes } from '../songSize';
-import { forEachValueInSlices } from './forEachValueInSlices';
+import { forEachValueInSlices } from '../shardedMap';
 
 /** Resolves to the part of the GB counter whose songs the user has not deleted yet, in bytes. */
 export async function getBytesStillInLibrary(ledger, { songIndexById }) {

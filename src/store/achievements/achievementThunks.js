@@ -1,7 +1,6 @@
 import { ACHIEVEMENTS, listNewlyReachedKeys } from '../../domain/achievements/achievementTable';
 import { findFinishedMonthKeys } from '../../domain/achievements/findFinishedMonthKeys';
-import { getValue } from '../../domain/shardedMap';
-import { forEachValueInSlices } from '../../domain/stats/forEachValueInSlices';
+import { forEachValueInSlices, getValue } from '../../domain/shardedMap';
 import { selectLedger } from '../decisions/decisionSelectors';
 import { selectResolvedDuplicateCount } from '../duplicates/duplicateSelectors';
 import { selectLibrary, selectReviewIndex } from '../library/librarySelectors';
