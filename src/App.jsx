@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -6,6 +5,8 @@ import { Provider, useSelector } from 'react-redux';
 import { ErrorBoundary, SnackbarProvider } from './components/ui';
 import { ServicesContext } from './hooks/useServices';
 import { StageRouter } from './navigation/StageRouter';
+import { DialogQueue } from './overlays/DialogQueue';
+import { SheetProvider } from './overlays/SheetProvider';
 import { StorageDialogs } from './overlays/StorageDialogs';
 import { selectSettings } from './store/settings/settingsSlice';
 import { ThemeProvider } from './theme';
@@ -16,10 +17,12 @@ function ThemedApp({ initialNavigationState }) {
     <ThemeProvider themeName={themeName}>
       <ErrorBoundary>
         <SnackbarProvider>
-          <BottomSheetModalProvider>
-            <StageRouter initialNavigationState={initialNavigationState} />
-            <StorageDialogs />
-          </BottomSheetModalProvider>
+          <SheetProvider>
+            <DialogQueue>
+              <StageRouter initialNavigationState={initialNavigationState} />
+              <StorageDialogs />
+            </DialogQueue>
+          </SheetProvider>
         </SnackbarProvider>
       </ErrorBoundary>
     </ThemeProvider>

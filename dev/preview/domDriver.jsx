@@ -48,9 +48,9 @@ function findScrollContainer(element) {
 
 /** Renders the app and performs a scenario's steps in the browser. */
 export const domDriver = {
-  renderApp(props) {
+  renderApp({ Root = App, ...props }) {
     root = createRoot(document.getElementById('root'));
-    flushSync(() => root.render(<App {...props} />));
+    flushSync(() => root.render(<Root {...props} />));
   },
   unmountApp() {
     root?.unmount();

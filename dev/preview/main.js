@@ -23,6 +23,7 @@ if (wideWindowQuery.matches) {
       this.started = startSession(query);
     },
     async listScenarioNames() {
+      await loadRuntime();
       const { scenarios } = await import('../scenarios');
       return scenarios.map(scenario => scenario.name);
     },

@@ -9,6 +9,8 @@ import { createAudioPreviewPlayer } from './createAudioPreviewPlayer';
 import { domDriver } from './domDriver';
 import { loadLibrarySource } from './loadLibrarySource';
 import { openPersistentStorage } from './openPersistentStorage';
+import './simulateAccessibilityInfo';
+import { simulateFontScale } from './simulatePhoneText';
 
 // Without a scenario the app renders while it starts, as on a phone.
 const INSTALLED_APP = { waitsForStart: false };
@@ -52,6 +54,7 @@ function getScenarioFromQuery(query) {
 export async function startPreviewSession(query) {
   stopRunningSession();
   document.documentElement.classList.toggle('has-insets', query.has('insets'));
+  simulateFontScale(Number(query.get('fontScale') ?? 1));
 
   const scenario = getScenarioFromQuery(query);
   const { libraryId, library } = await loadLibrarySource(

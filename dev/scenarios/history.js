@@ -2,6 +2,7 @@ import { commitDecisions } from '../../src/store/commit/commitDecisions';
 import { recordDecisions } from '../../src/store/decisions/recordDecisions';
 import { refreshLibrary } from '../../src/store/library/refreshLibrary';
 import { DEFAULT_SETTINGS } from '../../src/store/settings/settingsSlice';
+import { HistoryPlaceholderPage } from './support/placeholderPages';
 import {
   decideNextSongs,
   listUndecidedSongs,
@@ -48,6 +49,7 @@ const history = { routes: ROUTES, afterStart: recordMixedDecisions };
 
 export const historyScenarios = [
   { name: 'history', ...history, steps: [{ waitFor: 'history-item' }] },
+  { name: 'history-loading', Root: HistoryPlaceholderPage },
   { name: 'history-empty', routes: ROUTES },
   {
     name: 'history-only-pending',

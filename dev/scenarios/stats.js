@@ -6,6 +6,7 @@ import { commitDecisions } from '../../src/store/commit/commitDecisions';
 import { enableReminder } from '../../src/store/reminders/reminderThunks';
 import { DEFAULT_SETTINGS } from '../../src/store/settings/settingsSlice';
 import { generateLibrary } from '../demo/generateLibrary';
+import { StatsPlaceholderPage } from './support/placeholderPages';
 import {
   decideNextSongs,
   RECENT_ACTION_COUNTS,
@@ -58,6 +59,7 @@ const threeYears = {
 
 const statsTabScenarios = [
   { name: 'stats', ...free },
+  { name: 'stats-loading', Root: StatsPlaceholderPage },
   { name: 'stats-empty', routes: [STATS_TAB] },
   { name: 'stats-pending', ...free, afterStart: recordWithPendingDecisions },
   { name: 'stats-locked', ...free, steps: [{ scrollTo: 'stats-locked' }] },

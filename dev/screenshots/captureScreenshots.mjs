@@ -29,14 +29,14 @@ async function findScenarioNames(page, namePrefixes) {
 }
 
 // Restarting the app inside one page avoids loading its modules again for every screenshot.
-async function showScenario(page, scenarioName, themeName) {
-  const query = `insets&silent&scenario=${scenarioName}&theme=${themeName}`;
+async function showScenario(page, { scenarioName, themeName, fontScale }) {
+  const query = `insets&silent&scenario=${scenarioName}&theme=${themeName}&fontScale=${fontScale}`;
   await page.evaluate(nextQuery => window.preview.restart(nextQuery), query);
   await waitUntilStarted(page);
 }
 
 async function captureScenarios(browser, serverUrl, options) {
-  const { namePrefixes, themeNames, viewport, deviceScaleFactor } = options;
+  const { namePrefixes, themeNames, viewport, deviceScaleFactor, fontScale } = options;
   const { page, consoleProblems } = await createMonitoredPage(browser, {
     viewport,
     deviceScaleFactor,
@@ -47,9 +47,9 @@ async function captureScenarios(browser, serverUrl, options) {
   const screenshots = [];
   for (const scenarioName of await findScenarioNames(page, namePrefixes)) {
     for (const themeName of themeNames) {
-      const label = formatLabel({ scenarioName, themeName, viewport });
+      const label = formatLabel({ scenarioName, themeName, viewport, fontScale });
       const filePath = path.join(OUTPUT_DIRECTORY, `${label}.png`);
-      await showScenario(page, scenarioName, themeName).catch(error =>
+      await showScenario(page, { scenarioName, themeName, fontScale }).catch(error =>
         reportProblems(label, [error.message]),
       );
       await waitUntilSettled(page);

@@ -12,6 +12,7 @@ export function parseOptions(args) {
       theme: { type: 'string', default: DEFAULT_THEME_NAME },
       size: { type: 'string', default: DEFAULT_SIZE },
       scale: { type: 'string', default: '1' },
+      'font-scale': { type: 'string', default: '1' },
       sheet: { type: 'boolean', default: false },
     },
   });
@@ -21,8 +22,10 @@ export function parseOptions(args) {
   if (!/^\d+x\d+$/.test(values.size)) {
     throw new Error(`--size must be WIDTHxHEIGHT, such as 320x568: size=${values.size}`);
   }
-  if (!(Number(values.scale) > 0)) {
-    throw new Error(`--scale must be a positive number: scale=${values.scale}`);
+  for (const name of ['scale', 'font-scale']) {
+    if (!(Number(values[name]) > 0)) {
+      throw new Error(`--${name} must be a positive number: ${name}=${values[name]}`);
+    }
   }
   const [width, height] = values.size.split('x').map(Number);
   return {
@@ -30,13 +33,15 @@ export function parseOptions(args) {
     themeNames: values.theme === 'all' ? THEME_NAMES : [values.theme],
     viewport: { width, height },
     deviceScaleFactor: Number(values.scale),
+    fontScale: Number(values['font-scale']),
     writesSheets: values.sheet,
   };
 }
 
 /** Returns `home` for the default theme and size, else a label such as `home.dark.320x568`. */
-export function formatLabel({ scenarioName, themeName, viewport }) {
-  return [scenarioName, themeName, `${viewport.width}x${viewport.height}`]
+export function formatLabel({ scenarioName, themeName, viewport, fontScale }) {
+  const fontLabel = fontScale === 1 ? [] : [`font${fontScale}`];
+  return [scenarioName, themeName, `${viewport.width}x${viewport.height}`, ...fontLabel]
     .filter(part => part !== DEFAULT_THEME_NAME && part !== DEFAULT_SIZE)
     .join('.');
 }

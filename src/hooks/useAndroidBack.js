@@ -1,16 +1,19 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 /** While `isEnabled`, Android's back button calls `onBack` in place of leaving the screen. */
 export function useAndroidBack(isEnabled, onBack) {
+  // The latest subscription wins, so a new `onBack` must not subscribe again.
+  const handleBack = useEffectEvent(onBack);
+
   useEffect(() => {
     if (!isEnabled || Platform.OS !== 'android') {
       return undefined;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
+      handleBack();
       return true;
     });
     return () => subscription.remove();
-  }, [isEnabled, onBack]);
+  }, [isEnabled]);
 }

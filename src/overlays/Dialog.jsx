@@ -1,7 +1,9 @@
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Button, IconBadge } from '../components/ui';
+import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
 import { radii, spacing, useTheme } from '../theme';
+import { useIsFirstInDialogQueue } from './DialogQueue';
 
 /** `actions` are Button props, top to bottom. The first defaults to `primary`, the rest to `text`. */
 export function Dialog({
@@ -16,6 +18,7 @@ export function Dialog({
 }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isShown = useIsFirstInDialogQueue(useIsScreenFocused() && isVisible);
   const cardStyle = {
     marginTop: insets.top + spacing.lg,
     marginBottom: insets.bottom + spacing.lg,
@@ -25,7 +28,7 @@ export function Dialog({
 
   return (
     <Modal
-      visible={isVisible}
+      visible={isShown}
       onRequestClose={onClose}
       animationType="fade"
       transparent

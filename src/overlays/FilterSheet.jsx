@@ -11,6 +11,7 @@ import { listDecadeOptions, listLastPlayedOptions } from '../domain/filters/face
 import { countActiveValues, EMPTY_FILTER } from '../domain/filters/songFilter';
 import { formatCount } from '../domain/formatting/formatNumbers';
 import { useAndroidBack } from '../hooks/useAndroidBack';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useFilterDraft } from '../hooks/useFilterDraft';
 import { selectCapabilities } from '../store/app/appSelectors';
 import { spacing } from '../theme';
@@ -78,6 +79,7 @@ export function FilterSheet({ isVisible, songList, initialFilter, firstFacet, on
   const [showsAllGenres, setShowsAllGenres] = useState(false);
   const showFacetList = () => setShowsAllGenres(false);
   useAndroidBack(isVisible && showsAllGenres, showFacetList);
+  useAnnouncement(isVisible && getApplyLabel(songCount), { announcesOnMount: false });
 
   const facetProps = { facets, filter, onChange: updateFilter };
   const headerProps = showsAllGenres
@@ -92,7 +94,7 @@ export function FilterSheet({ isVisible, songList, initialFilter, firstFacet, on
       label={getApplyLabel(songCount)}
       isLoading={songCount === null}
       disabled={songCount === 0}
-      aria-live="polite"
+
       onPress={() => onApply(filter)}
       testID="apply-filter-button"
     />

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { getLibraryNote, getOriginLabel } from '../components/history/historyLabels';
 import { SongArtwork } from '../components/song/SongArtwork';
@@ -56,8 +56,6 @@ function ReopenButton({ songId, explanation, onReopened }) {
     setStatus(result.status);
     if (result.status === 'reopened') {
       onReopened();
-    } else if (REFUSAL_MESSAGES[result.status]) {
-      AccessibilityInfo.announceForAccessibility(REFUSAL_MESSAGES[result.status]);
     }
   }
 

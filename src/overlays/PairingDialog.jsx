@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { Notice } from '../components/layout/Notice';
-import { useSnackbar } from '../components/ui';
+import { Banner, useSnackbar } from '../components/ui';
 import { selectIsPro } from '../store/entitlement/entitlementSlice';
 import { confirmPairing } from '../store/remote/companionThunks';
 import { selectPairingRequest, setPairingRequest } from '../store/remote/remoteSlice';
@@ -71,7 +70,7 @@ export function PairingDialog() {
       testID="pairing-dialog"
     >
       {status === 'failed' && (
-        <Notice
+        <Banner
           tone="warning"
           message="Tunesift couldn’t save the pairing."
           testID="pairing-error"

@@ -32,7 +32,7 @@ export function PlaylistNameDialog({ isVisible, onClose }) {
     } else if (dispatch(renameSortOutPlaylist(name))) {
       closeAndDiscardDraft();
     } else {
-      // iOS shows one modal at a time, and the save failure has its own dialog.
+      // The save failure has its own dialog, which waits for this one to close.
       onClose();
     }
   }

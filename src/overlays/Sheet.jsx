@@ -1,9 +1,20 @@
-import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import {
+  BottomSheetBackdrop,
+  BottomSheetHandle,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Button } from '../components/ui';
+import { useAndroidBack } from '../hooks/useAndroidBack';
+import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
 import { layout, radii, spacing, springs, useTheme } from '../theme';
+import { useHideCoveredContent } from './SheetProvider';
+
+// Without these limits the sheet's pan would take over a slider's horizontal drag on Android.
+const PAN_OFFSETS = [-10, 10];
 
 function SheetBackdrop({ style, ...backdropProps }) {
   const { colors } = useTheme();
@@ -25,17 +36,9 @@ function SheetBackground({ style }) {
   return <View style={[style, styles.background, { backgroundColor: colors.surface }]} />;
 }
 
-function useAndroidBackButton(isEnabled, onBack) {
-  useEffect(() => {
-    if (!isEnabled || Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isEnabled, onBack]);
+// The library's handle is also an "adjustable" element, with no action to adjust it.
+function SheetHandle(handleProps) {
+  return <BottomSheetHandle {...handleProps} accessible={false} />;
 }
 
 /** Drives the imperative modal from `isVisible`; `onClose` reports only the user's dismissals. */
@@ -66,7 +69,7 @@ function useControlledModal(isVisible, onClose) {
   return { ref: modalRef, onDismiss: handleDismiss };
 }
 
-/** A bottom sheet as tall as its content. Its children render under BottomSheetModalProvider. */
+/** A bottom sheet as tall as its content. Its children render under SheetProvider. */
 export function Sheet({
   isVisible,
   onClose,
@@ -79,10 +82,13 @@ export function Sheet({
 }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const modalProps = useControlledModal(isVisible, onClose);
+  // A sheet renders above the navigator, where it would stay over the next screen.
+  const isOpen = useIsScreenFocused() && isVisible;
+  const modalProps = useControlledModal(isOpen, onClose);
   const [headerHeight, setHeaderHeight] = useState(layout.minTouchTarget);
   const [footerHeight, setFooterHeight] = useState(0);
-  useAndroidBackButton(isVisible, onClose);
+  useAndroidBack(isOpen, onClose);
+  useHideCoveredContent(isOpen);
 
   const barStyle = [styles.bar, { backgroundColor: colors.surface }];
   const bottomPadding = Math.max(insets.bottom, spacing.lg);
@@ -102,11 +108,14 @@ export function Sheet({
       topInset={insets.top + spacing.xxl}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
+      activeOffsetY={PAN_OFFSETS}
+      failOffsetX={PAN_OFFSETS}
+      handleComponent={SheetHandle}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleIndicatorStyle={[styles.handle, { backgroundColor: colors.outline }]}
     >
-      <View aria-modal onAccessibilityEscape={onClose} style={styles.content} testID={testID}>
+      <View onAccessibilityEscape={onClose} style={styles.content} testID={testID}>
         <View
           onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
           style={[barStyle, styles.header]}

@@ -1,8 +1,8 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { CommitProgress } from '../components/commit/CommitProgress';
 import { CommitSummary } from '../components/commit/CommitSummary';
-import { Button, Screen, ScreenHeader } from '../components/ui';
+import { BottomBar, Button, Screen, ScreenHeader } from '../components/ui';
 import { formatCount } from '../domain/formatting/formatNumbers';
 import { selectCommitResult } from '../store/commit/commitSelectors';
 import { selectCurrentSong } from '../store/swipeSession/swipeSessionSelectors';
@@ -47,10 +47,10 @@ export function CommitResultScreen({ navigation }) {
         {result ? <CommitSummary result={result} /> : <CommitProgress />}
       </ScrollView>
       {result && (
-        <View style={styles.footer}>
+        <BottomBar style={styles.footer}>
           <Button label="Done" onPress={openHome} testID="done-button" />
           <FollowUpButton navigation={navigation} result={result} />
-        </View>
+        </BottomBar>
       )}
     </Screen>
   );

@@ -1,5 +1,4 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { GroupList } from '../components/duplicates/GroupList';
 import { ScanPlaceholder } from '../components/duplicates/ScanPlaceholder';
@@ -11,7 +10,14 @@ import {
   PENDING_BAR_CLEARANCE,
   PendingDecisionsBar,
 } from '../components/review/PendingDecisionsBar';
-import { Button, EmptyState, Screen, ScreenHeader, ScreenTitle } from '../components/ui';
+import {
+  Button,
+  EmptyState,
+  Screen,
+  ScreenHeader,
+  ScreenTitle,
+  useScreenBottomPadding,
+} from '../components/ui';
 import { formatCount } from '../domain/formatting/formatNumbers';
 import { useFocusedSelector } from '../hooks/useFocusedSelector';
 import { useStopPreviewOnBlur } from '../hooks/useStopPreviewOnBlur';
@@ -80,7 +86,7 @@ function ScanResults({ hasGroups, paddingBottom }) {
 export function DuplicatesScreen({ navigation }) {
   const isPro = useSelector(selectIsPro);
   const hasGroups = useFocusedSelector(state => selectDuplicateGroupCount(state) > 0);
-  const barBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
+  const barBottom = useScreenBottomPadding();
   const paddingBottom = barBottom + PENDING_BAR_CLEARANCE;
 
   return (

@@ -69,6 +69,7 @@ function HistoryList({ committedCount, onDecisionPress }) {
       maintainVisibleContentPosition={VISIBLE_POSITION_OPTIONS}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets
       contentContainerStyle={{ paddingBottom: insets.bottom + spacing.xxl }}
       ListHeaderComponent={
         <>

@@ -5,7 +5,8 @@ import { listOnboardingPages } from '../components/onboarding/onboardingPages';
 import { PageIndicator } from '../components/onboarding/PageIndicator';
 import { usePager } from '../components/onboarding/usePager';
 import { WordmarkHeader } from '../components/onboarding/WordmarkHeader';
-import { Button, FadeInView, Screen } from '../components/ui';
+import { BottomBar, Button, FadeInView, Screen } from '../components/ui';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { requestAccess } from '../store/access/requestAccess';
 import { selectCapabilities } from '../store/app/appSelectors';
@@ -19,6 +20,9 @@ export function OnboardingScreen() {
   const accessRequest = useAsyncAction(() => dispatch(requestAccess()));
   const lastPageIndex = pages.length - 1;
   const isLastPage = pageIndex === lastPageIndex;
+  useAnnouncement(`${pages[pageIndex].title}. ${pages[pageIndex].message}`, {
+    announcesOnMount: false,
+  });
 
   return (
     <Screen testID="onboarding">
@@ -44,24 +48,26 @@ export function OnboardingScreen() {
           ))}
         </ScrollView>
       </FadeInView>
-      <PageIndicator pageIndex={pageIndex} pageCount={pages.length} />
-      {isLastPage ? (
-        // App Review rejects "Allow" on a button that precedes the system's prompt.
-        <Button
-          label="Continue"
-          isLoading={accessRequest.isRunning}
-          onPress={accessRequest.runAction}
-          style={styles.action}
-          testID="allow-access-button"
-        />
-      ) : (
-        <Button
-          label="Next"
-          onPress={() => showPage(pageIndex + 1)}
-          style={styles.action}
-          testID="onboarding-next"
-        />
-      )}
+      <BottomBar>
+        <PageIndicator pageIndex={pageIndex} pageCount={pages.length} />
+        {isLastPage ? (
+          // App Review rejects "Allow" on a button that precedes the system's prompt.
+          <Button
+            label="Continue"
+            isLoading={accessRequest.isRunning}
+            onPress={accessRequest.runAction}
+            style={styles.action}
+            testID="allow-access-button"
+          />
+        ) : (
+          <Button
+            label="Next"
+            onPress={() => showPage(pageIndex + 1)}
+            style={styles.action}
+            testID="onboarding-next"
+          />
+        )}
+      </BottomBar>
     </Screen>
   );
 }

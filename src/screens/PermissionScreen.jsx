@@ -1,5 +1,4 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { Notice } from '../components/layout/Notice';
 import { describeAccessProblem } from '../components/onboarding/describeAccessProblem';
 import { StageLayout } from '../components/onboarding/StageLayout';
 import { StepList } from '../components/onboarding/StepList';
@@ -26,7 +25,7 @@ function RetryActions({ failureMessage }) {
   return (
     <>
       {hasFinished && (
-        <Notice
+        <Banner
           tone="warning"
           message={isOffline ? OFFLINE_MESSAGE : failureMessage}
           testID="retry-notice"

@@ -1,8 +1,7 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { Notice } from '../components/layout/Notice';
 import { StageLayout } from '../components/onboarding/StageLayout';
 import { StepList } from '../components/onboarding/StepList';
-import { Button } from '../components/ui';
+import { Banner, Button } from '../components/ui';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { selectStartupStatus } from '../store/app/appSelectors';
 import { resumeApp } from '../store/app/appThunks';
@@ -34,7 +33,7 @@ export function StorageErrorScreen() {
       footer={
         <>
           {hasFinished && (
-            <Notice
+            <Banner
               tone="warning"
               message="Still no luck. Check that your phone has free space, or restart it."
               testID="retry-notice"

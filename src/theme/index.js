@@ -4,4 +4,5 @@ export * from './sleevePalettes';
 export * from './ThemeProvider';
 export * from './tokens';
 export * from './useAnimatedTarget';
+export * from './useIsLargeText';
 export * from './useLoopProgress';

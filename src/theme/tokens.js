@@ -25,6 +25,16 @@ export const typography = {
   label: { ...createTextStyle(fonts.medium, 11, 15, 0.88), textTransform: 'uppercase' },
 };
 
+export const MAX_FONT_SCALE = 2;
+
+/** Headings grow less than body text, as the system's do, so that a long word still fits a line. */
+export const MAX_FONT_SCALES_BY_VARIANT = {
+  display: 1.2,
+  screenTitle: 1.35,
+  title: 1.5,
+  section: 1.6,
+};
+
 /** Font scale limit for text in bars whose height is fixed. */
 export const FIXED_BAR_MAX_FONT_SCALE = 1.25;
 
@@ -44,8 +54,6 @@ export const layout = {
   floatingInset: 14,
   headerHeight: 52,
   tabBarHeight: 58,
-  // Clears the tab bar with a bar stacked on it, and the action row of a pushed screen.
-  snackbarClearance: 144,
   maxTextWidth: 320,
 };
 

@@ -1,5 +1,4 @@
-import { NavigationContext } from '@react-navigation/native';
-import { useCallback, useContext, useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 import {
   cancelAnimation,
   Easing,
@@ -8,19 +7,7 @@ import {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-
-// `useIsFocused` throws outside a navigator, where the error boundary and sheets render.
-function useIsScreenFocused() {
-  const navigation = useContext(NavigationContext);
-  const subscribeToFocus = useCallback(
-    listener => {
-      const unsubscribers = ['focus', 'blur'].map(type => navigation?.addListener(type, listener));
-      return () => unsubscribers.forEach(unsubscribe => unsubscribe?.());
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribeToFocus, () => navigation?.isFocused() ?? true);
-}
+import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
 
 /**
  * Returns a shared value that runs from 0 to 1 every `periodMs`. It stays at 0 while `isEnabled` is

@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
 import { scenarios } from '../../dev/scenarios';
+import { listAccessibilityProblems } from '../support/accessibilityProblems';
 import { renderApp } from '../support/renderApp';
 
 const scenarioNames = scenarios.map(scenario => scenario.name);
@@ -9,8 +9,11 @@ test('has no two scenarios with the same name', () => {
 });
 
 // A render error fails the test too: React logs it, even when an error boundary catches it.
-test.each(scenarioNames)('renders scenario %s without a console warning', async scenario => {
-  await renderApp({ scenario });
+test.each(scenarioNames)(
+  'renders scenario %s with accessible controls and no console warning',
+  async scenario => {
+    await renderApp({ scenario });
 
-  expect(screen.root).toBeOnTheScreen();
-});
+    expect(listAccessibilityProblems()).toEqual([]);
+  },
+);

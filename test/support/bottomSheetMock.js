@@ -1,4 +1,5 @@
 import libraryMock from '@gorhom/bottom-sheet/mock';
+import { Portal, PortalProvider } from '@gorhom/portal';
 import { useImperativeHandle, useState } from 'react';
 
 // Without layout the real modal never finishes closing, and the library's mock is always open.
@@ -11,7 +12,11 @@ function BottomSheetModal({ ref, onDismiss, children }) {
       onDismiss?.();
     },
   }));
-  return isPresented ? children : null;
+  return isPresented ? <Portal>{children}</Portal> : null;
 }
 
-export const bottomSheetMock = { ...libraryMock, BottomSheetModal };
+export const bottomSheetMock = {
+  ...libraryMock,
+  BottomSheetModal,
+  BottomSheetModalProvider: PortalProvider,
+};

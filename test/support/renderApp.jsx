@@ -36,7 +36,7 @@ export async function pressElement(testId) {
 }
 
 const testingLibraryDriver = {
-  renderApp: props => renderAsync(<App {...props} />),
+  renderApp: ({ Root = App, ...props }) => renderAsync(<Root {...props} />),
   findElement,
   pressElement,
   async typeText(testId, text) {

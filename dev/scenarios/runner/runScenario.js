@@ -42,7 +42,7 @@ export async function runScenario(scenario, services, driver) {
   }
   await scenario.afterStart?.(context);
 
-  await driver.renderApp({ ...context, initialNavigationState: { routes } });
+  await driver.renderApp({ ...context, Root: scenario.Root, initialNavigationState: { routes } });
   for (const step of steps) {
     await runStep(step, driver, context);
   }

@@ -7,10 +7,10 @@ import {
   joinLabels,
 } from '../../domain/formatting/songLabels';
 import { spacing } from '../../theme';
+import { StoreLinkButton } from '../song/StoreLinkButton';
 import { DECISION_STYLES } from '../songList/decisionStyles';
 import { CHECKBOX_WIDTH, SelectableSongRow } from '../songList/SelectableSongRow';
 import { useIsPreviewed } from '../songList/useIsPreviewed';
-import { StoreLinkButton } from '../swipe/StoreLinkButton';
 import { Button, IconButton } from '../ui';
 
 const DECISION_TYPES = ['sortOut', 'keep'];

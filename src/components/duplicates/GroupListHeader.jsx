@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatCount, formatSize } from '../../domain/formatting/formatNumbers';
 import { joinLabels } from '../../domain/formatting/songLabels';
 import { spacing } from '../../theme';
-import { AppText, Card, Chip, Icon, ScreenTitle, Spinner } from '../ui';
+import { AppText, Card, Chip, Icon, ScreenTitle, Spinner, TAB_ROLE } from '../ui';
 
 const SECTION_LABELS = { identical: 'Identical', alternate: 'Other versions' };
 
@@ -44,7 +44,7 @@ export function GroupListHeader({ openGroups, matchKind, onMatchKindChange, bulk
         {Object.entries(SECTION_LABELS).map(([kind, label]) => (
           <Chip
             key={kind}
-            role="tab"
+            role={TAB_ROLE}
             label={label}
             count={openGroups[kind].length}
             isSelected={kind === matchKind}

@@ -9,6 +9,7 @@ import {
   moveRangeMinimum,
 } from '../../domain/filters/playCountRange';
 import { formatCount } from '../../domain/formatting/formatNumbers';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { layout, spacing, useTheme } from '../../theme';
 import { AppText, SectionHeader } from '../ui';
 
@@ -24,7 +25,9 @@ function PlayCountSlider({ title, label, playCount, onStepChange, testID }) {
       </AppText>
       <Slider
         accessibilityLabel={label}
-        aria-valuetext={playCount === null ? 'No limit' : formatCount(playCount, 'play')}
+        accessibilityValue={{
+          text: playCount === null ? 'No limit' : formatCount(playCount, 'play'),
+        }}
         value={dragStartIndex ?? stepIndex}
         maximumValue={LAST_STEP_INDEX}
         step={1}
@@ -46,6 +49,8 @@ function PlayCountSlider({ title, label, playCount, onStepChange, testID }) {
 }
 
 export function PlayCountFacet({ filter, onChange }) {
+  useAnnouncement(getPlayCountRangeLabel(filter), { announcesOnMount: false });
+
   return (
     <View testID="play-count-facet">
       <SectionHeader title="Play count" variant="label">

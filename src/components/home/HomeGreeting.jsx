@@ -5,7 +5,7 @@ import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useServices } from '../../hooks/useServices';
 import { selectFreedBytes } from '../../store/decisions/decisionSelectors';
 import { selectSongCount, selectUnreviewedCount } from '../../store/library/librarySelectors';
-import { spacing } from '../../theme';
+import { spacing, useIsLargeText } from '../../theme';
 import { AnimatedNumber, AppText } from '../ui';
 
 function getGreeting(hour) {
@@ -19,6 +19,7 @@ const formatFreedBytes = byteCount => `${formatGigabytes(byteCount)} GB`;
 
 export function HomeGreeting() {
   const { clock } = useServices();
+  const isLargeText = useIsLargeText();
   const songCount = useFocusedSelector(selectSongCount);
   const unreviewedCount = useFocusedSelector(selectUnreviewedCount);
   const freedBytes = useFocusedSelector(selectFreedBytes);
@@ -36,7 +37,11 @@ export function HomeGreeting() {
           {` of ${formatCount(songCount, 'song')} still to sort`}
         </AppText>
       </View>
-      <View accessible aria-label={`${formatFreedBytes(freedBytes)} freed`} style={styles.counter}>
+      <View
+        accessible
+        aria-label={`${formatFreedBytes(freedBytes)} freed`}
+        style={[styles.counter, isLargeText && styles.wrappedCounter]}
+      >
         <AnimatedNumber
           value={freedBytes}
           formatValue={formatFreedBytes}
@@ -62,4 +67,10 @@ const styles = StyleSheet.create({
   },
   texts: { flexShrink: 1, gap: 2 },
   counter: { alignItems: 'flex-end', gap: 2, paddingBottom: 1 },
+  wrappedCounter: {
+    flexBasis: '100%',
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: spacing.sm,
+  },
 });

@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../theme';
-import { EdgeFade } from '../ui';
+import { BottomBar, EdgeFade } from '../ui';
 
 // Above this scale a pinned footer would leave no room for the content.
 const MAX_PINNED_FONT_SCALE = 1.35;
@@ -19,7 +19,7 @@ export function FooterLayout({ footer, children }) {
         </ScrollView>
         {isPinned && <EdgeFade edge="bottom" height={spacing.lg} />}
       </View>
-      {isPinned && footerView}
+      {isPinned && <BottomBar>{footerView}</BottomBar>}
     </>
   );
 }

@@ -8,7 +8,15 @@ import {
   useAnimatedTarget,
   useColor,
 } from '../../theme';
-import { AppText, EdgeFade, Icon, PressableScale, TranslucentPanel } from '../ui';
+import {
+  AppText,
+  BottomBar,
+  EdgeFade,
+  Icon,
+  PressableScale,
+  TAB_ROLE,
+  TranslucentPanel,
+} from '../ui';
 import { useFloatingBarOffsets } from './useTabScreenPadding';
 
 const ICONS_BY_ROUTE_NAME = {
@@ -25,7 +33,7 @@ function Tab({ routeName, isSelected, onPress }) {
 
   return (
     <PressableScale
-      role="tab"
+      role={TAB_ROLE}
       aria-label={routeName}
       aria-selected={isSelected}
       onPress={onPress}
@@ -63,25 +71,24 @@ export function FloatingTabBar({ state, navigation, children }) {
     <>
       <EdgeFade edge="bottom" height={tabBarTop + spacing.sm} />
       {children}
-      <TranslucentPanel role="tablist" style={[styles.tabBar, { bottom: tabBarBottom }]}>
-        {state.routes.map((route, index) => (
-          <Tab
-            key={route.key}
-            routeName={route.name}
-            isSelected={index === state.index}
-            onPress={() => selectTab(route, index === state.index)}
-          />
-        ))}
-      </TranslucentPanel>
+      <BottomBar bottom={tabBarBottom} testID="tab-bar">
+        <TranslucentPanel role="tablist" style={styles.tabBar}>
+          {state.routes.map((route, index) => (
+            <Tab
+              key={route.key}
+              routeName={route.name}
+              isSelected={index === state.index}
+              onPress={() => selectTab(route, index === state.index)}
+            />
+          ))}
+        </TranslucentPanel>
+      </BottomBar>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   tabBar: {
-    position: 'absolute',
-    left: layout.floatingInset,
-    right: layout.floatingInset,
     height: layout.tabBarHeight,
     flexDirection: 'row',
     paddingHorizontal: spacing.xs,

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../theme';
 import { FooterLayout } from '../layout/FooterLayout';
 import { Hero } from '../layout/Hero';
@@ -7,6 +8,8 @@ import { WordmarkHeader } from './WordmarkHeader';
 
 /** The frame of the screens that come before the navigator. */
 export function StageLayout({ footer, children, testID, ...heroProps }) {
+  useAnnouncement(heroProps.title);
+
   return (
     <Screen testID={testID}>
       <WordmarkHeader />

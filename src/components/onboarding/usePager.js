@@ -1,6 +1,6 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 
 /** Keeps `pageIndex` and a paging ScrollView in step. Android's back button goes back one page. */
 export function usePager(pageWidth) {
@@ -10,25 +10,13 @@ export function usePager(pageWidth) {
   const [pageIndex, setPageIndex] = useState(0);
   const isMotionReduced = useReducedMotion();
 
-  const showPage = useCallback(
-    index => {
-      targetIndexRef.current = index;
-      setPageIndex(index);
-      scrollViewRef.current.scrollTo({ x: index * pageWidth, animated: !isMotionReduced });
-    },
-    [isMotionReduced, pageWidth],
-  );
+  function showPage(index) {
+    targetIndexRef.current = index;
+    setPageIndex(index);
+    scrollViewRef.current.scrollTo({ x: index * pageWidth, animated: !isMotionReduced });
+  }
 
-  useEffect(() => {
-    if (Platform.OS !== 'android' || pageIndex === 0) {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      showPage(pageIndex - 1);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [pageIndex, showPage]);
+  useAndroidBack(pageIndex > 0, () => showPage(pageIndex - 1));
 
   function clearTarget() {
     targetIndexRef.current = null;

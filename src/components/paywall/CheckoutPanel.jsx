@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { getProviderNames } from '../../domain/providers';
 import { selectCapabilities } from '../../store/app/appSelectors';
-import { Notice } from '../layout/Notice';
-import { AppText, Button } from '../ui';
+import { AppText, Banner, Button } from '../ui';
 import { OfferPicker, OfferPickerPlaceholder } from './OfferPicker';
 import { describeOutcome } from './paywallContent';
 import { useOffers } from './useOffers';
@@ -45,7 +44,7 @@ export function CheckoutPanel({ checkout, onClose }) {
   const capabilities = useSelector(selectCapabilities);
   const { offers, isUnavailable, reloadOffers } = useOffers();
   const notice = checkout.outcome && (
-    <Notice {...describeOutcome(checkout.outcome, capabilities)} testID="purchase-notice" />
+    <Banner {...describeOutcome(checkout.outcome, capabilities)} testID="purchase-notice" />
   );
 
   if (WAITING_OUTCOMES.includes(checkout.outcome)) {
@@ -60,7 +59,7 @@ export function CheckoutPanel({ checkout, onClose }) {
     return (
       <>
         {notice || (
-          <Notice
+          <Banner
             tone="warning"
             icon="offline"
             title="Prices aren’t available"

@@ -1,10 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { formatCount } from '../../domain/formatting/formatNumbers';
 import { selectUnconfirmedCount } from '../../store/decisions/decisionSelectors';
 import { selectSettings } from '../../store/settings/settingsSlice';
 import { FIXED_BAR_MAX_FONT_SCALE, spacing } from '../../theme';
-import { AppText, Button, EdgeFade } from '../ui';
+import { AppText, BottomBar, Button, EdgeFade } from '../ui';
 
 const FADE_HEIGHT = 24;
 
@@ -17,7 +17,7 @@ export function CommitBar({ sortOutCount, onCommit }) {
   const songsGo = formatCount(sortOutCount, 'song goes', 'songs go');
 
   return (
-    <View style={styles.bar}>
+    <BottomBar style={styles.bar}>
       <EdgeFade edge="bottom" height={FADE_HEIGHT} style={styles.fade} />
       <Button
         label={`Commit ${formatCount(unconfirmedCount, 'decision')}`}
@@ -35,7 +35,7 @@ export function CommitBar({ sortOutCount, onCommit }) {
           ? `${songsGo} to “${sortOutPlaylistName}”. Nothing is deleted.`
           : 'Your library stays exactly as it is.'}
       </AppText>
-    </View>
+    </BottomBar>
   );
 }
 

@@ -5,6 +5,7 @@ import { getMonthTitle } from '../../domain/formatting/getSourceTitle';
 import { DECIDED_LABELS } from '../../domain/formatting/songLabels';
 import { countSongsByStatus, findNextMonth } from '../../domain/library/libraryOverview';
 import { findSongGroup } from '../../domain/library/songSources';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { selectLibrary, selectReviewIndex } from '../../store/library/librarySelectors';
 import { spacing } from '../../theme';
 import { Illustration } from '../illustrations';
@@ -16,6 +17,8 @@ export function MonthCelebration({ source }) {
   const library = useSelector(selectLibrary);
   const reviewIndex = useSelector(selectReviewIndex);
   const month = findSongGroup(library, source);
+  useAnnouncement(month && `Month finished: ${getMonthTitle(month)}`);
+
   if (!month) {
     return null;
   }

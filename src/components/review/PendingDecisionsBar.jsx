@@ -3,15 +3,8 @@ import { StyleSheet } from 'react-native';
 import { formatCount } from '../../domain/formatting/formatNumbers';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { selectOpenCount, selectQueuedCount } from '../../store/decisions/decisionSelectors';
-import {
-  FIXED_BAR_MAX_FONT_SCALE,
-  layout,
-  pressScales,
-  radii,
-  spacing,
-  useTheme,
-} from '../../theme';
-import { AppText, FadeInView, Icon, PressableScale } from '../ui';
+import { FIXED_BAR_MAX_FONT_SCALE, pressScales, radii, spacing, useTheme } from '../../theme';
+import { AppText, BottomBar, FadeInView, Icon, PressableScale } from '../ui';
 
 const BAR_HEIGHT = 46;
 
@@ -35,27 +28,28 @@ export function PendingDecisionsBar({ bottom }) {
     return null;
   }
   return (
-    <FadeInView style={[styles.container, { bottom }]}>
-      <PressableScale
-        pressedScale={pressScales.surface}
-        onPress={() => navigation.navigate('Review')}
-        style={[styles.bar, { backgroundColor: colors.inverseSurface }]}
-        testID="review-button"
-      >
-        <AppText variant="row" isTabular style={styles.message} {...TEXT_PROPS}>
-          {`${formatCount(waitingCount, 'decision')} waiting`}
-        </AppText>
-        <AppText variant="bodyStrong" {...TEXT_PROPS}>
-          Review
-        </AppText>
-        <Icon name="chevronRight" size={16} color="onInverse" strokeWidth={2.2} />
-      </PressableScale>
-    </FadeInView>
+    <BottomBar bottom={bottom}>
+      <FadeInView>
+        <PressableScale
+          pressedScale={pressScales.surface}
+          onPress={() => navigation.navigate('Review')}
+          style={[styles.bar, { backgroundColor: colors.inverseSurface }]}
+          testID="review-button"
+        >
+          <AppText variant="row" isTabular style={styles.message} {...TEXT_PROPS}>
+            {`${formatCount(waitingCount, 'decision')} waiting`}
+          </AppText>
+          <AppText variant="bodyStrong" {...TEXT_PROPS}>
+            Review
+          </AppText>
+          <Icon name="chevronRight" size={16} color="onInverse" strokeWidth={2.2} />
+        </PressableScale>
+      </FadeInView>
+    </BottomBar>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', left: layout.floatingInset, right: layout.floatingInset },
   bar: {
     height: BAR_HEIGHT,
     flexDirection: 'row',

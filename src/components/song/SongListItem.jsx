@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { getTitleLabel } from '../../domain/formatting/songLabels';
 import { selectPreviewStatus } from '../../store/preview/previewSlice';
-import { pressScales, radii, spacing, useTheme } from '../../theme';
+import { pressScales, radii, spacing, useIsLargeText, useTheme } from '../../theme';
 import { AppText, Icon, PressableScale, Spinner } from '../ui';
 import { SongArtwork } from './SongArtwork';
 
@@ -41,6 +41,7 @@ export function SongListItem({
   ...pressableProps
 }) {
   const previewStatus = useSelector(state => selectPreviewStatus(state, song?.id));
+  const lineCount = useIsLargeText() ? 2 : 1;
   const Container = pressableProps.onPress ? PressableScale : View;
   const containerProps = pressableProps.onPress
     ? { pressedScale: pressScales.surface, ...pressableProps }
@@ -55,15 +56,15 @@ export function SongListItem({
           <PreviewBadge status={previewStatus} />
         </View>
         <View style={styles.texts}>
-          <AppText variant="row" numberOfLines={1}>
+          <AppText variant="row" numberOfLines={lineCount}>
             {getTitleLabel(snapshot)}
           </AppText>
-          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+          <AppText variant="caption" color="textSecondary" numberOfLines={lineCount}>
             {previewStatus === 'unavailable' ? 'Preview unavailable' : subtitle}
           </AppText>
           {note && (
             <View style={styles.note}>
-              <Icon name={note.icon} size={14} color={note.color} style={styles.noteIcon} />
+              <Icon name={note.icon} size={14} color={note.color} />
               <AppText variant="caption" color={note.color} style={styles.texts}>
                 {note.text}
               </AppText>
@@ -87,8 +88,8 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
   },
   texts: { flex: 1 },
-  note: { flexDirection: 'row', gap: spacing.xs },
-  noteIcon: { marginTop: 2 },
+  note: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+
   previewBadge: {
     ...StyleSheet.absoluteFillObject,
     alignItems: 'center',

@@ -3,9 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import { formatInteger } from '../../domain/formatting/formatNumbers';
 import { DECISION_LABELS } from '../../domain/formatting/songLabels';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
-import { FIXED_BAR_MAX_FONT_SCALE, layout, radii, spacing, useTheme } from '../../theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { FIXED_BAR_MAX_FONT_SCALE, radii, spacing, useTheme } from '../../theme';
 import { PendingDecisionsBar } from '../review/PendingDecisionsBar';
-import { AppText, FadeInView, Icon, IconButton, PressableScale, TranslucentPanel } from '../ui';
+import {
+  AppText,
+  BottomBar,
+  FadeInView,
+  Icon,
+  IconButton,
+  PressableScale,
+  TranslucentPanel,
+} from '../ui';
 import { DECISION_STYLES } from './decisionStyles';
 
 const BAR_HEIGHT = 62;
@@ -38,6 +47,10 @@ function BatchButton({ icon, color, backgroundColor, label, ...pressableProps })
 function SelectionBar({ selection, actions, isBookmarkList, bottom }) {
   const { selectedCount, hiddenCount, clearSelection, listSongs } = selection;
   useAndroidBack(useIsFocused(), clearSelection);
+  const hiddenNotice =
+    hiddenCount > 0 && `Includes ${formatInteger(hiddenCount)} hidden by search or filters`;
+  useAnnouncement(`${formatInteger(selectedCount)} selected`);
+  useAnnouncement(hiddenNotice);
 
   const renderDecisionButton = type => (
     <BatchButton
@@ -49,39 +62,46 @@ function SelectionBar({ selection, actions, isBookmarkList, bottom }) {
   );
 
   return (
-    <FadeInView style={[styles.container, { bottom }]} testID="batch-action-bar">
-      <TranslucentPanel radius={BAR_HEIGHT / 2}>
-        {hiddenCount > 0 && (
-          <AppText aria-live="polite" variant="caption" style={styles.notice} {...TEXT_PROPS}>
-            {`Includes ${formatInteger(hiddenCount)} hidden by search or filters`}
-          </AppText>
-        )}
-        <View style={styles.row}>
-          <IconButton icon="close" iconSize={18} label="Clear selection" onPress={clearSelection} />
-          <View accessible aria-live="polite" style={styles.count} testID="selected-count">
-            <AppText variant="row" isTabular {...TEXT_PROPS}>
-              {formatInteger(selectedCount)}
+    <BottomBar bottom={bottom}>
+      <FadeInView testID="batch-action-bar">
+        <TranslucentPanel radius={BAR_HEIGHT / 2}>
+          {hiddenNotice && (
+            <AppText variant="caption" style={styles.notice} {...TEXT_PROPS}>
+              {hiddenNotice}
             </AppText>
-            <AppText variant="caption" color="textSecondary" {...TEXT_PROPS}>
-              selected
-            </AppText>
-          </View>
-          {renderDecisionButton('sortOut')}
-          {renderDecisionButton('keep')}
-          {isBookmarkList ? (
-            <BatchButton
-              {...DECISION_STYLES.bookmark}
-              icon="minus"
-              label="Remove"
-              onPress={() => actions.removeBookmarks(listSongs())}
-              testID="batch-remove-button"
-            />
-          ) : (
-            renderDecisionButton('bookmark')
           )}
-        </View>
-      </TranslucentPanel>
-    </FadeInView>
+          <View style={styles.row}>
+            <IconButton
+              icon="close"
+              iconSize={18}
+              label="Clear selection"
+              onPress={clearSelection}
+            />
+            <View accessible style={styles.count} testID="selected-count">
+              <AppText variant="row" isTabular {...TEXT_PROPS}>
+                {formatInteger(selectedCount)}
+              </AppText>
+              <AppText variant="caption" color="textSecondary" {...TEXT_PROPS}>
+                selected
+              </AppText>
+            </View>
+            {renderDecisionButton('sortOut')}
+            {renderDecisionButton('keep')}
+            {isBookmarkList ? (
+              <BatchButton
+                {...DECISION_STYLES.bookmark}
+                icon="minus"
+                label="Remove"
+                onPress={() => actions.removeBookmarks(listSongs())}
+                testID="batch-remove-button"
+              />
+            ) : (
+              renderDecisionButton('bookmark')
+            )}
+          </View>
+        </TranslucentPanel>
+      </FadeInView>
+    </BottomBar>
   );
 }
 
@@ -95,7 +115,6 @@ export function BatchActionBar(props) {
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', left: layout.floatingInset, right: layout.floatingInset },
   notice: { paddingTop: spacing.md, paddingHorizontal: spacing.xl, textAlign: 'center' },
   row: {
     height: BAR_HEIGHT - 2,

@@ -1,20 +1,17 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../theme';
 import { AppText, Button, ScreenTitle } from '../ui';
 
 /** A list's title and count, with its main action when `onSwipe` is given. */
 export function ListHeading({ title, summary, onSwipe }) {
+  useAnnouncement(summary, { announcesOnMount: false });
+
   return (
     <View>
       <ScreenTitle title={title} numberOfLines={3} />
       <View style={styles.row}>
-        <AppText
-          aria-live="polite"
-          color="textSecondary"
-          isTabular
-          style={styles.summary}
-          testID="list-summary"
-        >
+        <AppText color="textSecondary" isTabular style={styles.summary} testID="list-summary">
           {summary}
         </AppText>
         {onSwipe && (

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { DECIDED_LABELS } from '../../domain/formatting/songLabels';
 import { REVIEW_STATUS } from '../../domain/library/reviewIndex';
 import { selectToday } from '../../store/app/appSelectors';
-import { StoreLinkButton } from '../swipe/StoreLinkButton';
+import { StoreLinkButton } from '../song/StoreLinkButton';
 import { DECISION_STYLES } from './decisionStyles';
 import { getSongSubtitle } from './getSongSubtitle';
 import { SelectableSongRow } from './SelectableSongRow';

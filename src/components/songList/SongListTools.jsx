@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { countActiveValues } from '../../domain/filters/songFilter';
 import { loadSearchIndex } from '../../domain/songList/searchSongs';
 import { selectLibrary } from '../../store/library/librarySelectors';
-import { spacing } from '../../theme';
+import { spacing, useIsLargeText } from '../../theme';
 import { ActiveFilterChips } from '../filters/ActiveFilterChips';
 import { Chip, SearchField } from '../ui';
 import { SORT_OPTIONS } from './sortOptions';
@@ -13,6 +13,7 @@ export function SongListTools({ list, focusesSearch, hasReviewedToggle, onFilter
   const { songList, criteria, updateCriteria, shuffleSongs } = list;
   const { query, order, filter, showsReviewed } = criteria;
   const { songs } = useSelector(selectLibrary);
+  const isLargeText = useIsLargeText();
   const activeValueCount = countActiveValues(filter);
   const sortOption = SORT_OPTIONS.find(option => option.key === order.key);
 
@@ -26,7 +27,7 @@ export function SongListTools({ list, focusesSearch, hasReviewedToggle, onFilter
           autoFocus={focusesSearch}
           placeholder="Search songs"
           aria-label="Search by title, artist or album"
-          style={styles.search}
+          style={[styles.search, isLargeText && styles.fullWidthSearch]}
           testID="song-search-field"
         />
         <Chip
@@ -94,6 +95,7 @@ const styles = StyleSheet.create({
     marginBottom: spacing.xs,
   },
   search: { flexGrow: 1, flexBasis: 150 },
+  fullWidthSearch: { flexBasis: '100%' },
   chipScroller: { marginHorizontal: -spacing.screen },
   chips: { gap: spacing.sm, paddingHorizontal: spacing.screen },
 });

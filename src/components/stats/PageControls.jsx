@@ -1,12 +1,15 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../theme';
 import { AppText, IconButton } from '../ui';
 
 /** Steps through time. Page 0 is the latest. `name` prefixes the test IDs. */
 export function PageControls({ name, title, subtitle, unit, pageIndex, hasEarlierPage, onChange }) {
+  useAnnouncement(`${title}: ${subtitle}`, { announcesOnMount: false });
+
   return (
     <View style={styles.row}>
-      <View accessible aria-live="polite" style={styles.texts} testID={`${name}-readout`}>
+      <View accessible style={styles.texts} testID={`${name}-readout`}>
         <AppText variant="row">{title}</AppText>
         <AppText variant="caption" color="textSecondary" isTabular>
           {subtitle}

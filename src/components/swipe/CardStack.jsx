@@ -54,5 +54,5 @@ export function CardStack({ cards: [currentCard, nextCard], undoneStep, dragRati
 }
 
 const styles = StyleSheet.create({
-  stack: { flex: 1, zIndex: 1, marginHorizontal: spacing.screen },
+  stack: { flex: 1, marginHorizontal: spacing.screen },
 });

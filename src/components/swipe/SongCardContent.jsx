@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import {
   DECISION_LABELS,
   getAlbumLabel,
@@ -7,19 +7,16 @@ import {
   getTitleLabel,
 } from '../../domain/formatting/songLabels';
 import { ARTWORK_SIZES_PX } from '../../hooks/useArtworkUrl';
-import { radii, spacing } from '../../theme';
+import { radii, spacing, useIsLargeText } from '../../theme';
 import { SongArtwork } from '../song/SongArtwork';
+import { StoreLinkButton } from '../song/StoreLinkButton';
 import { AppText, Divider } from '../ui';
 import { LoveButton } from './LoveButton';
 import { PreviewControl } from './PreviewControl';
 import { SongFacts } from './SongFacts';
-import { StoreLinkButton } from './StoreLinkButton';
 import { useIsCompactHeight } from './useIsCompactHeight';
 
 const LONG_TITLE_LENGTH = 20;
-
-// Above this font scale the text can outgrow the card.
-const SCROLLING_FONT_SCALE = 1.2;
 
 const ACCESSIBILITY_ACTIONS = ['sortOut', 'keep'].map(name => ({
   name,
@@ -33,7 +30,8 @@ function getTitleVariant(title, isCompact) {
 
 export const SongCardContent = memo(function SongCardContent({ song, onDecide }) {
   const isCompact = useIsCompactHeight();
-  const isScrollable = useWindowDimensions().fontScale > SCROLLING_FONT_SCALE;
+  // Large text can outgrow the card.
+  const isScrollable = useIsLargeText();
   const title = getTitleLabel(song);
 
   const content = (
@@ -53,7 +51,10 @@ export const SongCardContent = memo(function SongCardContent({ song, onDecide })
             style={styles.titles}
             testID="card-heading"
           >
-            <AppText variant={getTitleVariant(title, isCompact)} numberOfLines={2}>
+            <AppText
+              variant={getTitleVariant(title, isCompact)}
+              numberOfLines={isScrollable ? 4 : 2}
+            >
               {title}
             </AppText>
             <AppText variant="row" numberOfLines={1}>
@@ -69,7 +70,7 @@ export const SongCardContent = memo(function SongCardContent({ song, onDecide })
                 {getAlbumLabel(song)}
               </AppText>
               {song.releaseYear !== null && (
-                <AppText variant="caption" color="textSecondary">
+                <AppText variant="caption" color="textSecondary" style={styles.year}>
                   {`· ${song.releaseYear}`}
                 </AppText>
               )}
@@ -86,13 +87,17 @@ export const SongCardContent = memo(function SongCardContent({ song, onDecide })
   );
 
   return isScrollable ? (
-    <ScrollView contentContainerStyle={styles.scrollContent}>{content}</ScrollView>
+    <ScrollView style={styles.scrollView} contentContainerStyle={styles.scrollContent}>
+      {content}
+    </ScrollView>
   ) : (
     content
   );
 });
 
 const styles = StyleSheet.create({
+  // The margin keeps text out of the strip of the next card that shows beneath the current one.
+  scrollView: { marginBottom: spacing.lg },
   scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, padding: spacing.md },
   fittedContent: { flex: 1 },
@@ -103,6 +108,7 @@ const styles = StyleSheet.create({
   titles: { flex: 1 },
   release: { flexDirection: 'row', gap: spacing.xs },
   album: { flexShrink: 1 },
+  year: { flexShrink: 0 },
   facts: { paddingTop: 6, paddingBottom: spacing.xs },
   compactFacts: { paddingTop: 6 },
 });

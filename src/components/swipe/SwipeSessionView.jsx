@@ -6,8 +6,8 @@ import { useSelector } from 'react-redux';
 import { formatCount } from '../../domain/formatting/formatNumbers';
 import { selectUnconfirmedCount } from '../../store/decisions/decisionSelectors';
 import { selectCards } from '../../store/swipeSession/swipeSessionSelectors';
-import { layout, spacing } from '../../theme';
-import { AppText, Button, Screen } from '../ui';
+import { FIXED_BAR_MAX_FONT_SCALE, layout, spacing } from '../../theme';
+import { AppText, BottomBar, Button, Screen } from '../ui';
 import { CardStack } from './CardStack';
 import { SwipeActions } from './SwipeActions';
 import { SwipeBackdrop } from './SwipeBackdrop';
@@ -44,7 +44,12 @@ function ReviewLink() {
           testID="review-button"
         />
       ) : (
-        <AppText variant="caption" color="textSecondary" align="center">
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={FIXED_BAR_MAX_FONT_SCALE}
+        >
           Swipe left to sort out, right to keep.
         </AppText>
       )}
@@ -71,17 +76,19 @@ export function SwipeSessionView({ session }) {
           dragRatio={dragRatio}
           onDecide={actions.decideSong}
         />
-        <SwipeActions song={song} dragRatio={dragRatio} actions={actions} />
       </View>
-      <ReviewLink />
+      <BottomBar>
+        <SwipeActions song={song} dragRatio={dragRatio} actions={actions} />
+        <ReviewLink />
+      </BottomBar>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { overflow: 'hidden' },
-  body: { flex: 1, gap: spacing.xxl, paddingTop: 14 },
-  compactBody: { gap: spacing.lg, paddingTop: spacing.sm },
+  body: { flex: 1, zIndex: 1, paddingTop: 14, paddingBottom: spacing.xxl },
+  compactBody: { paddingTop: spacing.sm, paddingBottom: spacing.lg },
   footer: {
     minHeight: layout.minTouchTarget,
     alignItems: 'center',

@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'react-redux';
 import { DECIDED_LABELS, getArtistLabel, getTitleLabel } from '../../domain/formatting/songLabels';
+import { selectDecision } from '../../store/decisions/decisionSelectors';
 import { triggerHaptic } from '../../store/settings/settingsThunks';
 import { selectCurrentSong } from '../../store/swipeSession/swipeSessionSelectors';
 import {
@@ -21,6 +22,10 @@ export function useSwipeActions() {
 
   const actions = useMemo(() => {
     const { dispatch, getState } = store;
+
+    function isCurrentSongBookmarked() {
+      return selectDecision(getState(), selectCurrentSong(getState())?.id)?.type === 'bookmark';
+    }
 
     function announceOutcome(outcome) {
       const song = selectCurrentSong(getState());
@@ -48,7 +53,13 @@ export function useSwipeActions() {
       },
       toggleBookmark() {
         dispatch(triggerHaptic('selection'));
+        const wasBookmarked = isCurrentSongBookmarked();
         dispatch(toggleCardBookmark());
+        if (isCurrentSongBookmarked() !== wasBookmarked) {
+          AccessibilityInfo.announceForAccessibility(
+            wasBookmarked ? 'Bookmark removed' : 'Bookmarked',
+          );
+        }
       },
       undoStep() {
         const step = dispatch(undoLastStep());

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radii, spacing, useTheme } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -24,11 +25,12 @@ export function Banner({
 }) {
   const { colors } = useTheme();
   const { fill, content, defaultIcon } = TONES[tone];
+  useAnnouncement([title, message].filter(Boolean).join('. '));
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[fill] }, style]} testID={testID}>
       <Icon name={icon ?? defaultIcon} size={20} color={content} />
-      <View accessible role="alert" aria-live="polite" style={styles.texts}>
+      <View accessible role="alert" style={styles.texts}>
         {title && <AppText variant="row">{title}</AppText>}
         {message && <AppText variant={title ? 'caption' : 'body'}>{message}</AppText>}
       </View>

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { formatInteger } from '../../domain/formatting/formatNumbers';
 import { layout, radii, spacing, useTheme } from '../../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -38,7 +39,7 @@ export function Chip({
       </AppText>
       {count !== undefined && (
         <AppText variant="caption" color={isHighlighted ? contentColor : 'textSecondary'} isTabular>
-          {count.toLocaleString()}
+          {formatInteger(count)}
         </AppText>
       )}
       {onRemove && <Icon name="close" size={14} color={contentColor} strokeWidth={2} />}

@@ -1,4 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { layout, spacing } from '../../theme';
 import { Illustration } from '../illustrations/Illustration';
 import { AppText } from './AppText';
@@ -22,6 +23,7 @@ export function EmptyState({
 }) {
   const { height } = useWindowDimensions();
   const defaultSize = Math.min(MAX_ILLUSTRATION_SIZE, height * ILLUSTRATION_WINDOW_HEIGHT_RATIO);
+  useAnnouncement(title);
 
   return (
     <FadeInView style={[styles.container, style]} testID={testID}>

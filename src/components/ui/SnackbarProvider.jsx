@@ -1,22 +1,37 @@
-import { uniqueId } from 'lodash-es';
+import { uniqueId, without } from 'lodash-es';
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { layout, spacing } from '../../theme';
+import { useIsScreenReaderEnabled } from '../../hooks/useIsScreenReaderEnabled';
+import { spacing } from '../../theme';
 import { Snackbar } from './Snackbar';
 
 export const MESSAGE_TIMEOUT_MS = 3500;
 export const ACTION_TIMEOUT_MS = 7000;
+// A screen reader has to step through the screen to reach the action.
+export const SCREEN_READER_ACTION_TIMEOUT_MS = 30_000;
 
 const SnackbarContext = createContext(null);
 
 export function SnackbarProvider({ children }) {
   const insets = useSafeAreaInsets();
   const [snackbar, setSnackbar] = useState(null);
+  const [clearances, setClearances] = useState([]);
+  const actionTimeoutMs = useIsScreenReaderEnabled()
+    ? SCREEN_READER_ACTION_TIMEOUT_MS
+    : ACTION_TIMEOUT_MS;
+  const bottom = Math.max(insets.bottom, ...clearances.map(({ height }) => height)) + spacing.md;
+
   const controls = useMemo(
     () => ({
       showSnackbar: options => setSnackbar({ ...options, id: uniqueId() }),
       hideSnackbar: () => setSnackbar(null),
+      /** Keeps the snackbar out of the window's lowest `height` points. Returns the removal function. */
+      addClearance(height) {
+        const clearance = { height };
+        setClearances(current => [...current, clearance]);
+        return () => setClearances(current => without(current, clearance));
+      },
     }),
     [],
   );
@@ -26,10 +41,10 @@ export function SnackbarProvider({ children }) {
       return undefined;
     }
     AccessibilityInfo.announceForAccessibility(snackbar.message);
-    const timeoutMs = snackbar.actionLabel ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS;
+    const timeoutMs = snackbar.actionLabel ? actionTimeoutMs : MESSAGE_TIMEOUT_MS;
     const timeoutId = setTimeout(controls.hideSnackbar, timeoutMs);
     return () => clearTimeout(timeoutId);
-  }, [snackbar, controls]);
+  }, [snackbar, controls, actionTimeoutMs]);
 
   function handleAction() {
     controls.hideSnackbar();
@@ -40,7 +55,7 @@ export function SnackbarProvider({ children }) {
     <SnackbarContext value={controls}>
       {children}
       {snackbar && (
-        <View style={[styles.container, { bottom: insets.bottom + layout.snackbarClearance }]}>
+        <View style={[styles.container, { bottom }]} testID="snackbar-container">
           <Snackbar
             key={snackbar.id}
             message={snackbar.message}
@@ -53,7 +68,7 @@ export function SnackbarProvider({ children }) {
   );
 }
 
-/** Returns `{ showSnackbar, hideSnackbar }`. A new snackbar replaces the visible one. */
+/** Returns `{ showSnackbar, hideSnackbar, addClearance }`. A new snackbar replaces the visible one. */
 export function useSnackbar() {
   return useContext(SnackbarContext);
 }

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { formatInteger } from '../../domain/formatting/formatNumbers';
 import { spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -6,7 +7,7 @@ import { Card } from './Card';
 /** `value` is a number or formatted text. The `plain` variant has no card around it. */
 export function StatTile({ value, label, color, variant = 'card', style, ...containerProps }) {
   const Container = variant === 'card' ? Card : View;
-  const valueText = value.toLocaleString();
+  const valueText = typeof value === 'number' ? formatInteger(value) : value;
 
   return (
     <Container

@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { fonts, radii, spacing, typography, useTheme } from '../../theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { fonts, MAX_FONT_SCALE, radii, spacing, typography, useTheme } from '../../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-/** Inside a Sheet, pass `InputComponent={BottomSheetTextInput}` so that it avoids the keyboard. */
 export function TextField({
   label,
   error,
   hint,
   icon,
   trailing,
-  InputComponent = TextInput,
+
   onFocus,
   onBlur,
   style,
@@ -20,6 +20,8 @@ export function TextField({
 }) {
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
+
   const validBorderColor = isFocused ? colors.accent : colors.outline;
   const frameColors = {
     backgroundColor: colors.surface,
@@ -45,9 +47,10 @@ export function TextField({
       )}
       <View style={[styles.frame, frameColors, frameStyle]}>
         {icon && <Icon name={icon} size={19} color="textSecondary" />}
-        <InputComponent
+        <TextInput
           aria-label={label}
           keyboardAppearance={isDark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.accent}
           onFocus={handleFocus}
@@ -58,7 +61,7 @@ export function TextField({
         {trailing}
       </View>
       {Boolean(error || hint) && (
-        <AppText variant="caption" color={error ? 'error' : 'textSecondary'} aria-live="polite">
+        <AppText variant="caption" color={error ? 'error' : 'textSecondary'}>
           {error || hint}
         </AppText>
       )}

@@ -1,15 +1,20 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Dialog } from '../../../src/overlays/Dialog';
+import { DIALOG_DISMISSAL_MS, DialogQueue } from '../../../src/overlays/DialogQueue';
+
+const RENDER_OPTIONS = { wrapper: DialogQueue };
+
+afterEach(() => jest.useRealTimers());
 
 test('renders nothing when isVisible is false', () => {
-  render(<Dialog isVisible={false} title="Commit?" />);
+  render(<Dialog isVisible={false} title="Commit?" />, RENDER_OPTIONS);
 
   expect(screen.queryByText('Commit?')).toBeNull();
 });
 
 test('calls onPress of the pressed action', () => {
   const action = { label: 'Commit', onPress: jest.fn(), testID: 'confirm-button' };
-  render(<Dialog isVisible title="Commit?" actions={[action]} />);
+  render(<Dialog isVisible title="Commit?" actions={[action]} />, RENDER_OPTIONS);
 
   fireEvent.press(screen.getByTestId('confirm-button'));
 
@@ -18,9 +23,45 @@ test('calls onPress of the pressed action', () => {
 
 test('calls onClose for the Android back button', () => {
   const onClose = jest.fn();
-  render(<Dialog isVisible title="Commit?" onClose={onClose} />);
+  render(<Dialog isVisible title="Commit?" onClose={onClose} />, RENDER_OPTIONS);
 
   fireEvent(screen.getByText('Commit?'), 'requestClose');
 
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+describe('with two dialogs', () => {
+  function Dialogs({ isFirstVisible }) {
+    return (
+      <>
+        <Dialog isVisible={isFirstVisible} title="Commit?" />
+        <Dialog isVisible title="Pair?" />
+      </>
+    );
+  }
+
+  beforeEach(() => {
+    jest.useFakeTimers();
+    render(<Dialogs isFirstVisible />, RENDER_OPTIONS);
+  });
+
+  test('holds the second back while the first is visible', () => {
+    act(() => jest.advanceTimersByTime(DIALOG_DISMISSAL_MS));
+
+    expect(screen.queryByText('Pair?')).toBeNull();
+  });
+
+  test('holds the second back while the first fades out', () => {
+    screen.rerender(<Dialogs isFirstVisible={false} />);
+
+    expect(screen.queryByText('Pair?')).toBeNull();
+  });
+
+  test('shows the second DIALOG_DISMISSAL_MS after the first closes', () => {
+    screen.rerender(<Dialogs isFirstVisible={false} />);
+
+    act(() => jest.advanceTimersByTime(DIALOG_DISMISSAL_MS));
+
+    expect(screen.getByText('Pair?')).toBeOnTheScreen();
+  });
 });

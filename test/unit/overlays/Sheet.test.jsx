@@ -1,15 +1,9 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { render, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, Platform, Text } from 'react-native';
 import { Sheet } from '../../../src/overlays/Sheet';
+import { SheetProvider } from '../../../src/overlays/SheetProvider';
 
-// The test renderer has no native views, and the sheet's scroll view requires a node handle.
-jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
-  ...jest.requireActual('react-native/Libraries/ReactNative/RendererImplementation'),
-  findNodeHandle: () => 1,
-}));
-
-const RENDER_OPTIONS = { wrapper: BottomSheetModalProvider };
+const RENDER_OPTIONS = { wrapper: SheetProvider };
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -32,4 +26,32 @@ test('calls onClose for the Android back button', async () => {
   handleBackPress();
 
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('hides the covered content from screen readers', async () => {
+  render(
+    <>
+      <Text>Song list</Text>
+      <Sheet isVisible title="Filters" />
+    </>,
+    RENDER_OPTIONS,
+  );
+
+  await screen.findByText('Filters');
+
+  expect(screen.queryByText('Song list')).toBeNull();
+});
+
+test('exposes the covered content again when isVisible becomes false', () => {
+  const renderContent = isVisible => (
+    <>
+      <Text>Song list</Text>
+      <Sheet isVisible={isVisible} title="Filters" />
+    </>
+  );
+  render(renderContent(true), RENDER_OPTIONS);
+
+  screen.rerender(renderContent(false));
+
+  expect(screen.getByText('Song list')).toBeOnTheScreen();
 });

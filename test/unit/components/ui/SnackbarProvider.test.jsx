@@ -1,6 +1,11 @@
 import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { MESSAGE_TIMEOUT_MS, SnackbarProvider, useSnackbar } from '../../../../src/components/ui';
+import {
+  ACTION_TIMEOUT_MS,
+  MESSAGE_TIMEOUT_MS,
+  SnackbarProvider,
+  useSnackbar,
+} from '../../../../src/components/ui';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -42,4 +47,14 @@ test('calls onAction when the action is pressed', () => {
   fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
 
   expect(onAction).toHaveBeenCalledTimes(1);
+});
+
+test('keeps an action beyond ACTION_TIMEOUT_MS while a screen reader is on', async () => {
+  AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(true);
+  renderSnackbar({ message: 'Kept', actionLabel: 'Undo' });
+  await act(async () => {});
+
+  act(() => jest.advanceTimersByTime(ACTION_TIMEOUT_MS));
+
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
 });

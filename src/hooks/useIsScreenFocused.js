@@ -1,0 +1,15 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useCallback, useContext, useSyncExternalStore } from 'react';
+
+/** Like `useIsFocused`, but true outside a navigator, where that hook throws. */
+export function useIsScreenFocused() {
+  const navigation = useContext(NavigationContext);
+  const subscribeToFocus = useCallback(
+    listener => {
+      const unsubscribers = ['focus', 'blur'].map(type => navigation?.addListener(type, listener));
+      return () => unsubscribers.forEach(unsubscribe => unsubscribe?.());
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(subscribeToFocus, () => navigation?.isFocused() ?? true);
+}

@@ -1,0 +1,44 @@
+import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
+
+const isHostElement = element => typeof element.type === 'string';
+
+// Pressable gives its host view `onClick`.
+const isControl = element =>
+  isHostElement(element) && (Boolean(element.props.onClick) || element.type === 'TextInput');
+
+const getTestId = element => element.props.testID ?? element.type;
+
+/** Follows the phones' rule: an element's label, else the text of its visible descendants. */
+function getAccessibleName(node) {
+  if (typeof node === 'string') {
+    return node;
+  }
+  if (isHostElement(node) && isHiddenFromAccessibility(node)) {
+    return '';
+  }
+  const label = isHostElement(node) && (node.props['aria-label'] ?? node.props.accessibilityLabel);
+  return label || node.children.map(getAccessibleName).join('');
+}
+
+// A screen reader treats an `accessible` view as one element, and cannot reach a control inside it.
+function hasAccessibleAncestor({ parent }) {
+  return (
+    Boolean(parent) &&
+    ((isHostElement(parent) && parent.props.accessible) || hasAccessibleAncestor(parent))
+  );
+}
+
+/** Returns a description of each control on screen that a screen reader cannot name or reach. */
+export function listAccessibilityProblems() {
+  const controls = screen.root
+    .findAll(isControl)
+    .filter(control => !isHiddenFromAccessibility(control));
+  return [
+    ...controls
+      .filter(control => getAccessibleName(control).trim() === '')
+      .map(control => `No accessible name: testID=${getTestId(control)}`),
+    ...controls
+      .filter(hasAccessibleAncestor)
+      .map(control => `Inside an accessible view: testID=${getTestId(control)}`),
+  ];
+}
