@@ -2,7 +2,7 @@ const UNTRANSPILED_PACKAGES =
   'react-native.*|@react-native.*|@react-navigation|@shopify|@gorhom|@notifee|lodash-es|immer|react-redux';
 
 // These tests import nothing from React Native, so they skip its setup.
-const LOGIC_TEST_PATTERN = 'test/(native|unit/(domain|storage|store|dev))/.*\\.test\\.js$';
+const LOGIC_TEST_PATTERN = 'test/(faults|native|unit/(domain|storage|store|dev))/.*\\.test\\.js$';
 
 const baseProject = {
   transform: { '\\.(js|jsx|mjs|ts|tsx)$': 'babel-jest' },

@@ -62,6 +62,11 @@ export function createLibraryContent({ songs, playlists }) {
         songIds.forEach(songId => songById.delete(songId));
         playlistById.forEach(playlist => removeFromPlaylist(playlist.id, songIds));
       },
+      /** Gives every song the id `getNewId(id)`, in the library and in every playlist, as a resync does. */
+      replaceSongIds(getNewId) {
+        setSongs(getAllSongs().map(song => ({ ...song, id: getNewId(song.id) })));
+        playlistById.forEach(playlist => (playlist.songIds = playlist.songIds.map(getNewId)));
+      },
       deletePlaylist(playlistId) {
         playlistById.delete(playlistId);
       },

@@ -1,0 +1,76 @@
+import { sumBy } from 'lodash-es';
+import { selectDecisionTotals } from '../../../src/store/decisions/decisionSelectors';
+import { selectResolvedDuplicateCount } from '../../../src/store/duplicates/duplicateSelectors';
+import {
+  selectBookmarkCount,
+  selectForgottenCount,
+  selectLibrary,
+  selectNeverPlayedCount,
+  selectSourceUnreviewedCount,
+  selectUnreviewedCount,
+} from '../../../src/store/library/librarySelectors';
+import {
+  selectSwipeableCount,
+  selectSwipeSession,
+} from '../../../src/store/swipeSession/swipeSessionSelectors';
+import { listStoredDecisions } from './observeState';
+
+const ESTIMATED_BYTES_PER_MS = 256 / 8;
+
+const countItems = (items, isCounted) => items.filter(isCounted).length;
+
+function recountTotals(decisions) {
+  const countByType = isCommitted => {
+    const selected = decisions.filter(({ state }) => (state === 'committed') === isCommitted);
+    const countType = type => countItems(selected, decision => decision.type === type);
+    return { sortOut: countType('sortOut'), keep: countType('keep'), bookmark: countType('bookmark') };
+  };
+  const movedSongs = decisions.filter(d => d.playlistId !== null).map(d => d.songSnapshot);
+  return {
+    openCounts: countByType(false),
+    committedCounts: countByType(true),
+    queuedCount: countItems(decisions, d => d.state === 'pending' && d.confirmedAt !== null),
+    failedCount: countItems(decisions, d => d.state === 'failed'),
+    freedBytes: sumBy(movedSongs, s => s.fileSizeBytes ?? s.durationMs * ESTIMATED_BYTES_PER_MS),
+    estimatedSizeCount: countItems(movedSongs, song => song.fileSizeBytes === null),
+  };
+}
+
+/** Compares every incremental count in `state` with a count from scratch. */
+export function checkCounts(state) {
+  const decisions = listStoredDecisions(state);
+  const { songs, months, playlists } = selectLibrary(state);
+  const session = selectSwipeSession(state);
+  const typeBySongId = new Map(decisions.map(({ songId, type }) => [songId, type]));
+  const listSongsOfType = type => songs.filter(song => typeBySongId.get(song.id) === type);
+  const unreviewedSongs = listSongsOfType(undefined);
+  const swipeableSongs = listSongsOfType(session?.source.key === 'bookmarks' ? 'bookmark' : undefined);
+  const groups = [
+    ...months.map(month => ({ ...month, type: 'month' })),
+    ...playlists.map(playlist => ({ ...playlist, type: 'playlist', key: playlist.id })),
+  ];
+  const forgottenBefore = Date.parse(state.app.today.replace(/^\d{4}/, year => year - 1));
+
+  expect({
+    totals: selectDecisionTotals(state),
+    unreviewed: selectUnreviewedCount(state),
+    bookmarks: selectBookmarkCount(state),
+    neverPlayed: selectNeverPlayedCount(state),
+    forgotten: selectForgottenCount(state),
+    groups: groups.map(source => selectSourceUnreviewedCount(state, source)),
+    swipeable: selectSwipeableCount(state),
+    resolvedDuplicates: selectResolvedDuplicateCount(state),
+  }).toMatchObject({
+    totals: recountTotals(decisions),
+    unreviewed: unreviewedSongs.length,
+    bookmarks: listSongsOfType('bookmark').length,
+    neverPlayed: countItems(unreviewedSongs, song => song.playCount === 0),
+    forgotten: countItems(unreviewedSongs, s => s.lastPlayedAt && s.lastPlayedAt < forgottenBefore),
+    groups: groups.map(group => countItems(group.songIndexes, i => !typeBySongId.has(songs[i].id))),
+    swipeable: countItems(swipeableSongs, song => session?.order.includes(song.id)),
+    resolvedDuplicates: countItems(
+      decisions,
+      ({ type, batchId }) => type === 'sortOut' && batchId.startsWith('duplicates-'),
+    ),
+  });
+}

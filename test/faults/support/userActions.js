@@ -1,0 +1,244 @@
+import fc from 'fast-check';
+import { selectAppStage } from '../../../src/store/app/appSelectors';
+import { setHasSaveFailed } from '../../../src/store/app/appSlice';
+import { commitDecisions, retryFailedDecisions } from '../../../src/store/commit/commitDecisions';
+import {
+  changeDecisionType,
+  removeBookmarks,
+  reopenDecision,
+  undoDecisions,
+} from '../../../src/store/decisions/editDecisions';
+import { resolveGroup, undoResolution } from '../../../src/store/duplicates/resolveDuplicates';
+import { selectLibrary } from '../../../src/store/library/librarySelectors';
+import { synchronizeLibrary } from '../../../src/store/library/synchronizeLibrary';
+import { clearLocalData } from '../../../src/store/persistence/clearLocalData';
+import { renameSortOutPlaylist } from '../../../src/store/settings/settingsThunks';
+import { loveSong } from '../../../src/store/songDetails/songDetailsThunks';
+import { decideListedSongs } from '../../../src/store/songList/songListThunks';
+import { startSwipeSession } from '../../../src/store/swipeSession/startSwipeSession';
+import { selectCurrentSong } from '../../../src/store/swipeSession/swipeSessionSelectors';
+import * as swipeThunks from '../../../src/store/swipeSession/swipeThunks';
+import { COPY_KEY_PAIRS, getSongKey } from './createDevice';
+import * as rules from './model';
+import { observeState } from './observeState';
+import { anyDecisionType, decisionType, pickItem, playlistName, songIndex } from './parameters';
+
+const ALL_SONGS = { type: 'filter', key: 'all' };
+const SOURCES = [
+  ALL_SONGS,
+  { type: 'filter', key: 'bookmarks' },
+  { type: 'month', key: '2026-01' },
+  { type: 'playlist', key: 'mix' },
+  { type: 'smart', key: 'random' },
+];
+
+const getKey = song => getSongKey(song.id);
+
+const listDecidedSongs = simulation => Object.values(observeState(simulation.getState()).decisions);
+
+/** Leaves out a song whose decision is under its other id, in the middle of a resync. */
+function listSongs(simulation) {
+  const { decisions } = observeState(simulation.getState());
+  const { songs } = simulation.select(selectLibrary);
+  return songs.filter(song => (decisions[getKey(song)]?.songId ?? song.id) === song.id);
+}
+
+function findCard(simulation) {
+  const song = simulation.select(selectCurrentSong);
+  return listSongs(simulation).includes(song) ? song : null;
+}
+
+/** `applyRule(model, context, result)` returns the expected model, or one for each write. */
+function performAction(simulation, thunk, applyRule = model => model) {
+  const context = simulation.getContext();
+  return simulation.performUserAction(thunk, result =>
+    [applyRule(simulation.model, context, result)].flat(),
+  );
+}
+
+function startSession(simulation, { source }) {
+  simulation.store.dispatch(startSwipeSession({ source }));
+}
+
+function swipeCard(simulation, { type }) {
+  const song = findCard(simulation);
+  if (!song) {
+    startSession(simulation, { source: ALL_SONGS });
+    return;
+  }
+  performAction(simulation, swipeThunks.decideCard(song.id, type), (model, context) =>
+    rules.decideSongs(model, { keys: [getKey(song)], type }, context),
+  );
+}
+
+function toggleBookmark(simulation) {
+  const keys = [findCard(simulation)].filter(Boolean).map(getKey);
+  if (keys.length > 0) {
+    performAction(simulation, swipeThunks.toggleCardBookmark(), (model, context) =>
+      model.decisions[keys[0]]
+        ? rules.removeBookmarks(model, keys)
+        : rules.decideSongs(model, { keys, type: 'bookmark' }, context),
+    );
+  }
+}
+
+function undoSwipe(simulation) {
+  performAction(simulation, swipeThunks.undoLastStep(), (model, context, step) =>
+    step && step.type !== 'skip' ? rules.undoSongs(model, [getSongKey(step.songId)]) : model,
+  );
+}
+
+function decideBatch(simulation, { index, songCount, type, allowsPartial }) {
+  const songs = listSongs(simulation).slice(index, index + songCount);
+  const thunk = decideListedSongs({ songSource: ALL_SONGS, songs, type, allowsPartial });
+  const batch = performAction(simulation, thunk, (model, context) =>
+    rules.decideSongs(model, { keys: songs.map(getKey), type, allowsPartial }, context),
+  );
+  simulation.lastBatch = { ...batch, undoThunk: undoDecisions(batch) };
+}
+
+function undoBatch(simulation) {
+  const { lastBatch } = simulation;
+  if (!lastBatch) {
+    return;
+  }
+  const keys = listDecidedSongs(simulation)
+    .filter(({ songId }) => lastBatch.songIds.includes(songId))
+    .map(({ songId }) => getSongKey(songId))
+    .filter(key => simulation.model.decisions[key].actionId === lastBatch.batchId);
+  performAction(simulation, lastBatch.undoThunk, model => rules.undoSongs(model, keys));
+}
+
+/** Makes an action on one song among those whose decision passes `isIncluded`. */
+function withDecidedSong(isIncluded, run) {
+  return (simulation, parameters) => {
+    const { decisions } = simulation.model;
+    const songs = listSongs(simulation).filter(
+      song => decisions[getKey(song)] && isIncluded(decisions[getKey(song)]),
+    );
+    if (songs.length > 0) {
+      run(simulation, pickItem(songs, parameters.index), parameters);
+    }
+  };
+}
+
+const isOpen = ({ stage }) => stage !== 'committed';
+
+const undoInReview = withDecidedSong(isOpen, (simulation, song) =>
+  performAction(simulation, undoDecisions({ songIds: [song.id] }), model =>
+    rules.undoSongs(model, [getKey(song)]),
+  ),
+);
+
+const changeInReview = withDecidedSong(isOpen, (simulation, song) => {
+  const key = getKey(song);
+  const type = simulation.model.decisions[key].type === 'sortOut' ? 'keep' : 'sortOut';
+  performAction(simulation, changeDecisionType(song.id, type), (model, context) =>
+    rules.changeType(model, { key, type }, context),
+  );
+});
+
+const removeBookmark = withDecidedSong(
+  ({ type }) => type === 'bookmark',
+  (simulation, song) =>
+    performAction(simulation, removeBookmarks([song.id]), model =>
+      rules.removeBookmarks(model, [getKey(song)]),
+    ),
+);
+
+const reopenFromHistory = withDecidedSong(
+  decision => !isOpen(decision),
+  (simulation, song) => {
+    simulation.reopenedDecisions.add(simulation.model.decisions[getKey(song)]);
+    simulation.store.dispatch(reopenDecision(song.id));
+  },
+);
+
+function resolveDuplicates(simulation, { index, keepsFirst }) {
+  const pair = pickItem(COPY_KEY_PAIRS, index);
+  const keys = keepsFirst ? pair : [pair[1], pair[0]];
+  const songIds = keys.map(key => listSongs(simulation).find(song => getKey(song) === key)?.id);
+  if (!songIds.every(Boolean)) {
+    return;
+  }
+  const { appProcess } = simulation;
+  const thunk = resolveGroup({ songIds, keepSongId: songIds[0] });
+  performAction(simulation, thunk, (model, context) => {
+    if (!context.isPro || keys.some(key => model.decisions[key]?.type === 'sortOut')) {
+      return model;
+    }
+    const kept = rules.decideSongs(model, { keys: [keys[0]], type: 'keep' }, context);
+    return [kept, rules.decideSongs(kept, { keys: [keys[1]], type: 'sortOut' }, context)];
+  }).then(resolution => {
+    if (appProcess.isAlive) {
+      simulation.lastBatch = { ...resolution, songIds, undoThunk: undoResolution(resolution) };
+    }
+  });
+}
+
+async function clearData(simulation) {
+  // Decisions cannot follow a resync without the cached library, which a clear removes.
+  if (simulation.hasResynced) {
+    return;
+  }
+  const { appProcess, store } = simulation;
+  simulation.hasCleared = true;
+  simulation.pendingClearCount += 1;
+  await store.dispatch(clearLocalData());
+  simulation.pendingClearCount -= appProcess.isAlive ? 1 : 0;
+}
+
+function loveCard(simulation) {
+  const song = findCard(simulation);
+  return song && performAction(simulation, loveSong(song));
+}
+
+const createConfirmation = (createThunk, stage) => simulation =>
+  performAction(simulation, createThunk(), model => rules.confirmStage(model, stage));
+
+const createNeutralAction = createThunk => (simulation, parameters) =>
+  performAction(simulation, createThunk(parameters));
+
+function defineAction(weight, run, parameters) {
+  return {
+    weight,
+    parameters,
+    run(simulation, values) {
+      if (simulation.select(selectAppStage) === 'main') {
+        simulation.store.dispatch(setHasSaveFailed(false));
+        run(simulation, values);
+      }
+    },
+  };
+}
+
+export const USER_ACTIONS = {
+  startSession: defineAction(3, startSession, { source: fc.constantFrom(...SOURCES) }),
+  swipeCard: defineAction(12, swipeCard, { type: decisionType }),
+  skipCard: defineAction(2, createNeutralAction(swipeThunks.skipCard)),
+  shuffleCards: defineAction(2, createNeutralAction(swipeThunks.shuffleRemainingCards)),
+  toggleBookmark: defineAction(2, toggleBookmark),
+  loveCard: defineAction(1, loveCard),
+  undoSwipe: defineAction(4, undoSwipe),
+  decideBatch: defineAction(10, decideBatch, {
+    index: songIndex,
+    songCount: fc.constantFrom(1, 2, 3, 3, 12, 26),
+    type: anyDecisionType,
+    allowsPartial: fc.boolean(),
+  }),
+  undoBatch: defineAction(3, undoBatch),
+  undoInReview: defineAction(4, undoInReview, { index: songIndex }),
+  changeInReview: defineAction(4, changeInReview, { index: songIndex }),
+  removeBookmark: defineAction(1, removeBookmark, { index: songIndex }),
+  reopenFromHistory: defineAction(3, reopenFromHistory, { index: songIndex }),
+  resolveDuplicates: defineAction(3, resolveDuplicates, { index: fc.nat(1), keepsFirst: fc.boolean() }),
+  commitDecisions: defineAction(10, createConfirmation(commitDecisions, 'unconfirmed')),
+  retryFailed: defineAction(2, createConfirmation(retryFailedDecisions, 'failed')),
+  pullToRefresh: defineAction(2, createNeutralAction(synchronizeLibrary)),
+  renameInSettings: defineAction(
+    1,
+    createNeutralAction(({ name }) => renameSortOutPlaylist(name)),
+    { name: playlistName },
+  ),
+  clearData: defineAction(1, clearData),
+};
