@@ -1,4 +1,3 @@
-import { isStorageError } from '../../storage/createStorage';
 import { checkAuthorization } from '../access/accessThunks';
 import { startAchievementTracking } from '../achievements/startAchievementTracking';
 import { loadCachedEntitlement, refreshEntitlement } from '../entitlement/entitlementThunks';
@@ -22,19 +21,23 @@ function openApp() {
     try {
       const quarantinedCount = storage.quarantine.countItems();
       await dispatch(loadStoredData());
+      if (storage.quarantine.countItems() > quarantinedCount) {
+        dispatch(setHasUnreadableData(true));
+      }
       dispatch(setCapabilities(await musicLibrary.getCapabilities()));
       await Promise.all([dispatch(loadCachedEntitlement()), dispatch(checkAuthorization())]);
       dispatch(startSubscriptions());
-      dispatch(setHasUnreadableData(storage.quarantine.countItems() > quarantinedCount));
       dispatch(setStartupStatus('ready'));
       dispatch(startAchievementTracking());
       dispatch(startReminders());
       dispatch(startRemoteCommands());
     } catch (error) {
-      if (error.code !== 'newer_schema' && !isStorageError(error)) {
+      // An error with a code comes from storage or a service, and another attempt may succeed.
+      if (error.code === undefined) {
         throw error;
       }
-      dispatch(setStartupStatus(isStorageError(error) ? 'storageUnavailable' : 'newerSchema'));
+      const isNewerSchema = error.code === 'newer_schema';
+      dispatch(setStartupStatus(isNewerSchema ? 'newerSchema' : 'storageUnavailable'));
     }
   };
 }
