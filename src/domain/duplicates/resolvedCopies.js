@@ -14,7 +14,8 @@ function isResolvedCopy({ type, batchId }) {
 }
 
 /** Applies a journal change. Returns the same instance when it concerns no resolved copy. */
-export function applyChangeToResolvedCopies(resolvedCopies, { undoneSongIds, savedDecisions }) {
+export function applyChangeToResolvedCopies(resolvedCopies, change) {
+  const { undoneSongIds, savedDecisions, updates } = change;
   const draft = createShardedMapDraft(resolvedCopies.bySongId);
   let { count } = resolvedCopies;
 
@@ -30,6 +31,8 @@ export function applyChangeToResolvedCopies(resolvedCopies, { undoneSongIds, sav
       count += 1;
     }
   });
+  // A remote command that repeats a sort-out takes it out of its batch.
+  updates?.forEach(({ songIds, fields }) => fields.batchId && songIds.forEach(removeSong));
   const bySongId = draft.finish();
   return bySongId === resolvedCopies.bySongId ? resolvedCopies : Object.freeze({ bySongId, count });
 }

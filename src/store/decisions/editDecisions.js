@@ -31,7 +31,7 @@ export function removeBookmarks(songIds) {
  * charged. Returns `{ status }`: a status of `recordDecisions`, or `locked`.
  */
 export function changeDecisionType(songId, type) {
-  return (dispatch, getState) => {
+  return (dispatch, getState, { clock }) => {
     const decision = selectDecision(getState(), songId);
     const song = selectSongById(getState(), songId);
     if (!decision || !song || !canUndo(decision)) {
@@ -40,7 +40,15 @@ export function changeDecisionType(songId, type) {
     if (decision.type === 'bookmark') {
       return dispatch(recordDecisions({ songs: [song], type, source: 'phone' }));
     }
-    const changedDecision = { ...decision, type, state: 'pending', confirmedAt: null, error: null };
+    const changedDecision = {
+      ...decision,
+      type,
+      state: 'pending',
+      // The change is the latest tap, so a remote command tapped before it must not replace it.
+      createdAt: clock.getCurrentTime(),
+      confirmedAt: null,
+      error: null,
+    };
     const isSaved = dispatch(saveChange({ savedDecisions: [changedDecision] }));
     return { status: isSaved ? 'recorded' : 'saveFailed' };
   };
