@@ -136,19 +136,16 @@ export function createJournal(keyValueStorage, quarantine) {
       lineCount += snapshotPageNumbers.length - oldLineCount;
     },
 
-    /**
-     * Replaces the journal with `retainedChanges`. Pages go oldest first, so an interruption cannot
-     * revive a decision that a later page had undone.
-     */
-    clearChanges(retainedChanges) {
-      const pageNumbers = listPageNumbers();
-      if (retainedChanges.length > 0) {
-        writeLastPage(lastPageNumber + 1, retainedChanges.map(encodeChange).join('\n'));
-      } else {
-        lastPageText = '';
-      }
-      pageNumbers.forEach(removePage);
-      lineCount = retainedChanges.length;
+    /** Voids every earlier change in one write. `removeVoidedPages` then deletes their text. */
+    resetChanges(actionsUsedByDate) {
+      writeLastPage(closeLastPage(), encodeChange({ isReset: true, actionsUsedByDate }));
+      lineCount = 1;
+    },
+
+    removeVoidedPages() {
+      listPageNumbers()
+        .filter(pageNumber => pageNumber < lastPageNumber)
+        .forEach(removePage);
     },
   };
 }

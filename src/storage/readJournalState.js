@@ -4,11 +4,16 @@ import { applySwipeMove, INITIAL_PROGRESS } from '../domain/swipeProgress';
 
 /** Replays `journal` into the ledger, the usage and the progress of the session `swipeSessionId`. */
 export async function readJournalState(journal, swipeSessionId) {
-  const ledgerDraft = createLedgerDraft(EMPTY_LEDGER);
-  const actionsUsedByDate = {};
+  let ledgerDraft = createLedgerDraft(EMPTY_LEDGER);
+  let actionsUsedByDate = {};
   let progress = INITIAL_PROGRESS;
 
   const damagedPages = await journal.replayChanges(change => {
+    if (change.isReset) {
+      ledgerDraft = createLedgerDraft(EMPTY_LEDGER);
+      actionsUsedByDate = {};
+      progress = INITIAL_PROGRESS;
+    }
     ledgerDraft.applyChange(change);
     if (change.actionsUsedByDate) {
       Object.assign(actionsUsedByDate, change.actionsUsedByDate);

@@ -1,5 +1,5 @@
 import { attempt, isPlainObject } from 'lodash-es';
-import { RECORD_PREFIX, removeKeysWithPrefix } from './storageKeys';
+import { listKeysWithPrefix, RECORD_PREFIX } from './storageKeys';
 
 /** Small objects that are rewritten whole, such as the settings. */
 export function createRecordStorage(keyValueStorage, quarantine) {
@@ -23,8 +23,10 @@ export function createRecordStorage(keyValueStorage, quarantine) {
     writeRecord(name, record) {
       keyValueStorage.setItem(RECORD_PREFIX + name, JSON.stringify({ [name]: record }));
     },
-    clearRecords() {
-      removeKeysWithPrefix(keyValueStorage, RECORD_PREFIX);
+    clearRecords(retainedName) {
+      listKeysWithPrefix(keyValueStorage, RECORD_PREFIX)
+        .filter(key => key !== RECORD_PREFIX + retainedName)
+        .forEach(key => keyValueStorage.removeItem(key));
     },
   };
 }

@@ -1,38 +1,66 @@
-import { createUsage, getActionsUsed, listActiveDates } from '../../domain/dailyUsage';
+import { pickBy } from 'lodash-es';
+import { createUsage, getActionsUsedByDate } from '../../domain/dailyUsage';
 import { getLocalDate } from '../../domain/localDate';
+import { selectLibrary } from '../library/librarySelectors';
+import { listSortOutPlaylists } from '../library/listPlaylistsWithSongs';
 import { publishLibrary } from '../library/publishLibrary';
+import { restoreSortOuts } from '../library/reconcileDecisions';
 import { refreshLibrary } from '../library/refreshLibrary';
 import { LIBRARY_LOCK } from '../locks';
+import { REMOTE_RECORD } from '../remote/remoteSlice';
 import { resetLocalData } from './persistenceActions';
-import { writeToStorage } from './persistenceThunks';
+import { flushRemoteRecord, writeToStorage } from './persistenceThunks';
 
-/** Later dates exist after travelling west, and must be found again like today's. */
-function listRetainedUsage(usage, today) {
-  return listActiveDates(usage)
-    .filter(date => date >= today)
-    .map(date => ({ date, actionsUsed: getActionsUsed(usage, date) }));
+/** Voids the decisions in one write, so that a kill leaves all of them or none. Returns whether it did. */
+function resetJournal() {
+  return (dispatch, getState, { clock }) => {
+    const today = getLocalDate(clock.getCurrentTime());
+    // Later dates exist after travelling west, and must be found again like today's.
+    const retained = pickBy(getActionsUsedByDate(getState().usage), (count, date) => date >= today);
+    // The cache goes first, which makes room for the writes on a full disk.
+    const isReset =
+      dispatch(writeToStorage(({ libraryCache }) => libraryCache.clearListing())) &&
+      dispatch(flushRemoteRecord()) &&
+      dispatch(writeToStorage(({ journal }) => journal.resetChanges(retained)));
+    if (isReset) {
+      dispatch(resetLocalData({ usage: createUsage(retained) }));
+    }
+    return isReset;
+  };
+}
+
+function removeVoidedData() {
+  return dispatch =>
+    dispatch(
+      writeToStorage(({ journal, quarantine, recordStorage }) => {
+        recordStorage.clearRecords(REMOTE_RECORD);
+        journal.removeVoidedPages();
+        quarantine.clearItems();
+      }),
+    ) && dispatch(flushRemoteRecord());
+}
+
+/** A refresh does this too, but needs a connection, and until then these songs could be kept. */
+function restorePlaylistSongs() {
+  return async (dispatch, getState, { musicLibrary }) => {
+    for (const playlist of await listSortOutPlaylists(musicLibrary).catch(() => [])) {
+      await dispatch(restoreSortOuts(playlist, selectLibrary(getState())));
+    }
+  };
 }
 
 /** Removes everything except today's usage and the entitlement. Resolves to whether it did. */
 export function clearLocalData() {
-  return async (dispatch, getState, { clock, tasks }) => {
+  return async (dispatch, getState, { tasks }) => {
     const isCleared = await tasks.runExclusive(LIBRARY_LOCK, async () => {
-      const retained = listRetainedUsage(getState().usage, getLocalDate(clock.getCurrentTime()));
-      const isRemoved = dispatch(
-        writeToStorage(({ journal, libraryCache, quarantine, recordStorage }) => {
-          libraryCache.clearListing();
-          journal.clearChanges(retained.map(usage => ({ usage })));
-          recordStorage.clearRecords();
-          quarantine.clearItems();
-        }),
-      );
-      if (isRemoved) {
-        const entries = retained.map(({ date, actionsUsed }) => [date, actionsUsed]);
-        dispatch(resetLocalData({ usage: createUsage(Object.fromEntries(entries)) }));
-        await dispatch(publishLibrary());
+      if (!dispatch(resetJournal())) {
+        return false;
       }
+      const isRemoved = dispatch(removeVoidedData());
+      await dispatch(publishLibrary());
       return isRemoved;
     });
+    tasks.runExclusive(LIBRARY_LOCK, () => dispatch(restorePlaylistSongs()));
     dispatch(refreshLibrary());
     return isCleared;
   };

@@ -2,6 +2,7 @@ import { getFireAt, getTapTime, isExpired } from '../../domain/remote/commandTim
 import { createPendingRemote, getRecordedType } from '../../domain/remote/pendingRemote';
 import { getReplyTitle } from '../../domain/remote/replies';
 import { refreshEntitlement } from '../entitlement/entitlementThunks';
+import { flushRemoteRecord } from '../persistence/persistenceThunks';
 import { selectRemainingActionCount } from '../usage/usageSelectors';
 import { checkPlan } from './commandAccess';
 import { settlePendingRemote, settleWithOutcome } from './remoteRecordThunks';
@@ -98,12 +99,13 @@ export function handleUndo(command, queuedCommands) {
   };
 }
 
-/** The phone's own Undo. The delivery queue then saves the record and tells the watch. */
+/** The phone's own Undo. The delivery queue then tells the watch. */
 export function undoPendingRemote(commandId) {
   return (dispatch, getState) => {
     const pendingRemote = selectPendingRemote(getState(), commandId);
     if (pendingRemote) {
       dispatch(settlePendingRemote(pendingRemote, 'undone'));
+      dispatch(flushRemoteRecord());
     }
   };
 }

@@ -1,19 +1,15 @@
 import { getRecordedType } from '../../domain/remote/pendingRemote';
 import { getReplyTitle } from '../../domain/remote/replies';
-import { saveRecord } from '../persistence/persistenceThunks';
-import { markRecordSaved, REMOTE_RECORD, settleCommand } from './remoteSlice';
+import { flushRemoteRecord } from '../persistence/persistenceThunks';
+import { selectPendingRemotes, settleCommand } from './remoteSlice';
 
 /** Throws when the record cannot be written, because no reply or decision may get ahead of it. */
 export function saveRemoteRecord() {
   return (dispatch, getState) => {
-    const { pendingRemotes, handledCommands, isRecordSaved } = getState().remote;
-    if (isRecordSaved) {
-      return;
+    if (!dispatch(flushRemoteRecord())) {
+      const pendingCount = selectPendingRemotes(getState()).length;
+      throw new Error(`saveRemoteRecord failed: pendingCount=${pendingCount}`);
     }
-    if (!dispatch(saveRecord(REMOTE_RECORD, { pendingRemotes, handledCommands }))) {
-      throw new Error(`saveRemoteRecord failed: pendingCount=${pendingRemotes.length}`);
-    }
-    dispatch(markRecordSaved());
   };
 }
 

@@ -6,10 +6,9 @@ export const REMOTE_RECORD = 'remote';
 // A sender repeats a command only until it has a reply, so old ids are not needed.
 export const MAX_HANDLED_COMMAND_COUNT = 500;
 
-const EMPTY_RECORD = { pendingRemotes: [], handledCommands: [] };
-
 const initialState = {
-  ...EMPTY_RECORD,
+  pendingRemotes: [],
+  handledCommands: [],
   // The record changes here first and is then written, so an undo holds even while storage is full.
   isRecordSaved: true,
   previewStoppedAt: null,
@@ -56,7 +55,12 @@ export const remoteSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(resetLocalData, state => ({ ...original(state), ...EMPTY_RECORD })),
+    // The ids stay, because a sender can still repeat a command that was applied or undone.
+    builder.addCase(resetLocalData, state => {
+      const { handledCommands } = original(state);
+      state.handledCommands = handledCommands.map(command => ({ ...command, title: null }));
+      state.isRecordSaved &&= handledCommands.length === 0;
+    }),
 });
 
 export const {
