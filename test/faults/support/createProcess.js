@@ -3,6 +3,8 @@ import { createCodedError } from '../../../dev/fakes/createCodedError';
 
 const ASYNCHRONOUS_SERVICE_NAMES = ['musicLibrary', 'billing', 'entitlementStorage', 'remoteChannel'];
 
+export const NO_FAULTS = { killCountdown: Infinity, failedWriteCountdown: Infinity };
+
 const neverSettle = () => new Promise(() => {});
 
 /**

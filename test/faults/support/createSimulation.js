@@ -10,7 +10,7 @@ import { checkCall } from './checkCalls';
 import { assertRule, followBackgroundChanges, listDifferences } from './checkTransitions';
 import { createDevice, getSongKey } from './createDevice';
 import { createEventLoop } from './createEventLoop';
-import { createProcess } from './createProcess';
+import { createProcess, NO_FAULTS } from './createProcess';
 import { clearData, EMPTY_MODEL } from './model';
 import { getDurableState, observeState } from './observeState';
 
@@ -35,7 +35,7 @@ export function createSimulation({ platform = 'ios', songCount = 32, isPro = fal
     userPlaylists,
     isPro,
     model: EMPTY_MODEL,
-    faults: { killCountdown: Infinity, failedWriteCountdown: Infinity },
+    faults: { ...NO_FAULTS },
     commandById: new Map(),
     reopenedDecisions: new Set(),
     // Songs that the user took out of the playlist: at any time, and since the app was last idle.

@@ -1,5 +1,9 @@
 import fc from 'fast-check';
+import { times } from 'lodash-es';
+import { MIN_COMPACTED_LINE_COUNT } from '../../../src/store/persistence/compactJournal';
+import { writeToStorage } from '../../../src/store/persistence/persistenceThunks';
 import { getSongKey } from './createDevice';
+import { NO_FAULTS } from './createProcess';
 import { isHealthy, pickItem, playlistName, songIndex } from './parameters';
 
 const HOUR_MS = 60 * 60 * 1000;
@@ -93,11 +97,25 @@ function travel(simulation, { utcOffsetHours }) {
   returnToForeground(simulation);
 }
 
+/** Pads the journal with empty changes, so that the return to the foreground compacts it. */
+function triggerCompaction(simulation) {
+  const { faults, store } = simulation;
+  const countdowns = { ...faults };
+  if (store.getState().app.startupStatus === 'ready') {
+    Object.assign(faults, NO_FAULTS);
+    const padJournal = ({ journal }) =>
+      times(MIN_COMPACTED_LINE_COUNT + 10, () => journal.appendChange({ undoneSongIds: [] }));
+    store.dispatch(writeToStorage(padJournal));
+    Object.assign(faults, countdowns);
+    returnToForeground(simulation);
+  }
+}
+
 const defineAction = (weight, parameters, run) => ({ weight, parameters, run });
 
 export const DEVICE_ACTIONS = {
   restartApp: defineAction(4, {}, ({ appProcess }) => appProcess.kill()),
-  scheduleKill: defineAction(6, { countdown: fc.nat(16) }, ({ faults }, { countdown }) => {
+  scheduleKill: defineAction(6, { countdown: fc.nat(24) }, ({ faults }, { countdown }) => {
     faults.killCountdown = countdown;
   }),
   scheduleFailedWrite: defineAction(3, { countdown: fc.nat(5) }, ({ faults }, { countdown }) => {
@@ -148,5 +166,6 @@ export const DEVICE_ACTIONS = {
   renamePlaylist: defineAction(1, { index: fc.nat(2), name: playlistName }, renamePlaylist),
   takeSongOutOfPlaylist: defineAction(2, { index: fc.nat(2) }, takeSongOutOfPlaylist),
   deleteSong: defineAction(2, { index: songIndex }, deleteSong),
+  triggerCompaction: defineAction(1, {}, triggerCompaction),
   resyncLibrary: defineAction(1, {}, resyncLibrary),
 };

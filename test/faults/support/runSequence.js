@@ -4,6 +4,7 @@ import { selectAppStage } from '../../../src/store/app/appSelectors';
 import { selectLibrary } from '../../../src/store/library/librarySelectors';
 import { checkCounts } from './checkCounts';
 import { getSongKey } from './createDevice';
+import { NO_FAULTS } from './createProcess';
 import { createSimulation } from './createSimulation';
 import { DEVICE_ACTIONS, returnToForeground } from './deviceActions';
 import { isCommittedSortOut } from './model';
@@ -19,7 +20,7 @@ const MAX_RECOVERY_ROUND_COUNT = 20;
 
 /** Options for `fc.assert`. `FAULT_RUNS` and `FAULT_SEED` override the quick run that CI makes. */
 export const RUN_OPTIONS = {
-  numRuns: Number(process.env.FAULT_RUNS ?? 150),
+  numRuns: Number(process.env.FAULT_RUNS ?? 200),
   seed: Number(process.env.FAULT_SEED ?? 1),
 };
 
@@ -27,7 +28,7 @@ export const RUN_TIMEOUT_MS = Math.max(120000, RUN_OPTIONS.numRuns * 2000);
 
 /** `turnCount` is how long the app runs before the next action; null means until it is idle. */
 export function createStepsArbitrary(names = Object.keys(ACTIONS)) {
-  const turnCount = fc.option(fc.nat(14), { freq: 2 });
+  const turnCount = fc.option(fc.nat(30), { freq: 2 });
   const steps = names.map(name => ({
     weight: ACTIONS[name].weight,
     arbitrary: fc.record({ action: fc.constant(name), turnCount, ...ACTIONS[name].parameters }),
@@ -57,7 +58,7 @@ function isRecovered({ device, getState }) {
 /** Ends every fault. An injected failure can still be waiting for its call, hence the rounds. */
 async function recoverDevice(simulation) {
   const { billing, clock, keyValueStorage, musicLibrary, networkMonitor } = simulation.device;
-  Object.assign(simulation.faults, { killCountdown: Infinity, failedWriteCountdown: Infinity });
+  Object.assign(simulation.faults, NO_FAULTS);
   keyValueStorage.setFailure(null);
   billing.setReachable(true);
   musicLibrary.setReachable(true);
