@@ -47,9 +47,10 @@ function followCommand(simulation, key, actual, command) {
 /** Returns the decision that the app may move `expected` to by itself, or else `expected`. */
 function followBackgroundChange(simulation, key, expected, actual) {
   const isInPlaylist = simulation.listPlaylistKeys().includes(key);
+  // After a resync the app looks for the song's old id, until its next refresh.
+  const appearsAbsent = !isInPlaylist || simulation.hasResynced;
   if (!actual) {
-    const isReopened = simulation.reopenedDecisions.has(expected) && !isInPlaylist;
-    return isReopened ? undefined : expected;
+    return simulation.reopenedDecisions.has(expected) && appearsAbsent ? undefined : expected;
   }
   if (isCommittedSortOut(actual)) {
     // The app's reading of the playlist can predate the user's removal of the song.
@@ -60,8 +61,9 @@ function followBackgroundChange(simulation, key, expected, actual) {
   const isAllowed = {
     'queued>writing': true,
     'queued>failed': simulation.isUnlisted(key),
-    'writing>queued': !isInPlaylist || simulation.hasResynced,
-    'writing>failed': !isInPlaylist || simulation.hasResynced,
+    'writing>queued': appearsAbsent,
+    'writing>failed': appearsAbsent,
+    'failed>unconfirmed': expected?.error === 'not_in_library',
     'failed>queued': expected?.error === 'not_in_library',
   }[`${expected?.stage}>${actual.stage}`];
   return isAllowed ? { ...expected, stage: actual.stage, error: actual.error } : expected;

@@ -1,5 +1,4 @@
 import { addListener } from '@reduxjs/toolkit';
-import { isEqual } from 'lodash-es';
 import { dropSubscriptions } from '../../../dev/fakes/createFakeServices';
 import { selectStartupStatus } from '../../../src/store/app/appSelectors';
 import { startApp } from '../../../src/store/app/appThunks';
@@ -77,9 +76,10 @@ export function createSimulation({ platform = 'ios', songCount = 32, isPro = fal
     const clearedModel = interruptedClearDate && clearData(simulation.model, interruptedClearDate);
     if (clearedModel && listDifferences(clearedModel, observed).length === 0) {
       simulation.model = clearedModel;
-    } else if (stateAtKill && !isEqual(getDurableState(state), getDurableState(stateAtKill))) {
+    } else if (stateAtKill && !simulation.hasClearFailed) {
       expect(getDurableState(state)).toEqual(getDurableState(stateAtKill));
     }
+    simulation.hasClearFailed = false;
     followBackgroundChanges(simulation, observed);
     stateAtKill = null;
     interruptedClearDate = null;

@@ -184,8 +184,12 @@ async function clearData(simulation) {
   const { appProcess, store } = simulation;
   simulation.hasCleared = true;
   simulation.pendingClearCount += 1;
-  await store.dispatch(clearLocalData());
-  simulation.pendingClearCount -= appProcess.isAlive ? 1 : 0;
+  const isCleared = await store.dispatch(clearLocalData());
+  if (appProcess.isAlive) {
+    simulation.pendingClearCount -= 1;
+    // A record that could not be removed is back after the next launch.
+    simulation.hasClearFailed = !isCleared;
+  }
 }
 
 function loveCard(simulation) {
