@@ -1,6 +1,6 @@
 import { internGenres } from './internGenres';
 
-const DECISION_ROW_LENGTH = 22;
+const DECISION_ROW_LENGTH = 23;
 
 export function encodeDecision(decision) {
   const { songSnapshot, replacedDecision } = decision;
@@ -18,6 +18,7 @@ export function encodeDecision(decision) {
     decision.playlistId,
     decision.error,
     decision.isRestored,
+    decision.hasRemainingCopy,
     songSnapshot.catalogId,
     songSnapshot.title,
     songSnapshot.artist,
@@ -48,16 +49,17 @@ export function decodeDecision(row) {
     playlistId: row[10],
     error: row[11],
     isRestored: row[12],
+    hasRemainingCopy: row[13],
     songSnapshot: {
-      catalogId: row[13],
-      title: row[14],
-      artist: row[15],
-      album: row[16],
-      durationMs: row[17],
-      genres: internGenres(row[18]),
-      releaseYear: row[19],
-      fileSizeBytes: row[20],
+      catalogId: row[14],
+      title: row[15],
+      artist: row[16],
+      album: row[17],
+      durationMs: row[18],
+      genres: internGenres(row[19]),
+      releaseYear: row[20],
+      fileSizeBytes: row[21],
     },
-    replacedDecision: row[21] && decodeDecision(row[21]),
+    replacedDecision: row[22] && decodeDecision(row[22]),
   };
 }

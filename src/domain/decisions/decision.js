@@ -15,7 +15,8 @@ function createSongSnapshot(song) {
 
 /**
  * `batchId` names the user action that made the decision, and `replacedDecision` is what Undo
- * restores. `isRestored` marks a sort-out that was found in the playlist rather than made here.
+ * restores. `isRestored` marks a sort-out that was found in the playlist rather than made here, and
+ * `hasRemainingCopy` a decision whose song left the library while a copy of it stayed.
  */
 export function createDecision({ id, song, type, source, batchId, createdAt, replacedDecision }) {
   return {
@@ -32,6 +33,7 @@ export function createDecision({ id, song, type, source, batchId, createdAt, rep
     playlistId: null,
     error: null,
     isRestored: false,
+    hasRemainingCopy: false,
     songSnapshot: createSongSnapshot(song),
     replacedDecision: replacedDecision ?? null,
   };
@@ -53,6 +55,7 @@ export function updateDecision(decision, fields) {
     playlistId: decision.playlistId,
     error: decision.error,
     isRestored: decision.isRestored,
+    hasRemainingCopy: decision.hasRemainingCopy,
     songSnapshot: decision.songSnapshot,
     replacedDecision: decision.replacedDecision,
   };

@@ -27,13 +27,14 @@ function isSameSong(decision, addedSong, removedSong) {
     return removedSong !== AMBIGUOUS && removedSong.id === decision.songId;
   }
   // The decision's song left in an earlier refresh. A copy added since the decision is a new choice.
-  return addedSong.dateAddedAt !== null && addedSong.dateAddedAt <= decision.createdAt;
+  return !decision.hasRemainingCopy && addedSong.dateAddedAt !== null && addedSong.dateAddedAt <= decision.createdAt;
 }
 
 /**
  * Finds the new id of each decision in `orphanedDecisions`, whose songs are no longer listed.
  * Only `addedSongs` are candidates, so a decision never moves onto a copy that was already in the
- * library beside the original. Resolves to `[{ decision, songId }]`.
+ * library beside the original. Resolves to `[{ decision, songId, isResynced }]`, where
+ * `isResynced` means that this very listing replaced the old id.
  */
 export async function rematchDecisions({ orphanedDecisions, addedSongs, removedSongs }) {
   const matches = [];
@@ -52,11 +53,25 @@ export async function rematchDecisions({ orphanedDecisions, addedSongs, removedS
         !matchedSongs.has(addedSong) &&
         isSameSong(decision, addedSong, removedSongsByKey.get(key))
       ) {
-        matches.push({ decision, songId: addedSong.id });
+        matches.push({ decision, songId: addedSong.id, isResynced: removedSongsByKey.has(key) });
         matchedSongs.add(addedSong);
         matchedDecisions.add(decision);
       }
     });
   }
   return matches;
+}
+
+/** Resolves to the `removedSongs` that a later listing could mistake one of `songs` for. */
+export async function findSongsWithCopies(removedSongs, songs) {
+  const songsWithCopies = new Set();
+  for (const getKey of MATCH_KEY_GETTERS) {
+    const songsByKey = await indexByKey(songs, getKey);
+    await forEachInSlices(removedSongs, song => {
+      if (songsByKey.has(getKey(song))) {
+        songsWithCopies.add(song);
+      }
+    });
+  }
+  return Array.from(songsWithCopies);
 }

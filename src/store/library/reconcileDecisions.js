@@ -1,15 +1,53 @@
 import { nanoid } from '@reduxjs/toolkit';
 import {
+  canReplace,
   createDecision,
   getCommittedFields,
   isInSortOutPlaylist,
+  NOT_IN_LIBRARY,
   updateDecision,
 } from '../../domain/decisions/decision';
 import { forEachDecisionInSlices, getDecision } from '../../domain/decisions/decisionLedger';
-import { rematchDecisions } from '../../domain/decisions/rematchDecisions';
+import { findSongsWithCopies, rematchDecisions } from '../../domain/decisions/rematchDecisions';
 import { getSongById } from '../../domain/library/buildLibrary';
-import { selectLedger } from '../decisions/decisionSelectors';
+import { forEachInSlices } from '../../domain/timeSlicing';
+import { selectDecision, selectLedger } from '../decisions/decisionSelectors';
 import { saveChangesInSlices } from '../persistence/saveChangesInSlices';
+
+/** Sets `fields` on each decision of `songs` that passes `isIncluded`. */
+function updateDecisions(songs, isIncluded, fields) {
+  return saveChangesInSlices(songs, (part, ledger) => {
+    const songIds = part
+      .map(song => getDecision(ledger, song.id))
+      .filter(decision => decision && isIncluded(decision))
+      .map(decision => decision.songId);
+    return songIds.length > 0 ? { updates: [{ songIds, fields }] } : null;
+  });
+}
+
+/** Of a song's decisions under two ids, one that reached the playlist wins, and else the later. */
+function outranks(decision, otherDecision) {
+  return (
+    canReplace(otherDecision) &&
+    (!canReplace(decision) || decision.createdAt > otherDecision.createdAt)
+  );
+}
+
+function createMoveChange(matches, ledger) {
+  const undoneSongIds = [];
+  const savedDecisions = [];
+  matches.forEach(({ decision, songId, isResynced }) => {
+    const moved = getDecision(ledger, decision.songId);
+    const existing = getDecision(ledger, songId);
+    if (moved && (!existing || isResynced)) {
+      undoneSongIds.push(moved.songId);
+      if (!existing || outranks(moved, existing)) {
+        savedDecisions.push(updateDecision(moved, { songId }));
+      }
+    }
+  });
+  return undoneSongIds.length > 0 ? { undoneSongIds, savedDecisions } : null;
+}
 
 /** Moves decisions to the new ids of their songs. Resolves to whether every move was saved. */
 export function moveDecisionsToNewIds({ songIndexById, addedSongs, removedSongs }) {
@@ -28,19 +66,32 @@ export function moveDecisionsToNewIds({ songIndexById, addedSongs, removedSongs 
     }
     const matches = await rematchDecisions({ orphanedDecisions, addedSongs, removedSongs });
     return dispatch(
-      saveChangesInSlices(matches, (part, ledger) => {
-        const moves = part
-          .map(({ decision, songId }) => ({ songId, moved: getDecision(ledger, decision.songId) }))
-          .filter(({ songId, moved }) => moved && !getDecision(ledger, songId));
-        return moves.length === 0
-          ? null
-          : {
-              undoneSongIds: moves.map(({ moved }) => moved.songId),
-              savedDecisions: moves.map(({ moved, songId }) => updateDecision(moved, { songId })),
-            };
-      }),
+      saveChangesInSlices(matches, createMoveChange),
     );
   };
+}
+
+/**
+ * Marks the decisions of removed songs that have a copy in the library, so that they stay off that
+ * copy if it is ever listed as new. Resolves to whether every mark was saved.
+ */
+export function markRemainingCopies({ songs, removedSongs }) {
+  return async (dispatch, getState) => {
+    const decidedSongs = [];
+    await forEachInSlices(removedSongs, song => {
+      if (selectDecision(getState(), song.id)) {
+        decidedSongs.push(song);
+      }
+    });
+    const copiedSongs = decidedSongs.length > 0 ? await findSongsWithCopies(decidedSongs, songs) : [];
+    return dispatch(updateDecisions(copiedSongs, () => true, { hasRemainingCopy: true }));
+  };
+}
+
+/** Returns to Review each sort-out that failed only because its song had another id. */
+export function resetUnlistedFailures(addedSongs) {
+  const isUnlistedFailure = ({ state, error }) => state === 'failed' && error === NOT_IN_LIBRARY;
+  return updateDecisions(addedSongs, isUnlistedFailure, { state: 'pending', error: null });
 }
 
 function createRestoredSortOut(song, createdAt) {

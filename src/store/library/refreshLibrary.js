@@ -1,4 +1,4 @@
-import { partition } from 'lodash-es';
+import { noop, partition } from 'lodash-es';
 import { buildLibrary, MAX_SONG_COUNT } from '../../domain/library/buildLibrary';
 import { mergeListing } from '../../domain/library/mergeListing';
 import { isStorageError } from '../../storage/createStorage';
@@ -9,7 +9,7 @@ import { selectHasLibrary, selectLibrary } from './librarySelectors';
 import { beginRefresh, endRefresh, setRefreshProgress } from './librarySlice';
 import { listPlaylistsWithSongs } from './listPlaylistsWithSongs';
 import { publishLibrary } from './publishLibrary';
-import { moveDecisionsToNewIds, restoreSortOuts } from './reconcileDecisions';
+import { markRemainingCopies, moveDecisionsToNewIds, resetUnlistedFailures, restoreSortOuts } from './reconcileDecisions';
 
 function createRefreshError(code, details) {
   return Object.assign(new Error(`refreshLibrary failed: ${details}, code=${code}`), { code });
@@ -40,14 +40,22 @@ function applyListing(listedSongs) {
     const listing = { ...(await mergeListing(selectLibrary(getState()), listedSongs)), playlists };
     const library = await buildLibrary(listing);
 
+    const saveStep = async createThunk => {
+      if (!(await dispatch(createThunk(listing)))) {
+        throw createRefreshError('storage_full', `addedSongCount=${listing.addedSongs.length}`);
+      }
+    };
     // Without an earlier listing every song looks new, and a copy could pass for the original.
-    if (selectHasLibrary(getState()) && !(await dispatch(moveDecisionsToNewIds(listing)))) {
-      throw createRefreshError('storage_full', `addedSongCount=${listing.addedSongs.length}`);
-    }
+    const moveDecisions = selectHasLibrary(getState()) ? () => saveStep(moveDecisionsToNewIds) : noop;
+
+    await moveDecisions();
+    await saveStep(markRemainingCopies);
     for (const playlist of sortOutPlaylists) {
       await dispatch(restoreSortOuts(playlist, library));
     }
-    await dispatch(publishLibrary(library));
+    // Until the library is published, a swipe still records its decision under the old id.
+    await dispatch(publishLibrary(library, moveDecisions));
+    await dispatch(resetUnlistedFailures(listing.addedSongs));
     await storage.libraryCache.saveListing(listing);
   };
 }
