@@ -75,7 +75,9 @@ export function reopenDecision(songId) {
         return { status: 'unreachable' };
       }
     }
-    const isCommitted = selectDecision(getState(), songId)?.state === 'committed';
+    // A decision that was made while the playlist was read is not the one that the user meant.
+    const latestDecision = selectDecision(getState(), songId);
+    const isCommitted = latestDecision?.state === 'committed' && latestDecision.id === decision.id;
     const isReopened = !isCommitted || dispatch(saveChange({ undoneSongIds: [songId] }));
     return { status: isReopened ? 'reopened' : 'saveFailed' };
   };
