@@ -1,6 +1,39 @@
+import { isNullableNumber, isNullableText, isTextList } from '../domain/typeChecks';
 import { internGenres } from './internGenres';
 
 const DECISION_ROW_LENGTH = 23;
+
+export const isDecisionState = state =>
+  state === 'committed' || state === 'pending' || state === 'failed';
+
+// Written out, because a loop over a table of checks would double the time of a launch on Hermes.
+function isDecisionRow(row) {
+  return (
+    row.length === DECISION_ROW_LENGTH &&
+    typeof row[0] === 'string' &&
+    typeof row[1] === 'string' &&
+    (row[2] === 'keep' || row[2] === 'sortOut' || row[2] === 'bookmark') &&
+    isDecisionState(row[3]) &&
+    typeof row[4] === 'string' &&
+    typeof row[5] === 'string' &&
+    typeof row[6] === 'number' &&
+    isNullableNumber(row[7]) &&
+    isNullableNumber(row[8]) &&
+    isNullableNumber(row[9]) &&
+    isNullableText(row[10]) &&
+    isNullableText(row[11]) &&
+    typeof row[12] === 'boolean' &&
+    typeof row[13] === 'boolean' &&
+    isNullableText(row[14]) &&
+    typeof row[15] === 'string' &&
+    typeof row[16] === 'string' &&
+    typeof row[17] === 'string' &&
+    isNullableNumber(row[18]) &&
+    isTextList(row[19]) &&
+    isNullableNumber(row[20]) &&
+    isNullableNumber(row[21])
+  );
+}
 
 export function encodeDecision(decision) {
   const { songSnapshot, replacedDecision } = decision;
@@ -32,8 +65,8 @@ export function encodeDecision(decision) {
 }
 
 export function decodeDecision(row) {
-  if (row.length !== DECISION_ROW_LENGTH) {
-    throw new Error(`Invalid decision row: length=${row.length}, expected=${DECISION_ROW_LENGTH}`);
+  if (!isDecisionRow(row)) {
+    throw new Error(`Invalid decision row: length=${row.length}`);
   }
   return {
     id: row[0],
@@ -60,6 +93,6 @@ export function decodeDecision(row) {
       releaseYear: row[20],
       fileSizeBytes: row[21],
     },
-    replacedDecision: row[22] && decodeDecision(row[22]),
+    replacedDecision: row[22] === null ? null : decodeDecision(row[22]),
   };
 }

@@ -1,32 +1,10 @@
 import { attempt, isError, sortBy } from 'lodash-es';
 import { forEachInSlices } from '../domain/timeSlicing';
-import { decodeDecision, encodeDecision } from './decisionRows';
+import { decodeChange, encodeChange } from './changeLines';
 import { JOURNAL_PREFIX, listKeysWithPrefix } from './storageKeys';
 
 // Appending rewrites the last page, so this length bounds the cost of a swipe.
 const MAX_PAGE_LENGTH = 16384;
-
-const CHANGE_FIELDS = [
-  'undoneSongIds',
-  'savedDecisions',
-  'updates',
-  'usage',
-  'actionsUsedByDate',
-  'swipeMove',
-];
-
-function encodeChange(change) {
-  return JSON.stringify({ ...change, savedDecisions: change.savedDecisions?.map(encodeDecision) });
-}
-
-function decodeChange(line) {
-  const change = JSON.parse(line);
-  if (!CHANGE_FIELDS.some(field => change[field])) {
-    throw new Error(`Invalid journal line: length=${line.length}`);
-  }
-  change.savedDecisions = change.savedDecisions?.map(decodeDecision);
-  return change;
-}
 
 /**
  * The append-only record of decisions, usage and swipe progress. A change is one line and one

@@ -1,6 +1,7 @@
 import { chunk, range } from 'lodash-es';
 import { indexSongIds } from '../domain/library/buildLibrary';
 import { forEachInSlices, yieldIfSliceElapsed } from '../domain/timeSlicing';
+import { hasFields, isCount, isText, isTextList } from '../domain/typeChecks';
 import { decodeSong, encodeSong } from './songRows';
 import { LIBRARY_PREFIX, listKeysWithPrefix, removeKeysWithPrefix } from './storageKeys';
 
@@ -13,6 +14,15 @@ const MAX_STALE_ROW_RATIO = 0.2;
 const getPageKey = pageNumber => `${LIBRARY_PREFIX}page/${pageNumber}`;
 const getPlaylistKey = playlistId => `${LIBRARY_PREFIX}playlist/${playlistId}`;
 
+const isManifest = hasFields({
+  firstPageNumber: isCount,
+  endPageNumber: isCount,
+  staleRowCount: isCount,
+  playlistIds: isTextList,
+});
+const isPage = hasFields({ removedSongIds: isTextList, rows: Array.isArray });
+const isPlaylist = hasFields({ name: isText, songIds: Array.isArray });
+
 /**
  * The last complete listing. A refresh appends pages with its differences, and the manifest is
  * written last, so an interrupted save leaves the previous listing intact.
@@ -21,14 +31,20 @@ export function createLibraryCache(keyValueStorage) {
   // Null when the stored pages do not match the library in memory; the next save then writes it all.
   let manifest = null;
 
-  const readJson = key => JSON.parse(keyValueStorage.getItem(key));
+  function readJson(key, isValid) {
+    const value = JSON.parse(keyValueStorage.getItem(key));
+    if (!isValid(value)) {
+      throw new Error(`Invalid cache entry: key=${key}`);
+    }
+    return value;
+  }
 
   async function readSongs({ firstPageNumber, endPageNumber }) {
     const songs = [];
     const songIndexById = new Map();
     await yieldIfSliceElapsed();
     const readPage = pageNumber => {
-      const page = readJson(getPageKey(pageNumber));
+      const page = readJson(getPageKey(pageNumber), isPage);
       page.removedSongIds.forEach(songId => {
         songs[songIndexById.get(songId)] = null;
         songIndexById.delete(songId);
@@ -52,8 +68,8 @@ export function createLibraryCache(keyValueStorage) {
     const playlists = [];
     await yieldIfSliceElapsed();
     const readPlaylist = playlistId => {
-      const { name, songIds } = readJson(getPlaylistKey(playlistId));
-      playlists.push({ id: playlistId, name, songIds: songIds.slice() });
+      const { name, songIds } = readJson(getPlaylistKey(playlistId), isPlaylist);
+      playlists.push({ id: playlistId, name, songIds });
     };
     await forEachInSlices(playlistIds, readPlaylist, 1);
     return playlists;
@@ -116,7 +132,7 @@ export function createLibraryCache(keyValueStorage) {
     /** Resolves to `{ songs, songIndexById, playlists }`, or null without a readable cache. */
     async loadListing() {
       try {
-        const storedManifest = readJson(MANIFEST_KEY);
+        const storedManifest = readJson(MANIFEST_KEY, isManifest);
         const playlists = await readPlaylists(storedManifest);
         const listing = { ...(await readSongs(storedManifest)), playlists };
         manifest = storedManifest;

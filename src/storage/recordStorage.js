@@ -1,18 +1,18 @@
-import { attempt, isPlainObject } from 'lodash-es';
+import { attempt } from 'lodash-es';
 import { listKeysWithPrefix, RECORD_PREFIX } from './storageKeys';
 
 /** Small objects that are rewritten whole, such as the settings. */
 export function createRecordStorage(keyValueStorage, quarantine) {
   return {
-    /** Returns null when the record is missing or unreadable; an unreadable one is quarantined. */
-    readRecord(name) {
+    /** Returns null when the record is missing or fails `isValid`; the latter is quarantined. */
+    readRecord(name, isValid) {
       const key = RECORD_PREFIX + name;
       const text = keyValueStorage.getItem(key);
       if (text === null) {
         return null;
       }
       const record = attempt(JSON.parse, text)?.[name];
-      if (isPlainObject(record)) {
+      if (isValid(record)) {
         return record;
       }
       quarantine.addItem(key, text);

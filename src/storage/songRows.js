@@ -1,3 +1,4 @@
+import { isNullableNumber, isNullableText, isTextList } from '../domain/typeChecks';
 import { internGenres } from './internGenres';
 
 // Rows omit the field names, which halves the text that a launch has to parse.
@@ -27,9 +28,28 @@ export function encodeSong(song) {
   ];
 }
 
+// Covers the fields that are counted or copied into a decision. A refresh corrects the others.
+function isSongRow(row) {
+  return (
+    row.length === SONG_ROW_LENGTH &&
+    typeof row[0] === 'string' &&
+    isNullableText(row[1]) &&
+    typeof row[2] === 'string' &&
+    typeof row[3] === 'string' &&
+    typeof row[4] === 'string' &&
+    isTextList(row[5]) &&
+    isNullableNumber(row[6]) &&
+    isNullableNumber(row[7]) &&
+    isNullableNumber(row[8]) &&
+    isNullableNumber(row[9]) &&
+    isNullableNumber(row[10]) &&
+    isNullableNumber(row[11])
+  );
+}
+
 export function decodeSong(row) {
-  if (row.length !== SONG_ROW_LENGTH) {
-    throw new Error(`Invalid song row: length=${row.length}, expected=${SONG_ROW_LENGTH}`);
+  if (!isSongRow(row)) {
+    throw new Error(`Invalid song row: length=${row.length}`);
   }
   return {
     id: row[0],

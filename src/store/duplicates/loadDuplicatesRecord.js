@@ -1,8 +1,11 @@
+import { hasFields, isListOf, isTextList } from '../../domain/typeChecks';
 import { DUPLICATES_RECORD, setKeptGroups } from './duplicatesSlice';
+
+const isDuplicatesRecord = hasFields({ keptGroups: isListOf(isTextList) });
 
 export function loadDuplicatesRecord() {
   return (dispatch, getState, { storage }) => {
-    const keptGroups = storage.recordStorage.readRecord(DUPLICATES_RECORD)?.keptGroups;
-    dispatch(setKeptGroups(Array.isArray(keptGroups) ? keptGroups.filter(Array.isArray) : []));
+    const record = storage.recordStorage.readRecord(DUPLICATES_RECORD, isDuplicatesRecord);
+    dispatch(setKeptGroups(record?.keptGroups ?? []));
   };
 }

@@ -10,17 +10,20 @@ import { selectLedger } from '../decisions/decisionSelectors';
 import { loadDuplicatesRecord } from '../duplicates/loadDuplicatesRecord';
 import { publishLibrary } from '../library/publishLibrary';
 import { loadRemoteRecord } from '../remote/loadRemoteRecord';
-import { setSettings, SETTINGS_RECORD } from '../settings/settingsSlice';
-import { SWIPE_SESSION_RECORD } from '../swipeSession/swipeSessionSlice';
+import { isSettingsRecord, setSettings, SETTINGS_RECORD } from '../settings/settingsSlice';
+import { isSwipeSessionRecord, SWIPE_SESSION_RECORD } from '../swipeSession/swipeSessionSlice';
 import { applyChange, restoreJournalState } from './persistenceActions';
 
-/** A lost line may have been an Undo, so queued decisions need a new confirmation. */
+/**
+ * A lost line may have been an Undo, so queued decisions need a new confirmation. The next refresh
+ * commits any of them that did reach the playlist.
+ */
 function repairJournal(damagedPages) {
   return (dispatch, getState, { storage: { journal } }) => {
     const songIds = listValues(selectLedger(getState()).open)
-      .filter(decision => isQueued(decision) && decision.writeStartedAt === null)
+      .filter(isQueued)
       .map(decision => decision.songId);
-    const change = { updates: [{ songIds, fields: { confirmedAt: null } }] };
+    const change = { updates: [{ songIds, fields: { confirmedAt: null, writeStartedAt: null } }] };
     journal.appendChange(change);
     dispatch(applyChange(change));
     damagedPages.forEach(journal.repairPage);
@@ -32,12 +35,12 @@ export function loadStoredData() {
   return async (dispatch, getState, { keyValueStorage, storage }) => {
     const { journal, libraryCache, recordStorage } = storage;
     ensureSchemaVersion(keyValueStorage);
-    dispatch(setSettings(recordStorage.readRecord(SETTINGS_RECORD)));
+    dispatch(setSettings(recordStorage.readRecord(SETTINGS_RECORD, isSettingsRecord)));
     dispatch(loadAchievementsRecord());
     dispatch(loadDuplicatesRecord());
     dispatch(loadRemoteRecord());
 
-    const session = recordStorage.readRecord(SWIPE_SESSION_RECORD);
+    const session = recordStorage.readRecord(SWIPE_SESSION_RECORD, isSwipeSessionRecord);
     const { damagedPages, ...journalState } = await readJournalState(journal, session?.id);
     await yieldBeforeLongStep(countDecisions(journalState.ledger));
     dispatch(restoreJournalState({ ...journalState, session }));

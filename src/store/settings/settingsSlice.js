@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { hasOptionalFields, isCount, isFlag, isNullableText, isText } from '../../domain/typeChecks';
 import { resetLocalData } from '../persistence/persistenceActions';
 
 export const SETTINGS_RECORD = 'settings';
@@ -15,6 +16,19 @@ export const DEFAULT_SETTINGS = {
   dailyReminderMinuteOfDay: 18 * 60,
   isStreakReminderEnabled: false,
 };
+
+export const isSettingsRecord = hasOptionalFields({
+  sortOutPlaylistName: name => isText(name) && name !== '',
+  sortOutPlaylistId: isNullableText,
+  autoPreview: isFlag,
+  forgottenMonths: isCount,
+  themeName: name => ['system', 'light', 'dark', 'rose'].includes(name),
+  isHapticsEnabled: isFlag,
+  isEarbudSortingEnabled: isFlag,
+  isDailyReminderEnabled: isFlag,
+  dailyReminderMinuteOfDay: isCount,
+  isStreakReminderEnabled: isFlag,
+});
 
 export const settingsSlice = createSlice({
   name: 'settings',

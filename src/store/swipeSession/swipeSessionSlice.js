@@ -1,5 +1,6 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 import { applySwipeMove, INITIAL_PROGRESS } from '../../domain/swipeProgress';
+import { hasFields, isText, isTextList } from '../../domain/typeChecks';
 import {
   applyChange,
   resetLocalData,
@@ -7,6 +8,13 @@ import {
 } from '../persistence/persistenceActions';
 
 export const SWIPE_SESSION_RECORD = 'swipeSession';
+
+export const isSwipeSessionRecord = hasFields({
+  id: isText,
+  source: hasFields({ type: isText, key: isText }),
+  filterJson: isText,
+  order: isTextList,
+});
 
 const initialState = { session: null, progress: INITIAL_PROGRESS };
 
