@@ -1,4 +1,4 @@
-import { chunk, range } from 'lodash-es';
+import { chunk, difference, range } from 'lodash-es';
 import { indexSongIds } from '../domain/library/buildLibrary';
 import { forEachInSlices, yieldIfSliceElapsed } from '../domain/timeSlicing';
 import { hasFields, isCount, isText, isTextList } from '../domain/typeChecks';
@@ -13,6 +13,12 @@ const MAX_STALE_ROW_RATIO = 0.2;
 
 const getPageKey = pageNumber => `${LIBRARY_PREFIX}page/${pageNumber}`;
 const getPlaylistKey = playlistId => `${LIBRARY_PREFIX}playlist/${playlistId}`;
+
+const listUsedKeys = ({ firstPageNumber, endPageNumber, playlistIds }) => [
+  MANIFEST_KEY,
+  ...range(firstPageNumber, endPageNumber).map(getPageKey),
+  ...playlistIds.map(getPlaylistKey),
+];
 
 const isManifest = hasFields({
   firstPageNumber: isCount,
@@ -117,15 +123,21 @@ export function createLibraryCache(keyValueStorage) {
     return { firstPageNumber, endPageNumber, staleRowCount };
   }
 
-  function removeUnusedKeys({ firstPageNumber, endPageNumber, playlistIds }) {
-    const usedKeys = new Set([
-      MANIFEST_KEY,
-      ...range(firstPageNumber, endPageNumber).map(getPageKey),
-      ...playlistIds.map(getPlaylistKey),
-    ]);
-    listKeysWithPrefix(keyValueStorage, LIBRARY_PREFIX)
-      .filter(key => !usedKeys.has(key))
-      .forEach(key => keyValueStorage.removeItem(key));
+  /** Resolves to the new manifest. */
+  async function writeListing(previousManifest, listing) {
+    const songPages = await writeSongs(previousManifest, listing);
+    const writePlaylist = ({ id, name, songIds }) =>
+      writeIfChanged(getPlaylistKey(id), { name, songIds });
+    await forEachInSlices(listing.playlists, writePlaylist, 1);
+    const nextManifest = { ...songPages, playlistIds: listing.playlists.map(({ id }) => id) };
+    writeIfChanged(MANIFEST_KEY, nextManifest);
+    return nextManifest;
+  }
+
+  function removeKeysExcept(retainedKeys) {
+    difference(listKeysWithPrefix(keyValueStorage, LIBRARY_PREFIX), retainedKeys).forEach(key =>
+      keyValueStorage.removeItem(key),
+    );
   }
 
   return {
@@ -146,14 +158,15 @@ export function createLibraryCache(keyValueStorage) {
     async saveListing(listing) {
       const previousManifest = manifest;
       manifest = null;
-      const songPages = await writeSongs(previousManifest, listing);
-      const writePlaylist = ({ id, name, songIds }) =>
-        writeIfChanged(getPlaylistKey(id), { name, songIds });
-      await forEachInSlices(listing.playlists, writePlaylist, 1);
-      const nextManifest = { ...songPages, playlistIds: listing.playlists.map(({ id }) => id) };
-      writeIfChanged(MANIFEST_KEY, nextManifest);
-      manifest = nextManifest;
-      removeUnusedKeys(nextManifest);
+      const previousKeys = listKeysWithPrefix(keyValueStorage, LIBRARY_PREFIX);
+      try {
+        manifest = await writeListing(previousManifest, listing);
+      } catch (error) {
+        // On a full disk, half a listing would take the space that the next swipe needs.
+        removeKeysExcept(previousKeys);
+        throw error;
+      }
+      removeKeysExcept(listUsedKeys(manifest));
     },
 
     clearListing() {
