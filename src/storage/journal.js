@@ -6,6 +6,9 @@ import { JOURNAL_PREFIX, listKeysWithPrefix } from './storageKeys';
 // Appending rewrites the last page, so this length bounds the cost of a swipe.
 const MAX_PAGE_LENGTH = 16384;
 
+// Without this last line, a page that was cut after a change would pass for a whole one.
+const END_LINE = 'end';
+
 /**
  * The append-only record of decisions, usage and swipe progress. A change is one line and one
  * `setItem` call, so its parts are durable together or not at all.
@@ -22,8 +25,12 @@ export function createJournal(keyValueStorage, quarantine) {
     return sortBy(keys.map(key => Number(key.slice(JOURNAL_PREFIX.length))));
   }
 
+  function writePage(pageNumber, text) {
+    keyValueStorage.setItem(getPageKey(pageNumber), `${text}\n${END_LINE}`);
+  }
+
   function writeLastPage(pageNumber, text) {
-    keyValueStorage.setItem(getPageKey(pageNumber), text);
+    writePage(pageNumber, text);
     lastPageNumber = pageNumber;
     lastPageText = text;
   }
@@ -50,29 +57,32 @@ export function createJournal(keyValueStorage, quarantine) {
       const replayPage = pageNumber => {
         const text = keyValueStorage.getItem(getPageKey(pageNumber)) ?? '';
         const lines = text.split('\n');
+        const isWhole = lines[lines.length - 1] === END_LINE;
+        if (isWhole) {
+          lines.pop();
+        }
         const readableLines = lines.filter(
           line => !isError(attempt(() => visitChange(decodeChange(line)))),
         );
         lineCount += readableLines.length;
-        const isDamaged = readableLines.length < lines.length;
+        const isDamaged = !isWhole || readableLines.length < lines.length;
         if (isDamaged) {
           damagedPages.push({ pageNumber, text, readableLines });
         }
         // A damaged page is never appended to, because repairing it would drop the new lines.
         lastPageNumber = isDamaged ? pageNumber + 1 : pageNumber;
-        lastPageText = isDamaged ? '' : text;
+        lastPageText = isDamaged ? '' : text.slice(0, -END_LINE.length - 1);
       };
       await forEachInSlices(listPageNumbers(), replayPage, 1);
       return damagedPages;
     },
 
     repairPage({ pageNumber, text, readableLines }) {
-      const key = getPageKey(pageNumber);
-      quarantine.addItem(key, text);
+      quarantine.addItem(getPageKey(pageNumber), text);
       if (readableLines.length > 0) {
-        keyValueStorage.setItem(key, readableLines.join('\n'));
+        writePage(pageNumber, readableLines.join('\n'));
       } else {
-        keyValueStorage.removeItem(key);
+        removePage(pageNumber);
       }
     },
 

@@ -1,11 +1,11 @@
-import { hasFields, isListOf, isTextList } from '../../domain/typeChecks';
+import { hasFields, isTextList } from '../../domain/typeChecks';
 import { DUPLICATES_RECORD, setKeptGroups } from './duplicatesSlice';
 
-const isDuplicatesRecord = hasFields({ keptGroups: isListOf(isTextList) });
+const isDuplicatesRecord = hasFields({ keptGroups: Array.isArray });
 
 export function loadDuplicatesRecord() {
   return (dispatch, getState, { storage }) => {
     const record = storage.recordStorage.readRecord(DUPLICATES_RECORD, isDuplicatesRecord);
-    dispatch(setKeptGroups(record?.keptGroups ?? []));
+    dispatch(setKeptGroups(record?.keptGroups.filter(isTextList) ?? []));
   };
 }
