@@ -47,16 +47,21 @@ async function forEachDamagedLaunch(keyPattern, listDamagedTexts, checkApp) {
 
 function expectSetAside(app, key, text) {
   const copies = pickBy(readItems(app), (copy, copyKey) => copyKey === `unreadable/1/${key}`);
-  expect({ isReported: app.select(selectHasUnreadableData), copies: Object.values(copies) }).toEqual({
+  expect({
+    isReported: app.select(selectHasUnreadableData),
+    copies: Object.values(copies),
+  }).toEqual({
     isReported: true,
     copies: [text],
   });
 }
 
 test('covers every kind of key', () => {
-  expect(Object.keys(device.items).filter(key => !/^(journal|library|unreadable)\//.test(key)).sort()).toEqual(
-    ['schemaVersion', ...Object.keys(RECORD_STATE_NAMES)].sort(),
-  );
+  expect(
+    Object.keys(device.items)
+      .filter(key => !/^(journal|library|unreadable)\//.test(key))
+      .sort(),
+  ).toEqual(['schemaVersion', ...Object.keys(RECORD_STATE_NAMES)].sort());
 });
 
 describe.each(Object.entries(CORRUPTIONS))('%s', (corruptionName, listDamagedTexts) => {
@@ -82,11 +87,14 @@ describe.each(Object.entries(CORRUPTIONS))('%s', (corruptionName, listDamagedTex
     }));
 });
 
-test.each(Object.keys(RECORD_STATE_NAMES))('sets a truncated %s aside and reports it', async key => {
-  const app = await launchOnDevice({ ...device, items: { ...device.items, [key]: '{"' } });
+test.each(Object.keys(RECORD_STATE_NAMES))(
+  'sets a truncated %s aside and reports it',
+  async key => {
+    const app = await launchOnDevice({ ...device, items: { ...device.items, [key]: '{"' } });
 
-  expectSetAside(app, key, '{"');
-});
+    expectSetAside(app, key, '{"');
+  },
+);
 
 describe('a damaged journal line', () => {
   const launchWithDamagedLine = () => {

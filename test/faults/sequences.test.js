@@ -1,6 +1,11 @@
 /** @jest-environment ./test/faults/support/environment.js */
 import fc from 'fast-check';
-import { createStepsArbitrary, RUN_OPTIONS, RUN_TIMEOUT_MS, runSequence } from './support/runSequence';
+import {
+  createStepsArbitrary,
+  RUN_OPTIONS,
+  RUN_TIMEOUT_MS,
+  runSequence,
+} from './support/runSequence';
 
 const COMMON_ACTIONS = [
   ...['decideBatch', 'swipeCard', 'commitDecisions', 'undoInReview', 'changeInReview'],

@@ -2,7 +2,11 @@ import { sumBy } from 'lodash-es';
 import { createCodedError } from '../../dev/fakes/createCodedError';
 import { createRemoteSender } from '../../dev/fakes/createRemoteSender';
 import { SCHEMA_VERSION } from '../../src/storage/schemaVersion';
-import { selectAppStage, selectHasSaveFailed, selectStartupStatus } from '../../src/store/app/appSelectors';
+import {
+  selectAppStage,
+  selectHasSaveFailed,
+  selectStartupStatus,
+} from '../../src/store/app/appSelectors';
 import { resumeApp } from '../../src/store/app/appThunks';
 import { refreshLibrary } from '../../src/store/library/refreshLibrary';
 import { clearLocalData } from '../../src/store/persistence/clearLocalData';
@@ -55,7 +59,10 @@ describe('a full disk', () => {
 
     app.decideSongs(['s10'], 'keep');
 
-    expect([getDurableState(app.store.getState()), app.select(selectHasSaveFailed)]).toEqual([expectedState, true]);
+    expect([getDurableState(app.store.getState()), app.select(selectHasSaveFailed)]).toEqual([
+      expectedState,
+      true,
+    ]);
   });
 
   test('starts no playlist write that it could not record', async () => {
@@ -137,7 +144,10 @@ describe('data from a newer version', () => {
     await sortOutByVoice(app, 's10');
     await app.dispatch(resumeApp());
 
-    expect([readItems(app), app.musicLibrary.getPlaylists()]).toEqual([createNewerItems(), device.playlists]);
+    expect([readItems(app), app.musicLibrary.getPlaylists()]).toEqual([
+      createNewerItems(),
+      device.playlists,
+    ]);
   });
 });
 

@@ -27,7 +27,11 @@ function isSameSong(decision, addedSong, removedSong) {
     return removedSong !== AMBIGUOUS && removedSong.id === decision.songId;
   }
   // The decision's song left in an earlier refresh. A copy added since the decision is a new choice.
-  return !decision.hasRemainingCopy && addedSong.dateAddedAt !== null && addedSong.dateAddedAt <= decision.createdAt;
+  return (
+    !decision.hasRemainingCopy &&
+    addedSong.dateAddedAt !== null &&
+    addedSong.dateAddedAt <= decision.createdAt
+  );
 }
 
 /**

@@ -65,9 +65,7 @@ export function moveDecisionsToNewIds({ songIndexById, addedSongs, removedSongs 
       return true;
     }
     const matches = await rematchDecisions({ orphanedDecisions, addedSongs, removedSongs });
-    return dispatch(
-      saveChangesInSlices(matches, createMoveChange),
-    );
+    return dispatch(saveChangesInSlices(matches, createMoveChange));
   };
 }
 
@@ -83,7 +81,8 @@ export function markRemainingCopies({ songs, removedSongs }) {
         decidedSongs.push(song);
       }
     });
-    const copiedSongs = decidedSongs.length > 0 ? await findSongsWithCopies(decidedSongs, songs) : [];
+    const copiedSongs =
+      decidedSongs.length > 0 ? await findSongsWithCopies(decidedSongs, songs) : [];
     return dispatch(updateDecisions(copiedSongs, () => true, { hasRemainingCopy: true }));
   };
 }

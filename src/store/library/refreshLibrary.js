@@ -9,7 +9,12 @@ import { selectHasLibrary, selectLibrary } from './librarySelectors';
 import { beginRefresh, endRefresh, setRefreshProgress } from './librarySlice';
 import { listPlaylistsWithSongs } from './listPlaylistsWithSongs';
 import { publishLibrary } from './publishLibrary';
-import { markRemainingCopies, moveDecisionsToNewIds, resetUnlistedFailures, restoreSortOuts } from './reconcileDecisions';
+import {
+  markRemainingCopies,
+  moveDecisionsToNewIds,
+  resetUnlistedFailures,
+  restoreSortOuts,
+} from './reconcileDecisions';
 
 function createRefreshError(code, details) {
   return Object.assign(new Error(`refreshLibrary failed: ${details}, code=${code}`), { code });
@@ -46,7 +51,9 @@ function applyListing(listedSongs) {
       }
     };
     // Without an earlier listing every song looks new, and a copy could pass for the original.
-    const moveDecisions = selectHasLibrary(getState()) ? () => saveStep(moveDecisionsToNewIds) : noop;
+    const moveDecisions = selectHasLibrary(getState())
+      ? () => saveStep(moveDecisionsToNewIds)
+      : noop;
 
     await moveDecisions();
     await saveStep(markRemainingCopies);

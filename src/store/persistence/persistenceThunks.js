@@ -34,7 +34,10 @@ export function saveRecord(name, record) {
 export function flushRemoteRecord() {
   return (dispatch, getState) => {
     const { pendingRemotes, handledCommands, isRecordSaved } = getState().remote;
-    if (!isRecordSaved && dispatch(saveRecord(REMOTE_RECORD, { pendingRemotes, handledCommands }))) {
+    if (
+      !isRecordSaved &&
+      dispatch(saveRecord(REMOTE_RECORD, { pendingRemotes, handledCommands }))
+    ) {
       dispatch(markRecordSaved());
     }
     return getState().remote.isRecordSaved;
@@ -44,7 +47,9 @@ export function flushRemoteRecord() {
 /** Writes `change` to the journal before it reaches the state, so no screen shows unsaved work. */
 export function saveChange(change) {
   return dispatch => {
-    const isSaved = dispatch(flushRemoteRecord()) && dispatch(writeToStorage(({ journal }) => journal.appendChange(change)));
+    const isSaved =
+      dispatch(flushRemoteRecord()) &&
+      dispatch(writeToStorage(({ journal }) => journal.appendChange(change)));
     if (isSaved) {
       dispatch(applyChange(change));
     }

@@ -1,5 +1,13 @@
 import { isOutcome } from '../../domain/remote/replies';
-import { hasFields, isFlag, isListOf, isNullableNumber, isNullableText, isText, isTextList } from '../../domain/typeChecks';
+import {
+  hasFields,
+  isFlag,
+  isListOf,
+  isNullableNumber,
+  isNullableText,
+  isText,
+  isTextList,
+} from '../../domain/typeChecks';
 import { REMOTE_RECORD, restoreRemoteRecord } from './remoteSlice';
 
 const isPendingRemote = hasFields({

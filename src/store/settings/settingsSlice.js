@@ -1,5 +1,11 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { hasOptionalFields, isCount, isFlag, isNullableText, isText } from '../../domain/typeChecks';
+import {
+  hasOptionalFields,
+  isCount,
+  isFlag,
+  isNullableText,
+  isText,
+} from '../../domain/typeChecks';
 import { resetLocalData } from '../persistence/persistenceActions';
 
 export const SETTINGS_RECORD = 'settings';

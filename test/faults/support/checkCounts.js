@@ -23,7 +23,11 @@ function recountTotals(decisions) {
   const countByType = isCommitted => {
     const selected = decisions.filter(({ state }) => (state === 'committed') === isCommitted);
     const countType = type => countItems(selected, decision => decision.type === type);
-    return { sortOut: countType('sortOut'), keep: countType('keep'), bookmark: countType('bookmark') };
+    return {
+      sortOut: countType('sortOut'),
+      keep: countType('keep'),
+      bookmark: countType('bookmark'),
+    };
   };
   const movedSongs = decisions.filter(d => d.playlistId !== null).map(d => d.songSnapshot);
   return {
@@ -44,7 +48,9 @@ export function checkCounts(state) {
   const typeBySongId = new Map(decisions.map(({ songId, type }) => [songId, type]));
   const listSongsOfType = type => songs.filter(song => typeBySongId.get(song.id) === type);
   const unreviewedSongs = listSongsOfType(undefined);
-  const swipeableSongs = listSongsOfType(session?.source.key === 'bookmarks' ? 'bookmark' : undefined);
+  const swipeableSongs = listSongsOfType(
+    session?.source.key === 'bookmarks' ? 'bookmark' : undefined,
+  );
   const groups = [
     ...months.map(month => ({ ...month, type: 'month' })),
     ...playlists.map(playlist => ({ ...playlist, type: 'playlist', key: playlist.id })),

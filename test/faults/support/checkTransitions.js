@@ -14,7 +14,10 @@ export function assertRule(isMet, message) {
 /** Returns a description of each difference between `model` and the `observed` state. */
 export function listDifferences(model, observed) {
   const differences = union(Object.keys(model.decisions), Object.keys(observed.decisions))
-    .map(key => [key, ...[model, observed].map(({ decisions }) => describeDecision(decisions[key]))])
+    .map(key => [
+      key,
+      ...[model, observed].map(({ decisions }) => describeDecision(decisions[key])),
+    ])
     .filter(([, expected, actual]) => expected !== actual)
     .map(([key, expected, actual]) => `key=${key}, expected=${expected}, actual=${actual}`);
   if (!isEqual(model.usage, observed.usage)) {

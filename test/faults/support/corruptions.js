@@ -4,13 +4,19 @@ const TRUNCATION_COUNT = 8;
 
 function listPaths(value) {
   return isObject(value)
-    ? Object.keys(value).flatMap(name => [[name], ...listPaths(value[name]).map(path => [name, ...path])])
+    ? Object.keys(value).flatMap(name => [
+        [name],
+        ...listPaths(value[name]).map(path => [name, ...path]),
+      ])
     : [];
 }
 
 function listTruncations(text) {
   const evenLengths = range(0, text.length, text.length / TRUNCATION_COUNT).map(Math.floor);
-  const lineEndLengths = Array.from(text.matchAll(/\n/g)).flatMap(({ index }) => [index, index + 1]);
+  const lineEndLengths = Array.from(text.matchAll(/\n/g)).flatMap(({ index }) => [
+    index,
+    index + 1,
+  ]);
   return [...new Set([...evenLengths, ...lineEndLengths])].map(length => text.slice(0, length));
 }
 

@@ -1,7 +1,12 @@
 import { mapValues } from 'lodash-es';
 import { createCodedError } from '../../../dev/fakes/createCodedError';
 
-const ASYNCHRONOUS_SERVICE_NAMES = ['musicLibrary', 'billing', 'entitlementStorage', 'remoteChannel'];
+const ASYNCHRONOUS_SERVICE_NAMES = [
+  'musicLibrary',
+  'billing',
+  'entitlementStorage',
+  'remoteChannel',
+];
 
 export const NO_FAULTS = { killCountdown: Infinity, failedWriteCountdown: Infinity };
 

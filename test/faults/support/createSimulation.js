@@ -144,7 +144,9 @@ export function createSimulation({ platform = 'ios', songCount = 32, isPro = fal
     const models = [simulation.model, ...listModels(result)].reverse();
     const allowedModels = hasWriteFailed || !appProcess.isAlive ? models : models.slice(0, 1);
     const observed = observeState(appProcess.isAlive ? store.getState() : stateAtKill);
-    const model = allowedModels.findLast(allowed => listDifferences(allowed, observed).length === 0);
+    const model = allowedModels.findLast(
+      allowed => listDifferences(allowed, observed).length === 0,
+    );
     assertRule(model, `Action had a wrong result: ${listDifferences(models[0], observed)}`);
     assertRule(!hasWriteFailed || store.getState().app.hasSaveFailed, 'Failed save was not shown');
 

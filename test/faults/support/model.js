@@ -66,7 +66,12 @@ export function changeType(model, { key, type }, context) {
     return decideSongs(model, { keys: [key], type }, context);
   }
   const { tapTime } = context;
-  return updateDecisions(model, [key], () => ({ ...decision, type, stage: 'unconfirmed', tapTime }));
+  return updateDecisions(model, [key], () => ({
+    ...decision,
+    type,
+    stage: 'unconfirmed',
+    tapTime,
+  }));
 }
 
 export function confirmSongs(model, keys) {

@@ -25,7 +25,9 @@ export function listStoredDecisions(state) {
 }
 
 export function observeUsage({ usage }) {
-  return Object.fromEntries(listActiveDates(usage).map(date => [date, getActionsUsed(usage, date)]));
+  return Object.fromEntries(
+    listActiveDates(usage).map(date => [date, getActionsUsed(usage, date)]),
+  );
 }
 
 /** Returns the app's decisions and usage in the model's terms. Catalog-only songs are left out. */

@@ -104,7 +104,10 @@ function undoOnPhone(simulation) {
 
 const companionParameters = {
   key: songKey,
-  type: fc.oneof({ arbitrary: anyDecisionType, weight: 6 }, { arbitrary: fc.constant('love'), weight: 1 }),
+  type: fc.oneof(
+    { arbitrary: anyDecisionType, weight: 6 },
+    { arbitrary: fc.constant('love'), weight: 1 },
+  ),
 };
 
 export const REMOTE_ACTIONS = {

@@ -16,7 +16,9 @@ import { createTestApp, MARCH_SOURCE } from '../../support/createTestApp';
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 export function readItems({ keyValueStorage }) {
-  return Object.fromEntries(keyValueStorage.listKeys().map(key => [key, keyValueStorage.getItem(key)]));
+  return Object.fromEntries(
+    keyValueStorage.listKeys().map(key => [key, keyValueStorage.getItem(key)]),
+  );
 }
 
 async function commitFirstDay(app, songs) {
@@ -47,7 +49,12 @@ async function swipeSecondDay(app) {
   const { decisions, swipeSession } = app.store.getState();
   const { session, progress } = swipeSession;
   const allSteps = listOpenSteps(progress, decisions);
-  const swipeMove = { swipeSessionId: session.id, position: progress.position, isPinned: false, allSteps };
+  const swipeMove = {
+    swipeSessionId: session.id,
+    position: progress.position,
+    isPinned: false,
+    allSteps,
+  };
   app.dispatch(saveChange({ swipeMove }));
   app.dispatch(decideCard('s7', 'keep'));
   app.dispatch(undoLastStep());
@@ -63,7 +70,12 @@ async function swipeSecondDay(app) {
 export async function createUsedDevice() {
   const songs = [
     ...createSongs(13),
-    createSong('s13', { title: '夜の港 “Live”\n', catalogId: null, fileSizeBytes: null, dateAddedAt: null }),
+    createSong('s13', {
+      title: '夜の港 “Live”\n',
+      catalogId: null,
+      fileSizeBytes: null,
+      dateAddedAt: Date.UTC(2025, 0, 15),
+    }),
     createSong('x', { inLibrary: false }),
   ];
   const app = await createTestApp({

@@ -235,7 +235,10 @@ export const USER_ACTIONS = {
   changeInReview: defineAction(4, changeInReview, { index: songIndex }),
   removeBookmark: defineAction(1, removeBookmark, { index: songIndex }),
   reopenFromHistory: defineAction(3, reopenFromHistory, { index: songIndex }),
-  resolveDuplicates: defineAction(3, resolveDuplicates, { index: fc.nat(1), keepsFirst: fc.boolean() }),
+  resolveDuplicates: defineAction(3, resolveDuplicates, {
+    index: fc.nat(1),
+    keepsFirst: fc.boolean(),
+  }),
   commitDecisions: defineAction(10, createConfirmation(commitDecisions, 'unconfirmed')),
   retryFailed: defineAction(2, createConfirmation(retryFailedDecisions, 'failed')),
   pullToRefresh: defineAction(2, createNeutralAction(synchronizeLibrary)),

@@ -8,11 +8,11 @@ import {
 import { undoDecisions } from '../../../src/store/decisions/editDecisions';
 import { refreshLibrary } from '../../../src/store/library/refreshLibrary';
 import { renameSortOutPlaylist } from '../../../src/store/settings/settingsThunks';
+import { waitUntil } from '../../support/createRemoteTestApp';
 import { createSong, createSongs } from '../../support/createSong';
 import { createTestApp } from '../../support/createTestApp';
 
 const getSortedOutIds = app => app.musicLibrary.getPlaylistSongIdsByName('Sorted Out');
-const flushPromises = () => new Promise(resolve => setTimeout(resolve, 0));
 
 async function createOfflineCommit() {
   const app = await createTestApp({ sortOutSongIds: ['a', 'b'] });
@@ -25,7 +25,7 @@ async function createSuspendedWrite() {
   const app = await createTestApp({ sortOutSongIds: ['a'] });
   const resumeCalls = app.musicLibrary.suspendCalls('addToPlaylist');
   app.dispatch(commitDecisions());
-  await flushPromises();
+  await waitUntil(() => app.getDecision('a').writeStartedAt !== null);
   return { ...app, resumeCalls };
 }
 

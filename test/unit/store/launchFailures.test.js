@@ -2,7 +2,8 @@ import { selectAppStage, selectHasUnreadableData } from '../../../src/store/app/
 import { resumeApp } from '../../../src/store/app/appThunks';
 import { createTestApp } from '../../support/createTestApp';
 
-const failLaunch = ({ musicLibrary }) => musicLibrary.failNextCall('getAuthorizationStatus', 'unknown');
+const failLaunch = ({ musicLibrary }) =>
+  musicLibrary.failNextCall('getAuthorizationStatus', 'unknown');
 
 test('offers a retry when a service call fails during launch', async () => {
   const app = await createTestApp({ beforeStart: failLaunch });

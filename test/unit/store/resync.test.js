@@ -1,6 +1,9 @@
 import { addListener } from '@reduxjs/toolkit';
 import { commitDecisions } from '../../../src/store/commit/commitDecisions';
-import { selectOpenCount, selectUnconfirmedCount } from '../../../src/store/decisions/decisionSelectors';
+import {
+  selectOpenCount,
+  selectUnconfirmedCount,
+} from '../../../src/store/decisions/decisionSelectors';
 import { recordDecisions } from '../../../src/store/decisions/recordDecisions';
 import { refreshLibrary } from '../../../src/store/library/refreshLibrary';
 import { applyChange } from '../../../src/store/persistence/persistenceActions';

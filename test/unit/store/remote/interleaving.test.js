@@ -45,7 +45,9 @@ test('saves the phone’s Undo of a countdown in the same task', async () => {
 
   app.dispatch(undoPendingRemote(command.commandId));
 
-  expect(JSON.parse(app.keyValueStorage.getItem('record/remote')).remote.pendingRemotes).toEqual([]);
+  expect(JSON.parse(app.keyValueStorage.getItem('record/remote')).remote.pendingRemotes).toEqual(
+    [],
+  );
 });
 
 test('saves a command’s outcome before an Undo of its decision', async () => {
