@@ -1,4 +1,4 @@
-// Predicates for stored data. A launch runs them on every row, so they stay plain functions.
+// Predicates that check the shape of stored data.
 export const isText = value => typeof value === 'string';
 export const isFlag = value => typeof value === 'boolean';
 export const isCount = value => Number.isInteger(value) && value >= 0;

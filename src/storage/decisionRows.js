@@ -1,4 +1,3 @@
-import { isNullableNumber, isNullableText, isTextList } from '../domain/typeChecks';
 import { internGenres } from './internGenres';
 
 const DECISION_ROW_LENGTH = 23;
@@ -6,7 +5,7 @@ const DECISION_ROW_LENGTH = 23;
 export const isDecisionState = state =>
   state === 'committed' || state === 'pending' || state === 'failed';
 
-// Written out, because a loop over a table of checks would double the time of a launch on Hermes.
+// Written out, because a function call for each field would slow a launch on Hermes.
 function isDecisionRow(row) {
   return (
     row.length === DECISION_ROW_LENGTH &&
@@ -17,21 +16,21 @@ function isDecisionRow(row) {
     typeof row[4] === 'string' &&
     typeof row[5] === 'string' &&
     typeof row[6] === 'number' &&
-    isNullableNumber(row[7]) &&
-    isNullableNumber(row[8]) &&
-    isNullableNumber(row[9]) &&
-    isNullableText(row[10]) &&
-    isNullableText(row[11]) &&
+    typeof (row[7] ?? 0) === 'number' &&
+    typeof (row[8] ?? 0) === 'number' &&
+    typeof (row[9] ?? 0) === 'number' &&
+    typeof (row[10] ?? '') === 'string' &&
+    typeof (row[11] ?? '') === 'string' &&
     typeof row[12] === 'boolean' &&
     typeof row[13] === 'boolean' &&
-    isNullableText(row[14]) &&
+    typeof (row[14] ?? '') === 'string' &&
     typeof row[15] === 'string' &&
     typeof row[16] === 'string' &&
     typeof row[17] === 'string' &&
-    isNullableNumber(row[18]) &&
-    isTextList(row[19]) &&
-    isNullableNumber(row[20]) &&
-    isNullableNumber(row[21])
+    typeof (row[18] ?? 0) === 'number' &&
+    Array.isArray(row[19]) &&
+    typeof (row[20] ?? 0) === 'number' &&
+    typeof (row[21] ?? 0) === 'number'
   );
 }
 

@@ -1,3 +1,5 @@
+import { isTextList } from '../domain/typeChecks';
+
 const SEPARATOR = '\u0000';
 
 const genresByKey = new Map();
@@ -8,6 +10,9 @@ export function internGenres(genres) {
   const knownGenres = genresByKey.get(key);
   if (knownGenres?.length === genres.length) {
     return knownGenres;
+  }
+  if (!isTextList(genres)) {
+    throw new Error(`Invalid genres: length=${genres.length}`);
   }
   genresByKey.set(key, genres);
   return genres;

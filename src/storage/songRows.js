@@ -1,4 +1,3 @@
-import { isNullableNumber, isNullableText, isTextList } from '../domain/typeChecks';
 import { internGenres } from './internGenres';
 
 // Rows omit the field names, which halves the text that a launch has to parse.
@@ -33,17 +32,17 @@ function isSongRow(row) {
   return (
     row.length === SONG_ROW_LENGTH &&
     typeof row[0] === 'string' &&
-    isNullableText(row[1]) &&
+    typeof (row[1] ?? '') === 'string' &&
     typeof row[2] === 'string' &&
     typeof row[3] === 'string' &&
     typeof row[4] === 'string' &&
-    isTextList(row[5]) &&
-    isNullableNumber(row[6]) &&
-    isNullableNumber(row[7]) &&
-    isNullableNumber(row[8]) &&
-    isNullableNumber(row[9]) &&
-    isNullableNumber(row[10]) &&
-    isNullableNumber(row[11])
+    Array.isArray(row[5]) &&
+    typeof (row[6] ?? 0) === 'number' &&
+    typeof (row[7] ?? 0) === 'number' &&
+    typeof (row[8] ?? 0) === 'number' &&
+    typeof (row[9] ?? 0) === 'number' &&
+    typeof (row[10] ?? 0) === 'number' &&
+    typeof (row[11] ?? 0) === 'number'
   );
 }
 
