@@ -1,6 +1,7 @@
 /** @jest-environment ./test/faults/support/environment.js */
+import { range } from 'lodash-es';
 import { createSimulation } from './support/createSimulation';
-import { finishSequence, runSteps } from './support/runSequence';
+import { finishSequence, runSequence, runSteps } from './support/runSequence';
 
 const decideBatch = (type, songCount) => ({ action: 'decideBatch', index: 0, songCount, type });
 const swipeCard = type => ({ action: 'swipeCard', type });
@@ -43,6 +44,11 @@ const FLOWS = [
     name: 'a duplicate resolution and its undo',
     steps: [{ action: 'resolveDuplicates', index: 0, keepsFirst: true }, { action: 'undoBatch' }],
   },
+  {
+    name: 'a late command after a change in Review',
+    setUpSteps: [decideBatch('sortOut', 1), { action: 'tapOnMac', key: 's0', type: 'sortOut' }, UNDO_WINDOW],
+    steps: [{ action: 'changeInReview', index: 0 }, { action: 'sendAgain', age: 0 }],
+  },
   { name: 'a resync', setUpSteps: HISTORY, steps: [{ action: 'resyncLibrary' }, REFRESH] },
   { name: 'a compaction', setUpSteps: HISTORY, steps: [{ action: 'triggerCompaction' }] },
   { name: 'clearing local data', setUpSteps: HISTORY, steps: [{ action: 'clearData' }] },
@@ -79,3 +85,17 @@ test.each(FLOWS.filter(({ name }) => name !== 'a launch'))(
     expect(await countFaultPoints(flow, 'failedWriteCountdown')).toBeGreaterThan(0);
   },
 );
+
+test.each(range(0, 60, 2))('keeps a decision that lands %i turns into a resync', async turnCount => {
+  const steps = [
+    swipeCard('sortOut'),
+    swipeCard('sortOut'),
+    { action: 'resyncLibrary' },
+    { ...REFRESH, turnCount },
+    { ...decideBatch('keep', 1), index: 5 },
+  ];
+
+  const { model } = await runSequence({}, steps);
+
+  expect(Object.keys(model.decisions)).toEqual(['s0', 's5']);
+});
