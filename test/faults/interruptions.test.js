@@ -46,8 +46,15 @@ const FLOWS = [
   },
   {
     name: 'a late command after a change in Review',
-    setUpSteps: [decideBatch('sortOut', 1), { action: 'tapOnMac', key: 's0', type: 'sortOut' }, UNDO_WINDOW],
-    steps: [{ action: 'changeInReview', index: 0 }, { action: 'sendAgain', age: 0 }],
+    setUpSteps: [
+      decideBatch('sortOut', 1),
+      { action: 'tapOnMac', key: 's0', type: 'sortOut' },
+      UNDO_WINDOW,
+    ],
+    steps: [
+      { action: 'changeInReview', index: 0 },
+      { action: 'sendAgain', age: 0 },
+    ],
   },
   { name: 'a resync', setUpSteps: HISTORY, steps: [{ action: 'resyncLibrary' }, REFRESH] },
   { name: 'a compaction', setUpSteps: HISTORY, steps: [{ action: 'triggerCompaction' }] },
@@ -86,16 +93,19 @@ test.each(FLOWS.filter(({ name }) => name !== 'a launch'))(
   },
 );
 
-test.each(range(0, 60, 2))('keeps a decision that lands %i turns into a resync', async turnCount => {
-  const steps = [
-    swipeCard('sortOut'),
-    swipeCard('sortOut'),
-    { action: 'resyncLibrary' },
-    { ...REFRESH, turnCount },
-    { ...decideBatch('keep', 1), index: 5 },
-  ];
+test.each(range(0, 60, 2))(
+  'keeps a decision that lands %i turns into a resync',
+  async turnCount => {
+    const steps = [
+      swipeCard('sortOut'),
+      swipeCard('sortOut'),
+      { action: 'resyncLibrary' },
+      { ...REFRESH, turnCount },
+      { ...decideBatch('keep', 1), index: 5 },
+    ];
 
-  const { model } = await runSequence({}, steps);
+    const { model } = await runSequence({}, steps);
 
-  expect(Object.keys(model.decisions)).toEqual(['s0', 's5']);
-});
+    expect(Object.keys(model.decisions)).toEqual(['s0', 's5']);
+  },
+);
