@@ -70,9 +70,11 @@ export async function rematchDecisions({ orphanedDecisions, addedSongs, removedS
 export async function findSongsWithCopies(removedSongs, songs) {
   const songsWithCopies = new Set();
   for (const getKey of MATCH_KEY_GETTERS) {
-    const songsByKey = await indexByKey(songs, getKey);
+    const keysWithoutCopy = await indexByKey(removedSongs, getKey);
+    await forEachInSlices(songs, song => keysWithoutCopy.delete(getKey(song)));
     await forEachInSlices(removedSongs, song => {
-      if (songsByKey.has(getKey(song))) {
+      const key = getKey(song);
+      if (key !== null && !keysWithoutCopy.has(key)) {
         songsWithCopies.add(song);
       }
     });

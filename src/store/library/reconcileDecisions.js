@@ -11,7 +11,7 @@ import { forEachDecisionInSlices, getDecision } from '../../domain/decisions/dec
 import { findSongsWithCopies, rematchDecisions } from '../../domain/decisions/rematchDecisions';
 import { getSongById } from '../../domain/library/buildLibrary';
 import { forEachInSlices } from '../../domain/timeSlicing';
-import { selectDecision, selectLedger } from '../decisions/decisionSelectors';
+import { selectDecision, selectFailedCount, selectLedger } from '../decisions/decisionSelectors';
 import { saveChangesInSlices } from '../persistence/saveChangesInSlices';
 
 /** Sets `fields` on each decision of `songs` that passes `isIncluded`. */
@@ -90,7 +90,9 @@ export function markRemainingCopies({ songs, removedSongs }) {
 /** Returns to Review each sort-out that failed only because its song had another id. */
 export function resetUnlistedFailures(addedSongs) {
   const isUnlistedFailure = ({ state, error }) => state === 'failed' && error === NOT_IN_LIBRARY;
-  return updateDecisions(addedSongs, isUnlistedFailure, { state: 'pending', error: null });
+  return (dispatch, getState) =>
+    selectFailedCount(getState()) > 0 &&
+    dispatch(updateDecisions(addedSongs, isUnlistedFailure, { state: 'pending', error: null }));
 }
 
 function createRestoredSortOut(song, createdAt) {

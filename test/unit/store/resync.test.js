@@ -79,3 +79,12 @@ test('keeps a deleted song’s sort-out off its copy when the library empties an
 
   expect((await app.restartApp()).getDecision('copy')).toBeUndefined();
 });
+
+test('moves a decision when the library empties and refills with new ids', async () => {
+  const app = await createTestApp({ songs: [createSong('a')], sortOutSongIds: ['a'] });
+  await relist(app, []);
+
+  await relist(app, [createSong('a', { id: 'new-a' })]);
+
+  expect(app.getDecision('new-a')?.type).toBe('sortOut');
+});
