@@ -76,8 +76,10 @@ export const SongCardContent = memo(function SongCardContent({ song, onDecide })
               )}
             </View>
           </View>
-          <StoreLinkButton song={song} />
-          <LoveButton song={song} />
+          <View style={!isScrollable && styles.buttonRow}>
+            <StoreLinkButton song={song} />
+            <LoveButton song={song} />
+          </View>
         </View>
         <PreviewControl song={song} />
         <Divider />
@@ -106,6 +108,7 @@ const styles = StyleSheet.create({
   compactDetails: { gap: 0, paddingTop: spacing.sm, paddingHorizontal: spacing.xs },
   heading: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
   titles: { flex: 1 },
+  buttonRow: { flexDirection: 'row' },
   release: { flexDirection: 'row', gap: spacing.xs },
   album: { flexShrink: 1 },
   year: { flexShrink: 0 },
