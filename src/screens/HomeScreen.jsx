@@ -1,32 +1,26 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useRef, useState } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { EmptyLibrary } from '../components/home/EmptyLibrary';
 import { HomeHeader } from '../components/home/HomeHeader';
-import { MonthGridRow } from '../components/home/MonthGridRow';
+import { MonthGridRow, useMonthColumnCount } from '../components/home/MonthGridRow';
+import { MonthTile } from '../components/home/MonthTile';
 import { useFloatingBarOffsets, useTabScreenPadding } from '../components/navigation';
 import {
   PENDING_BAR_CLEARANCE,
   PendingDecisionsBar,
 } from '../components/review/PendingDecisionsBar';
 import { Screen } from '../components/ui';
-import { buildMonthGridRows } from '../domain/library/libraryOverview';
+import { buildMonthGridRows, summarizeMonths } from '../domain/library/libraryOverview';
 import { useFocusedSelector } from '../hooks/useFocusedSelector';
 import { selectLibrary, selectReviewIndex } from '../store/library/librarySelectors';
 import { synchronizeLibrary } from '../store/library/synchronizeLibrary';
 import { spacing, useTheme } from '../theme';
 
-const MIN_MONTH_COLUMN_WIDTH = 118;
-
 // Covers load through a native call, so rows mount well before they scroll into view.
 const DRAW_DISTANCE = 900;
-
-function useColumnCount() {
-  const { width, fontScale } = useWindowDimensions();
-  return Math.max(2, Math.floor(width / (MIN_MONTH_COLUMN_WIDTH * Math.max(1, fontScale))));
-}
 
 function useManualRefresh() {
   const dispatch = useDispatch();
@@ -46,9 +40,9 @@ export function HomeScreen() {
   const { isRefreshing, refresh } = useManualRefresh();
   const library = useFocusedSelector(selectLibrary);
   const reviewIndex = useFocusedSelector(selectReviewIndex);
-  const columnCount = useColumnCount();
+  const columnCount = useMonthColumnCount();
   const rows = useMemo(
-    () => buildMonthGridRows(library, reviewIndex, columnCount),
+    () => buildMonthGridRows(summarizeMonths(library, reviewIndex), columnCount),
     [columnCount, library, reviewIndex],
   );
   const listRef = useRef(null);
@@ -67,9 +61,7 @@ export function HomeScreen() {
           data={rows}
           keyExtractor={row => row.key}
           getItemType={row => row.kind}
-          renderItem={({ item }) => (
-            <MonthGridRow row={item} library={library} columnCount={columnCount} />
-          )}
+          renderItem={({ item }) => <MonthGridRow row={item} Tile={MonthTile} />}
           ListHeaderComponent={HomeHeader}
           drawDistance={DRAW_DISTANCE}
           maintainVisibleContentPosition={{ disabled: true }}

@@ -2,6 +2,7 @@ import { createJournal } from './journal';
 import { createLibraryCache } from './libraryCache';
 import { createQuarantine } from './quarantine';
 import { createRecordStorage } from './recordStorage';
+import { createSummaryCache } from './summaryCache';
 
 export function createStorage(keyValueStorage) {
   const quarantine = createQuarantine(keyValueStorage);
@@ -10,6 +11,7 @@ export function createStorage(keyValueStorage) {
     journal: createJournal(keyValueStorage, quarantine),
     libraryCache: createLibraryCache(keyValueStorage),
     recordStorage: createRecordStorage(keyValueStorage, quarantine),
+    summaryCache: createSummaryCache(keyValueStorage),
   };
 }
 

@@ -3,7 +3,12 @@ import { indexSongIds } from '../domain/library/buildLibrary';
 import { forEachInSlices, yieldIfSliceElapsed } from '../domain/timeSlicing';
 import { hasFields, isCount, isText, isTextList } from '../domain/typeChecks';
 import { decodeSong, encodeSong } from './songRows';
-import { LIBRARY_PREFIX, listKeysWithPrefix, removeKeysWithPrefix } from './storageKeys';
+import {
+  LIBRARY_PREFIX,
+  listKeysWithPrefix,
+  removeKeysWithPrefix,
+  SUMMARY_KEY,
+} from './storageKeys';
 
 const MANIFEST_KEY = `${LIBRARY_PREFIX}manifest`;
 const ROWS_PER_PAGE = 500;
@@ -16,6 +21,7 @@ const getPlaylistKey = playlistId => `${LIBRARY_PREFIX}playlist/${playlistId}`;
 
 const listUsedKeys = ({ firstPageNumber, endPageNumber, playlistIds }) => [
   MANIFEST_KEY,
+  SUMMARY_KEY,
   ...range(firstPageNumber, endPageNumber).map(getPageKey),
   ...playlistIds.map(getPlaylistKey),
 ];

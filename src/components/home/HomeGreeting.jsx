@@ -1,10 +1,7 @@
 import { getHours } from 'date-fns';
 import { StyleSheet, View } from 'react-native';
 import { formatCount, formatGigabytes, formatInteger } from '../../domain/formatting/formatNumbers';
-import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useServices } from '../../hooks/useServices';
-import { selectFreedBytes } from '../../store/decisions/decisionSelectors';
-import { selectSongCount, selectUnreviewedCount } from '../../store/library/librarySelectors';
 import { spacing, useIsLargeText } from '../../theme';
 import { AnimatedNumber, AppText } from '../ui';
 
@@ -17,12 +14,9 @@ function getGreeting(hour) {
 
 const formatFreedBytes = byteCount => `${formatGigabytes(byteCount)} GB`;
 
-export function HomeGreeting() {
+export function HomeGreeting({ songCount, unreviewedCount, freedBytes }) {
   const { clock } = useServices();
   const isLargeText = useIsLargeText();
-  const songCount = useFocusedSelector(selectSongCount);
-  const unreviewedCount = useFocusedSelector(selectUnreviewedCount);
-  const freedBytes = useFocusedSelector(selectFreedBytes);
 
   return (
     <View style={styles.container}>

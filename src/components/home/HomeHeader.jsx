@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
+import { selectFreedBytes } from '../../store/decisions/decisionSelectors';
+import { selectSongCount, selectUnreviewedCount } from '../../store/library/librarySelectors';
 import { spacing } from '../../theme';
-import { FadeInView } from '../ui';
 import { FilterShortcuts } from './FilterShortcuts';
 import { HomeBanner } from './HomeBanner';
 import { HomeGreeting } from './HomeGreeting';
@@ -10,17 +12,25 @@ import { SmartFilterTiles } from './SmartFilterTiles';
 
 /** Everything above the month grid. */
 export function HomeHeader() {
+  const songCount = useFocusedSelector(selectSongCount);
+  const unreviewedCount = useFocusedSelector(selectUnreviewedCount);
+  const freedBytes = useFocusedSelector(selectFreedBytes);
+
   return (
-    <FadeInView style={styles.container}>
+    <View style={styles.container}>
       <View style={styles.summary}>
-        <HomeGreeting />
+        <HomeGreeting
+          songCount={songCount}
+          unreviewedCount={unreviewedCount}
+          freedBytes={freedBytes}
+        />
         <HomeBanner />
         <ResumeSessionCard />
       </View>
       <FilterShortcuts />
       <SmartFilterTiles />
       <PlaylistCarousel />
-    </FadeInView>
+    </View>
   );
 }
 

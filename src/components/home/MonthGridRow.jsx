@@ -1,17 +1,25 @@
 import { range } from 'lodash-es';
-import { StyleSheet, View } from 'react-native';
-import { formatInteger } from '../../domain/formatting/formatNumbers';
+import { memo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { formatUnreviewedCount } from '../../domain/formatting/formatNumbers';
 import { spacing } from '../../theme';
 import { SectionHeader } from '../ui';
-import { MonthTile } from './MonthTile';
 
-/** Renders one row of `buildMonthGridRows`. */
-export function MonthGridRow({ row, library, columnCount }) {
+const MIN_COLUMN_WIDTH = 118;
+
+export function useMonthColumnCount() {
+  const { width, fontScale } = useWindowDimensions();
+  return Math.max(2, Math.floor(width / (MIN_COLUMN_WIDTH * Math.max(1, fontScale))));
+}
+
+/** Renders one row of `buildMonthGridRows`, with a `Tile` component for each month. */
+export const MonthGridRow = memo(function MonthGridRow({ row, Tile }) {
+  const columnCount = useMonthColumnCount();
   if (row.kind === 'year') {
     return (
       <SectionHeader
         title={row.year === null ? 'Undated' : String(row.year)}
-        detail={row.unreviewedCount === 0 ? 'Done' : `${formatInteger(row.unreviewedCount)} left`}
+        detail={formatUnreviewedCount(row.unreviewedCount)}
         style={styles.header}
       />
     );
@@ -20,12 +28,12 @@ export function MonthGridRow({ row, library, columnCount }) {
     <View style={styles.row}>
       {range(columnCount).map(column => (
         <View key={column} style={styles.cell}>
-          {row.entries[column] && <MonthTile library={library} {...row.entries[column]} />}
+          {row.months[column] && <Tile month={row.months[column]} />}
         </View>
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.screen, paddingTop: spacing.lg, paddingBottom: 10 },

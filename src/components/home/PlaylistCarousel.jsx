@@ -1,7 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCount, formatInteger } from '../../domain/formatting/formatNumbers';
+import {
+  formatCount,
+  formatInteger,
+  formatUnreviewedCount,
+} from '../../domain/formatting/formatNumbers';
 import { getPlaylistTitle } from '../../domain/formatting/getSourceTitle';
 import { listCoverSongs } from '../../domain/library/libraryOverview';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
@@ -14,8 +18,7 @@ import { useSourcePressHandlers } from './useSourcePressHandlers';
 const COVER_SIZE = 46;
 
 function getStatusLabel({ songIndexes, missingSongCount }, unreviewedCount) {
-  const emptyLabel = songIndexes.length === 0 ? 'No songs' : 'Done';
-  const countLabel = unreviewedCount > 0 ? `${formatInteger(unreviewedCount)} left` : emptyLabel;
+  const countLabel = songIndexes.length === 0 ? 'No songs' : formatUnreviewedCount(unreviewedCount);
   return missingSongCount > 0
     ? `${countLabel} · ${formatInteger(missingSongCount)} not in library`
     : countLabel;

@@ -21,6 +21,10 @@ export function formatCount(count, singular, plural = `${singular}s`) {
   return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }
 
+export function formatUnreviewedCount(count) {
+  return count === 0 ? 'Done' : `${formatInteger(count)} left`;
+}
+
 /** Returns the GB counter's number, without its unit. */
 export function formatGigabytes(byteCount) {
   return GIGABYTE_FORMAT.format(byteCount / BYTES_PER_GB);

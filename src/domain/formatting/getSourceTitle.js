@@ -1,5 +1,6 @@
-import { findSongGroup } from '../library/songSources';
-import { formatMonthAndYear } from './formatDates';
+import { countActiveValues } from '../filters/songFilter';
+import { ALL_SONGS_SOURCE, findSongGroup, isSameSource } from '../library/songSources';
+import { formatMonth, formatMonthAndYear } from './formatDates';
 
 const TITLES_BY_KEY = {
   all: 'All songs',
@@ -9,8 +10,14 @@ const TITLES_BY_KEY = {
   random: 'Random',
 };
 
-export function getMonthTitle(month) {
-  return month.startTime === null ? 'Unknown date' : formatMonthAndYear(month.startTime);
+const UNKNOWN_MONTH_TITLE = 'Unknown date';
+
+export function getMonthTitle({ startTime }) {
+  return startTime === null ? UNKNOWN_MONTH_TITLE : formatMonthAndYear(startTime);
+}
+
+export function getShortMonthTitle({ startTime }) {
+  return startTime === null ? UNKNOWN_MONTH_TITLE : formatMonth(startTime);
 }
 
 export function getPlaylistTitle(playlist) {
@@ -26,4 +33,15 @@ export function getSourceTitle(library, source) {
     return 'Songs';
   }
   return source.type === 'month' ? getMonthTitle(group) : getPlaylistTitle(group);
+}
+
+/** A session that holds only part of its source says so, because its count differs from Home's. */
+export function getSessionTitle(library, { source, filterJson }) {
+  const filter = JSON.parse(filterJson);
+  if (!filter || countActiveValues(filter) === 0) {
+    return getSourceTitle(library, source);
+  }
+  return isSameSource(source, ALL_SONGS_SOURCE)
+    ? 'Filtered songs'
+    : `${getSourceTitle(library, source)}, filtered`;
 }

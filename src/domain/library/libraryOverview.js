@@ -10,35 +10,43 @@ export function listCoverSongs(library, group, count) {
   return uniqBy(songs, song => song.album || song.id).slice(0, count);
 }
 
-function listMonthEntries(library, reviewIndex) {
-  return library.months.map((month, monthIndex) => ({
-    month,
+/** Returns `{ key, year, startTime, songCount, unreviewedCount }` for each month, newest first. */
+export function summarizeMonths(library, reviewIndex) {
+  return library.months.map(({ songIndexes, ...month }, monthIndex) => ({
+    ...month,
+    songCount: songIndexes.length,
     unreviewedCount: reviewIndex.unreviewedCountByMonth[monthIndex],
   }));
 }
 
-/** Returns the month grid as list rows: a `year` row, then its `months` rows, newest first. */
-export function buildMonthGridRows(library, reviewIndex, columnCount) {
+/** Returns the result of `summarizeMonths` as list rows: a `year` row, then its `months` rows. */
+export function buildMonthGridRows(monthSummaries, columnCount) {
   // The prefix keeps insertion order; integer keys would be reordered.
-  const years = groupBy(listMonthEntries(library, reviewIndex), ({ month }) => `year${month.year}`);
-  return Object.entries(years).flatMap(([key, entries]) => [
+  const years = groupBy(monthSummaries, month => `year${month.year}`);
+  return Object.entries(years).flatMap(([key, yearMonths]) => [
     {
       kind: 'year',
       key,
-      year: entries[0].month.year,
-      unreviewedCount: sumBy(entries, 'unreviewedCount'),
+      year: yearMonths[0].year,
+      unreviewedCount: sumBy(yearMonths, 'unreviewedCount'),
     },
-    ...chunk(entries, columnCount).map(part => ({
+    ...chunk(yearMonths, columnCount).map(months => ({
       kind: 'months',
-      key: part[0].month.key,
-      entries: part,
+      key: months[0].key,
+      months,
     })),
   ]);
 }
 
-/** Returns the first unfinished month older than `afterKey`, else the newest one, else null. */
+/**
+ * Returns `{ month, unreviewedCount }` of the first unfinished month older than `afterKey`, else of
+ * the newest one, else null.
+ */
 export function findNextMonth(library, reviewIndex, afterKey = null) {
-  const entries = listMonthEntries(library, reviewIndex);
+  const entries = library.months.map((month, monthIndex) => ({
+    month,
+    unreviewedCount: reviewIndex.unreviewedCountByMonth[monthIndex],
+  }));
   const startIndex = entries.findIndex(({ month }) => month.key === afterKey) + 1;
   const candidates = entries.slice(startIndex).concat(entries.slice(0, startIndex));
   return candidates.find(entry => entry.unreviewedCount > 0) ?? null;

@@ -1,6 +1,7 @@
 import { checkAuthorization } from '../access/accessThunks';
 import { startAchievementTracking } from '../achievements/startAchievementTracking';
 import { loadCachedEntitlement, refreshEntitlement } from '../entitlement/entitlementThunks';
+import { trackLaunchSummary } from '../library/launchSummary';
 import { selectHasLibrary } from '../library/librarySelectors';
 import { synchronizeLibrary } from '../library/synchronizeLibrary';
 import { compactJournal } from '../persistence/compactJournal';
@@ -29,6 +30,7 @@ function openApp() {
       dispatch(startSubscriptions());
       dispatch(setStartupStatus('ready'));
       dispatch(startAchievementTracking());
+      dispatch(trackLaunchSummary());
       dispatch(startReminders());
       dispatch(startRemoteCommands());
     } catch (error) {

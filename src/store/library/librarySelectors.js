@@ -3,6 +3,7 @@ import { REVIEW_STATUS } from '../../domain/library/reviewIndex';
 
 export const selectLibrary = state => state.library.content;
 export const selectReviewIndex = state => state.library.reviewIndex;
+export const selectLaunchSummary = state => state.library.launchSummary;
 export const selectRefreshState = state => state.library.refresh;
 
 /** False until a cached or fresh listing has loaded; true for a library without songs. */

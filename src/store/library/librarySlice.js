@@ -12,11 +12,19 @@ const IDLE_REFRESH = { isRunning: false, loadedCount: 0, totalCount: null, error
 
 export const librarySlice = createSlice({
   name: 'library',
-  initialState: { content: EMPTY_LIBRARY, reviewIndex: EMPTY_REVIEW_INDEX, refresh: IDLE_REFRESH },
+  initialState: {
+    content: EMPTY_LIBRARY,
+    reviewIndex: EMPTY_REVIEW_INDEX,
+    refresh: IDLE_REFRESH,
+    launchSummary: null,
+  },
   reducers: {
     setLibrary(state, action) {
       state.content = action.payload.library;
       state.reviewIndex = action.payload.reviewIndex;
+    },
+    setLaunchSummary(state, action) {
+      state.launchSummary = action.payload;
     },
     beginRefresh(state) {
       state.refresh = { ...IDLE_REFRESH, isRunning: true };
@@ -43,4 +51,5 @@ export const librarySlice = createSlice({
       }),
 });
 
-export const { beginRefresh, endRefresh, setLibrary, setRefreshProgress } = librarySlice.actions;
+export const { beginRefresh, endRefresh, setLaunchSummary, setLibrary, setRefreshProgress } =
+  librarySlice.actions;

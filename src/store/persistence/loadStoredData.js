@@ -8,6 +8,7 @@ import { ensureSchemaVersion } from '../../storage/schemaVersion';
 import { loadAchievementsRecord } from '../achievements/loadAchievementsRecord';
 import { selectLedger } from '../decisions/decisionSelectors';
 import { loadDuplicatesRecord } from '../duplicates/loadDuplicatesRecord';
+import { loadLaunchSummary } from '../library/launchSummary';
 import { publishLibrary } from '../library/publishLibrary';
 import { loadRemoteRecord } from '../remote/loadRemoteRecord';
 import { isSettingsRecord, setSettings, SETTINGS_RECORD } from '../settings/settingsSlice';
@@ -36,6 +37,7 @@ export function loadStoredData() {
     const { journal, libraryCache, recordStorage } = storage;
     ensureSchemaVersion(keyValueStorage);
     dispatch(setSettings(recordStorage.readRecord(SETTINGS_RECORD, isSettingsRecord)));
+    await dispatch(loadLaunchSummary());
     dispatch(loadAchievementsRecord());
     dispatch(loadDuplicatesRecord());
     dispatch(loadRemoteRecord());
