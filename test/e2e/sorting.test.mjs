@@ -90,3 +90,15 @@ test('returns to the same card after buying Pro at the daily limit', async () =>
   await getVisibleByTestId(page, 'swipe-card').hover();
   assert.equal(await readCardTitle(page), title);
 });
+
+test('counts each of ten quick taps on Keep', async () => {
+  const page = await openPreview({ scenario: 'swipe-first-card' });
+  await getVisibleByTestId(page, 'keep-button').hover();
+
+  for (let tapCount = 0; tapCount < 10; tapCount += 1) {
+    await page.mouse.down();
+    await page.mouse.up();
+  }
+
+  assert.equal(await readText(page, 'review-button'), 'Review 10 decisions');
+});

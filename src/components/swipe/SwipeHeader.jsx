@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { formatInteger } from '../../domain/formatting/formatNumbers';
-import { getSourceTitle } from '../../domain/formatting/getSourceTitle';
+import { getSessionTitle } from '../../domain/formatting/getSourceTitle';
 import { joinLabels } from '../../domain/formatting/songLabels';
 import { BOOKMARKS_SOURCE, isSameSource } from '../../domain/library/songSources';
 import { selectLibrary } from '../../store/library/librarySelectors';
@@ -24,7 +24,7 @@ function getPositionLabel({ card, songCount, swipeableCount, isCompact }) {
 export function SwipeHeader({ session, cards: [card, nextCard], onShuffle }) {
   const navigation = useNavigation();
   const { source, order, filterJson } = session;
-  const title = useSelector(state => getSourceTitle(selectLibrary(state), source));
+  const title = useSelector(state => getSessionTitle(selectLibrary(state), session));
   const swipeableCount = useSelector(selectSwipeableCount);
   const remainingActionCount = useSelector(selectRemainingActionCount);
   const isCompact = useIsCompactHeight();

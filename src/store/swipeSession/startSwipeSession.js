@@ -4,17 +4,16 @@ import {
   isSameSource,
   listSourceSongIndexes,
   RANDOM_SOURCE,
-  requiresPro,
 } from '../../domain/library/songSources';
 import { createShuffledOrder } from '../../domain/shuffle';
 import { forEachInSlices, yieldBeforeLongStep } from '../../domain/timeSlicing';
-import { selectIsPro } from '../entitlement/entitlementSlice';
 import {
   selectLibrary,
   selectReviewIndex,
   selectSourceUnreviewedCount,
 } from '../library/librarySelectors';
 import { saveRecord } from '../persistence/persistenceThunks';
+import { selectIsSourceLocked } from '../songList/songListSelectors';
 import {
   selectCurrentSong,
   selectSwipeableCount,
@@ -22,15 +21,27 @@ import {
 } from './swipeSessionSelectors';
 import { openSwipeSession, SWIPE_SESSION_RECORD } from './swipeSessionSlice';
 
-/** True when the stored session is for `source` and still covers all of its unreviewed songs. */
-function selectCanResume(state, source) {
+/** True when the stored session is for `source` and has `songCount` songs left to decide. */
+function selectCanResume(state, source, songCount) {
   const session = selectSwipeSession(state);
   return (
     session !== null &&
     isSameSource(session.source, source) &&
     selectCurrentSong(state) !== null &&
-    selectSwipeableCount(state) === selectSourceUnreviewedCount(state, source)
+    selectSwipeableCount(state) === songCount
   );
+}
+
+/** Resolves to whether `order` is what remains of the stored session, whose Undo steps then stay. */
+async function isRemainingOrder(state, source, order) {
+  if (!selectCanResume(state, source, order.length)) {
+    return false;
+  }
+  let matchCount = 0;
+  await forEachInSlices(selectSwipeSession(state).order, songId => {
+    matchCount += songId === order[matchCount] ? 1 : 0;
+  });
+  return matchCount === order.length;
 }
 
 /** Resolves to the swipeable songs of `source` as `{ songIndexes, order, shuffleSeed }`. */
@@ -62,10 +73,11 @@ async function listSessionSongs({ library, reviewIndex, source, listedSongs }) {
  */
 export function startSwipeSession({ source, songs: listedSongs, filter = null }) {
   return async (dispatch, getState, { clock }) => {
-    if (requiresPro(source) && !selectIsPro(getState())) {
+    if (selectIsSourceLocked(getState(), source)) {
       return { status: 'proRequired' };
     }
-    if (!listedSongs && selectCanResume(getState(), source)) {
+    const unreviewedCount = selectSourceUnreviewedCount(getState(), source);
+    if (!listedSongs && selectCanResume(getState(), source, unreviewedCount)) {
       return { status: 'started' };
     }
     const library = selectLibrary(getState());
@@ -78,6 +90,9 @@ export function startSwipeSession({ source, songs: listedSongs, filter = null })
     });
     if (order.length === 0) {
       return { status: 'empty' };
+    }
+    if (await isRemainingOrder(getState(), source, order)) {
+      return { status: 'started' };
     }
     await yieldBeforeLongStep(order.length);
     // A refresh that lands while the songs are listed invalidates their indexes.

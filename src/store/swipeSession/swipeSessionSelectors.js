@@ -3,6 +3,7 @@ import { getSongById } from '../../domain/library/buildLibrary';
 import { findCardPositions, findUndoableStep } from '../../domain/swipeProgress';
 import { selectLedger } from '../decisions/decisionSelectors';
 import { selectLibrary, selectReviewIndex } from '../library/librarySelectors';
+import { selectIsSourceLocked } from '../songList/songListSelectors';
 
 // The current card, the one behind it, and one more whose artwork and preview load ahead.
 const CARD_COUNT = 3;
@@ -17,16 +18,22 @@ export const selectSwipeSession = state => state.swipeSession.session;
 /** Counts the session's songs that still need a decision, skipped ones included. */
 export const selectSwipeableCount = state => selectReviewIndex(state).swipeableCount;
 
+/** A smart filter's session has no cards while Pro has lapsed, and gets them back with it. */
+function selectSessionOrder(state) {
+  const session = selectSwipeSession(state);
+  return session && !selectIsSourceLocked(state, session.source) ? session.order : NO_SONG_IDS;
+}
+
 export const selectSwipeContext = createSelector(
   [
-    selectSwipeSession,
+    selectSessionOrder,
     state => state.swipeSession.progress,
     selectLibrary,
     selectReviewIndex,
     selectLedger,
   ],
-  (session, progress, library, reviewIndex, ledger) => ({
-    order: session?.order ?? NO_SONG_IDS,
+  (order, progress, library, reviewIndex, ledger) => ({
+    order,
     progress,
     library,
     reviewIndex,

@@ -1,6 +1,7 @@
 import { BOOKMARKS_SOURCE, RANDOM_SOURCE } from '../../../src/domain/library/songSources';
 import { shuffleWithSeed } from '../../../src/domain/shuffle';
 import { commitDecisions } from '../../../src/store/commit/commitDecisions';
+import { selectLibrary } from '../../../src/store/library/librarySelectors';
 import { refreshLibrary } from '../../../src/store/library/refreshLibrary';
 import { startSwipeSession } from '../../../src/store/swipeSession/startSwipeSession';
 import {
@@ -17,6 +18,7 @@ import {
 } from '../../../src/store/swipeSession/swipeThunks';
 import { createTestApp, MARCH_SOURCE } from '../../support/createTestApp';
 
+const listSongs = app => app.select(selectLibrary).songs;
 const getCardId = app => app.select(selectCurrentSong)?.id;
 
 function playSteps(app, steps) {
@@ -62,6 +64,33 @@ describe('starting', () => {
     await app.dispatch(startSwipeSession({ source: BOOKMARKS_SOURCE }));
 
     expect(app.select(selectSwipeSession).order).toEqual(['b', 'e']);
+  });
+
+  test('keeps the Undo steps when a list holds the remaining songs in the same order', async () => {
+    const app = await createSwipingApp(['keep']);
+
+    await app.dispatch(startSwipeSession({ source: MARCH_SOURCE, songs: listSongs(app) }));
+
+    expect(app.dispatch(undoLastStep())).toEqual({ songId: 'a', type: 'keep' });
+  });
+
+  test('follows a list that holds the remaining songs in another order', async () => {
+    const app = await createSwipingApp(['keep']);
+    const songs = listSongs(app).slice().reverse();
+
+    await app.dispatch(startSwipeSession({ source: MARCH_SOURCE, songs }));
+
+    expect(getCardId(app)).toBe('e');
+  });
+
+  test('offers no card of a smart filter after Pro has lapsed', async () => {
+    const app = await createTestApp({ isPro: true });
+    await app.dispatch(startSwipeSession({ source: RANDOM_SOURCE }));
+
+    app.billing.setEntitlement({ isPro: false });
+    await app.waitUntilIdle();
+
+    expect(getCardId(app)).toBeUndefined();
   });
 
   test('refuses a smart filter when isPro is false', async () => {
