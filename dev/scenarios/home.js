@@ -1,8 +1,12 @@
+import { startApp } from '../../src/store/app/appThunks';
 import { commitDecisions } from '../../src/store/commit/commitDecisions';
+import { createAppStore } from '../../src/store/createAppStore';
 import { recordDecisions } from '../../src/store/decisions/recordDecisions';
+import { saveLaunchSummary } from '../../src/store/library/launchSummary';
 import { selectLibrary } from '../../src/store/library/librarySelectors';
 import { refreshLibrary } from '../../src/store/library/refreshLibrary';
 import { updateSettings } from '../../src/store/settings/settingsThunks';
+import { dropSubscriptions } from '../fakes/createFakeServices';
 import { queueOfflineCommit, sortOnPastDays, swipeLatestMonth } from './sortingSetUp';
 
 export const removeArtwork = ({ songs, playlists }) => ({
@@ -53,6 +57,33 @@ export const homeScenarios = [
     name: 'home-launching',
     waitsForStart: false,
     beforeStart: ({ musicLibrary }) => musicLibrary.suspendCalls('getCapabilities'),
+  },
+  {
+    name: 'home-launching-with-counts',
+    waitsForStart: false,
+    async beforeStart(services) {
+      const store = createAppStore(services);
+      await store.dispatch(startApp());
+      await sortOnPastDays({ store, services }, 2);
+      store.dispatch(saveLaunchSummary());
+      dropSubscriptions(services);
+      services.musicLibrary.suspendCalls('getCapabilities');
+    },
+  },
+  {
+    name: 'home-only-bookmarks-left',
+    afterStart({ store }) {
+      const { songs } = selectLibrary(store.getState());
+      store.dispatch(recordDecisions({ songs, type: 'bookmark', source: 'batch' }));
+    },
+  },
+  {
+    name: 'home-commit-failed',
+    async afterStart(context) {
+      await swipeLatestMonth(context);
+      context.services.musicLibrary.failNextCall('addToPlaylist', 'unknown');
+      await context.store.dispatch(commitDecisions());
+    },
   },
   {
     name: 'home-save-failed',

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
+import { formatCount } from '../../domain/formatting/formatNumbers';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { selectIsLibraryOffline } from '../../store/app/appSelectors';
-import { selectQueuedCount } from '../../store/decisions/decisionSelectors';
+import { selectFailedCount, selectQueuedCount } from '../../store/decisions/decisionSelectors';
 import { selectRefreshState } from '../../store/library/librarySelectors';
 import { synchronizeLibrary } from '../../store/library/synchronizeLibrary';
 import { CommitQueueBanner } from '../review/CommitQueueBanner';
@@ -13,16 +14,28 @@ const REFRESH_ERROR_MESSAGES = {
   storage_full: 'Your phone may be out of space.',
 };
 
-/** Shows the most pressing of: a queued commit, being offline, a failed refresh. */
+/** Shows the most pressing of: a queued commit, failed songs, being offline, a failed refresh. */
 export function HomeBanner() {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const hasQueue = useFocusedSelector(state => selectQueuedCount(state) > 0);
+  const failedCount = useFocusedSelector(selectFailedCount);
   const isOffline = useSelector(selectIsLibraryOffline);
   const refreshError = useSelector(state => selectRefreshState(state).error);
 
   if (hasQueue) {
     return <CommitQueueBanner actionLabel="View" onAction={() => navigation.navigate('Review')} />;
+  }
+  if (failedCount > 0) {
+    return (
+      <Banner
+        tone="warning"
+        title={`${formatCount(failedCount, 'song')} couldn’t be moved`}
+        actionLabel="View"
+        onAction={() => navigation.navigate('Review')}
+        testID="failed-banner"
+      />
+    );
   }
   if (isOffline) {
     return (

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { getMonthTitle, getSourceTitle } from '../../domain/formatting/getSourceTitle';
+import { getMonthTitle, getSessionTitle } from '../../domain/formatting/getSourceTitle';
 import { findNextMonth, listCoverSongs } from '../../domain/library/libraryOverview';
+import { REVIEW_STATUS } from '../../domain/library/reviewIndex';
+import { BOOKMARKS_SOURCE } from '../../domain/library/songSources';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { selectLibrary, selectReviewIndex } from '../../store/library/librarySelectors';
 import {
@@ -11,7 +13,7 @@ import {
 import { Card, EmptyState } from '../ui';
 import { SourceHeroCard } from './SourceHeroCard';
 
-/** Offers the unfinished session, else the next month, else says that everything is sorted. */
+/** Offers the unfinished session, else the next month, else the bookmarks. */
 export function ResumeSessionCard() {
   const navigation = useNavigation();
   const library = useFocusedSelector(selectLibrary);
@@ -24,7 +26,7 @@ export function ResumeSessionCard() {
     return (
       <SourceHeroCard
         heading="Continue sorting"
-        title={getSourceTitle(library, session.source)}
+        title={getSessionTitle(library, session)}
         song={currentSong}
         songCount={swipeableCount}
         actionLabel="Resume"
@@ -45,6 +47,20 @@ export function ResumeSessionCard() {
         onPress={() =>
           navigation.navigate('Swipe', { source: { type: 'month', key: next.month.key } })
         }
+      />
+    );
+  }
+
+  const bookmarkedSong = library.songs[reviewIndex.statuses.indexOf(REVIEW_STATUS.bookmark)];
+  if (bookmarkedSong) {
+    return (
+      <SourceHeroCard
+        heading="Up next"
+        title="Bookmarks"
+        song={bookmarkedSong}
+        songCount={reviewIndex.songCountByStatus[REVIEW_STATUS.bookmark]}
+        actionLabel="Start"
+        onPress={() => navigation.navigate('Swipe', { source: BOOKMARKS_SOURCE })}
       />
     );
   }

@@ -40,18 +40,18 @@ const TILES = [
     needsPlayData: true,
   },
   {
-    feature: 'random',
-    label: 'Random',
-    icon: 'shuffle',
-    route: getSwipeRoute(RANDOM_SOURCE),
-    selectCount: selectUnreviewedCount,
-  },
-  {
     feature: 'duplicates',
     label: 'Duplicates',
     icon: 'copy',
     route: { name: 'Duplicates' },
     selectCount: selectDuplicateGroupCount,
+  },
+  {
+    feature: 'random',
+    label: 'Random',
+    icon: 'shuffle',
+    route: getSwipeRoute(RANDOM_SOURCE),
+    selectCount: selectUnreviewedCount,
   },
 ];
 
