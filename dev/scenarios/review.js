@@ -62,6 +62,14 @@ export const reviewScenarios = [
       store.dispatch(recordDecisions({ songs, type: 'sortOut', source: 'batch' }));
     },
   },
+  {
+    name: 'review-only-warnings',
+    async afterStart(context) {
+      await swipeLatestMonth(context);
+      await sortOutFavourites(context);
+    },
+    steps: [{ press: 'warning-filter' }],
+  },
   { name: 'review-queued', afterStart: queueOfflineCommit },
   {
     name: 'review-failed',

@@ -1,8 +1,8 @@
+import { countBy } from 'lodash-es';
 import { useSelector } from 'react-redux';
 import { Banner } from '../components/ui';
-import { formatCount } from '../domain/formatting/formatNumbers';
+import { formatCount, formatInteger } from '../domain/formatting/formatNumbers';
 import { selectIsLibraryOffline } from '../store/app/appSelectors';
-import { FREQUENT_PLAY_COUNT } from '../store/commit/findSortOutWarnings';
 import { selectSettings } from '../store/settings/settingsSlice';
 import { Dialog } from './Dialog';
 
@@ -22,14 +22,28 @@ function describeCommit({ sortOutCount, playlistName, isOffline }) {
   };
 }
 
-function WarningBanners({ warnings: { warningsBySongId, isLovedChecked } }) {
+const WARNING_LABELS = {
+  loved: 'loved',
+  frequentlyPlayed: 'played often',
+  lastCopy: 'with no copy kept',
+};
+
+function describeWarnings(warningsBySongId) {
+  return Object.entries(countBy(Array.from(warningsBySongId.values())))
+    .map(([warning, count]) => `${formatInteger(count)} ${WARNING_LABELS[warning]}`)
+    .join(', ');
+}
+
+function WarningBanners({ warnings: { warningsBySongId, isLovedChecked }, onShowWarnings }) {
   return (
     <>
       {warningsBySongId.size > 0 && (
         <Banner
           icon="heart"
           title={`${formatCount(warningsBySongId.size, 'song')} you may miss`}
-          message={`Loved, played ${FREQUENT_PLAY_COUNT} times or more, or a last copy. See the notes in the list.`}
+          message={describeWarnings(warningsBySongId)}
+          actionLabel="Check"
+          onAction={onShowWarnings}
           testID="commit-warning"
         />
       )}
@@ -50,6 +64,7 @@ export function CommitDialog({
   sortOutCount,
   warnings,
   isChecking,
+  onShowWarnings,
   onConfirm,
   onClose,
 }) {
@@ -73,7 +88,9 @@ export function CommitDialog({
       ]}
       testID="commit-dialog"
     >
-      {!isChecking && warnings && <WarningBanners warnings={warnings} />}
+      {!isChecking && warnings && (
+        <WarningBanners warnings={warnings} onShowWarnings={onShowWarnings} />
+      )}
     </Dialog>
   );
 }

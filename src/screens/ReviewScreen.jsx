@@ -3,11 +3,12 @@ import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { CommitBar } from '../components/review/CommitBar';
 import { DecisionListItem } from '../components/review/DecisionListItem';
+import { NothingToReview } from '../components/review/NothingToReview';
 import { ReviewSectionHeader } from '../components/review/ReviewSectionHeader';
 import { ReviewSummary } from '../components/review/ReviewSummary';
 import { useReviewActions } from '../components/review/useReviewActions';
 import { useReviewSections } from '../components/review/useReviewSections';
-import { EmptyState, Screen, ScreenHeader, Spinner } from '../components/ui';
+import { Screen, ScreenHeader, Spinner } from '../components/ui';
 import { useStopPreviewOnBlur } from '../hooks/useStopPreviewOnBlur';
 import { ChangeDecisionSheet } from '../overlays/ChangeDecisionSheet';
 import { CommitDialog } from '../overlays/CommitDialog';
@@ -15,21 +16,8 @@ import { spacing } from '../theme';
 
 const isSection = row => 'decisions' in row;
 
-function NothingToReview({ onDone }) {
-  return (
-    <EmptyState
-      illustration="review"
-      title="Nothing to review"
-      message="Songs you sort out, keep or bookmark wait here until you commit."
-      actionLabel="Back to Home"
-      onAction={onDone}
-      testID="nothing-to-review"
-    />
-  );
-}
-
 export function ReviewScreen({ navigation, route }) {
-  const { sections, rows, warnings, isChecking } = useReviewSections();
+  const { sections, rows, warnings, warningFilter, isChecking } = useReviewSections();
   const actions = useReviewActions();
   const [isConfirming, setIsConfirming] = useState(false);
   const [sheet, setSheet] = useState({ isVisible: false, decision: null });
@@ -40,7 +28,11 @@ export function ReviewScreen({ navigation, route }) {
 
   function renderRow({ item }) {
     return isSection(item) ? (
-      <ReviewSectionHeader section={item} onRetry={actions.retryFailed} />
+      <ReviewSectionHeader
+        section={item}
+        warningFilter={warningFilter}
+        onRetry={actions.retryFailed}
+      />
     ) : (
       <DecisionListItem
         decision={item}
@@ -64,7 +56,7 @@ export function ReviewScreen({ navigation, route }) {
         }
         ListEmptyComponent={
           rows ? (
-            <NothingToReview onDone={() => navigation.popTo('Tabs', { screen: 'Home' })} />
+            <NothingToReview isAfterLastCard={Boolean(route.params?.finishedSource)} />
           ) : (
             <Spinner style={styles.spinner} />
           )
@@ -87,6 +79,12 @@ export function ReviewScreen({ navigation, route }) {
         warnings={warnings}
         isChecking={isChecking}
         onClose={() => setIsConfirming(false)}
+        onShowWarnings={() => {
+          setIsConfirming(false);
+          if (!warningFilter.isSelected) {
+            warningFilter.onPress();
+          }
+        }}
         onConfirm={() => {
           setIsConfirming(false);
           actions.commitAll();

@@ -29,7 +29,7 @@ function useStorageNote() {
       ? `All ${total}`
       : `${formatSize(remainingBytes)} of the ${total}`;
   const estimateNote = estimatedSizeCount > 0 ? ' Sizes are estimated from song length.' : '';
-  return `${share} you’ve sorted out is still in your library.${estimateNote}`;
+  return `${share} sorted out so far is still in your library.${estimateNote}`;
 }
 
 /** Explains that the playlist frees nothing by itself, and how to finish or go back. */
@@ -45,7 +45,7 @@ export function NextSteps({ playlistName }) {
       <ListItem
         icon="undo"
         title="Changed your mind?"
-        subtitle="Remove the song from that playlist, then put it back from History, in Stats."
+        subtitle="Remove the song from that playlist, then choose “Sort this song again” in History."
       />
     </ListGroup>
   );

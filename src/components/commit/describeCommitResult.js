@@ -13,7 +13,7 @@ export function describeCommitResult(result, playlistName) {
     return { illustration: 'error', title: 'Couldn’t commit', message };
   }
   if (queuedCount > 0) {
-    return { illustration: 'offline', title: 'Saved for later', message: localSummary };
+    return { illustration: 'offline', title: 'Ready to send', message: localSummary };
   }
   if (movedDecisions.length > 0) {
     return {

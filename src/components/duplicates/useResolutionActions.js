@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useStore } from 'react-redux';
-import { useServices } from '../../hooks/useServices';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { selectKeptGroups } from '../../store/duplicates/duplicateSelectors';
 import {
   addKeptGroup,
@@ -13,35 +13,16 @@ import {
   undoResolution,
 } from '../../store/duplicates/resolveDuplicates';
 import { stopPreview } from '../../store/preview/previewThunks';
+import { triggerHaptic } from '../../store/settings/settingsThunks';
 import { useSnackbar } from '../ui';
 import { formatCopyCount, formatLossWarning } from './copyLabels';
 
-// The next group moves to where the resolved one was, so a double tap would resolve it unseen.
-const DOUBLE_TAP_INTERVAL_MS = 400;
-
 const listSongIds = copies => copies.map(copy => copy.song.id);
 
-function createDoubleTapGuard() {
-  let isBlocked = false;
-  return async action => {
-    if (isBlocked) {
-      return;
-    }
-    isBlocked = true;
-    try {
-      await action();
-    } finally {
-      setTimeout(() => (isBlocked = false), DOUBLE_TAP_INTERVAL_MS);
-    }
-  };
-}
-
-function createActions({ store: { dispatch, getState }, haptics, showSnackbar }) {
-  const runSingleTap = createDoubleTapGuard();
-
+function createActions({ store: { dispatch, getState }, runSingleTap, showSnackbar }) {
   function offerUndo(message, undoAction) {
     dispatch(stopPreview());
-    haptics.triggerFeedback('success');
+    dispatch(triggerHaptic('success'));
     showSnackbar({ message, actionLabel: 'Undo', onAction: () => dispatch(undoAction) });
   }
 
@@ -90,10 +71,10 @@ function createActions({ store: { dispatch, getState }, haptics, showSnackbar })
 /** The screen's actions, each with its feedback and Undo. Their identities are stable. */
 export function useResolutionActions() {
   const store = useStore();
-  const { haptics } = useServices();
+  const runSingleTap = useDoubleTapGuard();
   const { showSnackbar } = useSnackbar();
   return useMemo(
-    () => createActions({ store, haptics, showSnackbar }),
-    [store, haptics, showSnackbar],
+    () => createActions({ store, runSingleTap, showSnackbar }),
+    [store, runSingleTap, showSnackbar],
   );
 }

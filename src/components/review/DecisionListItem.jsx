@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { canUndo } from '../../domain/decisions/decision';
+import { canUndo, NOT_IN_LIBRARY } from '../../domain/decisions/decision';
 import { formatPlayCount } from '../../domain/formatting/formatSongFacts';
 import { getArtistLabel, getTitleLabel, joinLabels } from '../../domain/formatting/songLabels';
 import { selectSongById } from '../../store/library/librarySelectors';
@@ -20,16 +20,16 @@ const WARNING_NOTES = {
 };
 
 const FAILURE_REASONS = {
-  not_in_library: 'No longer in your library',
+  [NOT_IN_LIBRARY]: 'No longer in your library',
   refused: 'Your library refused this song',
 };
 
-function getNote(decision, warning) {
-  if (decision.state === 'failed') {
-    const text = FAILURE_REASONS[decision.error] ?? 'Couldn’t be added';
-    return { icon: 'alert', text, color: 'error' };
+function getNote({ decision, song, warning }) {
+  if (song && decision.state !== 'failed') {
+    return WARNING_NOTES[warning];
   }
-  return WARNING_NOTES[warning];
+  const text = FAILURE_REASONS[song ? decision.error : NOT_IN_LIBRARY] ?? 'Couldn’t be added';
+  return { icon: 'alert', text, color: 'error' };
 }
 
 function ChangeButton({ title, onPress }) {
@@ -57,7 +57,7 @@ export const DecisionListItem = memo(function DecisionListItem({
       song={song}
       snapshot={decision.songSnapshot}
       subtitle={joinLabels(getArtistLabel(decision.songSnapshot), song && formatPlayCount(song))}
-      note={getNote(decision, warning)}
+      note={getNote({ decision, song, warning })}
       onPress={song && (() => dispatch(togglePreview(song)))}
       accessibilityHint="Plays a preview"
       style={styles.row}

@@ -1,12 +1,13 @@
 import { StyleSheet } from 'react-native';
 import { formatSize } from '../../domain/formatting/formatNumbers';
 import { DECISION_LABELS } from '../../domain/formatting/songLabels';
-import { spacing } from '../../theme';
-import { Button, SectionHeader } from '../ui';
+import { layout, spacing } from '../../theme';
+import { Button, Chip, SectionHeader } from '../ui';
 
 const TITLES = { ...DECISION_LABELS, failed: 'Couldn’t be moved', queued: 'Queued' };
 
-export function ReviewSectionHeader({ section, onRetry }) {
+/** `warningFilter` is `{ count, isSelected, onPress }`, for the sort-outs that carry a warning. */
+export function ReviewSectionHeader({ section, warningFilter, onRetry }) {
   const { name, sizeBytes, isSizeEstimated } = section;
   const showsSize = (name === 'sortOut' || name === 'queued') && sizeBytes > 0;
   return (
@@ -16,6 +17,9 @@ export function ReviewSectionHeader({ section, onRetry }) {
       detail={showsSize && `${isSizeEstimated ? 'About ' : ''}${formatSize(sizeBytes)}`}
       style={styles.header}
     >
+      {name === 'sortOut' && warningFilter.count > 0 && (
+        <Chip {...warningFilter} icon="heart" label="Check" testID="warning-filter" />
+      )}
       {name === 'failed' && (
         <Button size="small" icon="refresh" label="Retry" onPress={onRetry} testID="retry-button" />
       )}
@@ -24,5 +28,10 @@ export function ReviewSectionHeader({ section, onRetry }) {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.screen, paddingTop: spacing.xl, paddingBottom: spacing.xs },
+  // The height leaves room for the chip, so the rows do not move when the warnings arrive.
+  header: {
+    minHeight: layout.minTouchTarget,
+    marginTop: spacing.sm,
+    paddingHorizontal: spacing.screen,
+  },
 });

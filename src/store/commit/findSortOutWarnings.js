@@ -7,7 +7,7 @@ import { selectLibrary, selectSongById } from '../library/librarySelectors';
 import { selectIsLoved, selectSongDetails } from '../songDetails/songDetailsSlice';
 import { loadSongDetails } from '../songDetails/songDetailsThunks';
 
-export const FREQUENT_PLAY_COUNT = 25;
+const FREQUENT_PLAY_COUNT = 25;
 
 // The confirmation waits for the check, so a slow service must not hold it for long.
 export const LOVED_CHECK_TIMEOUT_MS = 8000;

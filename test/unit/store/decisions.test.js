@@ -5,6 +5,7 @@ import {
   removeBookmarks,
   undoDecisions,
 } from '../../../src/store/decisions/editDecisions';
+import { restoreDecision } from '../../../src/store/decisions/restoreDecision';
 import { selectUnreviewedCount } from '../../../src/store/library/librarySelectors';
 import { selectActionsUsedToday } from '../../../src/store/usage/usageSelectors';
 import { createTestApp } from '../../support/createTestApp';
@@ -100,6 +101,32 @@ describe('undoDecisions', () => {
     await app.dispatch(undoDecisions({ songIds: ['a'] }));
 
     expect(app.getDecision('a').state).toBe('committed');
+  });
+});
+
+describe('restoreDecision', () => {
+  async function createUndoneSortOut() {
+    const app = await createTestApp({ sortOutSongIds: ['a'] });
+    const decision = app.getDecision('a');
+    await app.dispatch(undoDecisions({ songIds: ['a'] }));
+    return { app, decision };
+  }
+
+  test('restores an undone decision without a second charge', async () => {
+    const { app, decision } = await createUndoneSortOut();
+
+    app.dispatch(restoreDecision(decision));
+
+    expect([app.getDecision('a'), app.select(selectActionsUsedToday)]).toEqual([decision, 1]);
+  });
+
+  test('leaves a decision that was made after the Undo', async () => {
+    const { app, decision } = await createUndoneSortOut();
+    app.decideSongs(['a'], 'keep');
+
+    app.dispatch(restoreDecision(decision));
+
+    expect(app.getDecision('a').type).toBe('keep');
   });
 });
 
