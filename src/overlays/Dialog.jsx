@@ -1,9 +1,27 @@
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Button, IconBadge } from '../components/ui';
+import { useHasElapsed } from '../hooks/useHasElapsed';
 import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
 import { radii, spacing, useTheme } from '../theme';
 import { useIsFirstInDialogQueue } from './DialogQueue';
+
+const SCRIM_DELAY_MS = 400;
+
+/** Disabled during the fade-in, because a double tap on the opening button ends on the scrim. */
+function Scrim({ onPress }) {
+  const isEnabled = useHasElapsed(SCRIM_DELAY_MS);
+  return (
+    <Pressable
+      aria-hidden
+      tabIndex={-1}
+      disabled={!isEnabled}
+      onPress={onPress}
+      style={StyleSheet.absoluteFill}
+      testID="dialog-scrim"
+    />
+  );
+}
 
 /** `actions` are Button props, top to bottom. The first defaults to `primary`, the rest to `text`. */
 export function Dialog({
@@ -39,7 +57,7 @@ export function Dialog({
         behavior="padding"
         style={[styles.container, { backgroundColor: colors.scrim }]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Scrim onPress={onClose} />
         <View onAccessibilityEscape={onClose} style={[styles.card, cardStyle]} testID={testID}>
           <ScrollView
             alwaysBounceVertical={false}

@@ -70,10 +70,24 @@ describe('offers', () => {
 });
 
 describe('purchase', () => {
+  afterEach(() => jest.useRealTimers());
+
+  test('ignores a press that arrives as the Paywall appears', async () => {
+    const { services } = await renderApp({ scenario: 'swipe-limit-reached' });
+    const purchase = jest.spyOn(services.billing, 'purchase');
+    jest.useFakeTimers();
+    await swipeCard('left');
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Subscribe' }));
+
+    expect(purchase).not.toHaveBeenCalled();
+  });
+
   test('buys the selected offer once on a double tap', async () => {
     const { services } = await renderApp({ scenario: 'paywall' });
     const purchase = jest.spyOn(services.billing, 'purchase');
     await pressElement('offer-month');
+    await waitFor(() => expect(screen.getByTestId('purchase-button')).toBeEnabled());
 
     await act(async () => {
       fireEvent.press(screen.getByTestId('purchase-button'));

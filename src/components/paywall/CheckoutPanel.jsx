@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { getProviderNames } from '../../domain/providers';
+import { useHasElapsed } from '../../hooks/useHasElapsed';
 import { selectCapabilities } from '../../store/app/appSelectors';
+import { DISABLED_OPACITY } from '../../theme';
 import { AppText, Banner, Button } from '../ui';
 import { OfferPicker, OfferPickerPlaceholder } from './OfferPicker';
 import { describeOutcome } from './paywallContent';
@@ -10,7 +12,11 @@ import { useOffers } from './useOffers';
 // Offering the plans again in these states would invite a second payment.
 const WAITING_OUTCOMES = ['pending', 'unconfirmed'];
 
+// The purchase button appears at the position of Keep and Sort out, which may still be being tapped.
+const PURCHASE_DELAY_MS = 1000;
+
 function PlanForm({ offers, checkout }) {
+  const canPurchase = useHasElapsed(PURCHASE_DELAY_MS);
   const [selectedOfferId, setSelectedOfferId] = useState(null);
   const offer = offers?.find(({ id }) => id === selectedOfferId) ?? offers?.[0];
 
@@ -27,9 +33,10 @@ function PlanForm({ offers, checkout }) {
         <OfferPickerPlaceholder />
       )}
       <Button
-        label={offers ? 'Continue' : 'Loading prices'}
+        label={offers ? 'Subscribe' : 'Loading prices'}
         isLoading={!offers || checkout.isPurchasing}
-        disabled={checkout.isRestoring}
+        disabled={!canPurchase || checkout.isRestoring}
+        disabledOpacity={checkout.isRestoring ? DISABLED_OPACITY : 1}
         onPress={() => checkout.startPurchase(offer.id)}
         testID="purchase-button"
       />

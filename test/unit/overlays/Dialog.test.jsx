@@ -30,6 +30,20 @@ test('calls onClose for the Android back button', () => {
   expect(onClose).toHaveBeenCalledTimes(1);
 });
 
+test.each([
+  [90, 0],
+  [1000, 1],
+])('after %i ms, a press on the scrim calls onClose %i times', (elapsedMs, expectedCallCount) => {
+  jest.useFakeTimers();
+  const onClose = jest.fn();
+  render(<Dialog isVisible title="Commit?" onClose={onClose} />, RENDER_OPTIONS);
+  act(() => jest.advanceTimersByTime(elapsedMs));
+
+  fireEvent.press(screen.getByTestId('dialog-scrim', { includeHiddenElements: true }));
+
+  expect(onClose).toHaveBeenCalledTimes(expectedCallCount);
+});
+
 describe('with two dialogs', () => {
   function Dialogs({ isFirstVisible }) {
     return (
