@@ -1,25 +1,35 @@
 import { differenceInCalendarDays, differenceInMonths, parseISO } from 'date-fns';
+import { createUtcFormatter } from './createUtcFormatter';
 import { formatCount } from './formatNumbers';
 
-const MONTH_FORMAT = new Intl.DateTimeFormat(undefined, { month: 'short' });
-const MONTH_AND_YEAR_FORMAT = new Intl.DateTimeFormat(undefined, {
-  month: 'long',
-  year: 'numeric',
-});
-const SHORT_MONTH_AND_YEAR_FORMAT = new Intl.DateTimeFormat(undefined, {
+function createLocalDateFormatter(options) {
+  const formatUtcTime = createUtcFormatter(options);
+  return time => {
+    const date = new Date(time);
+    return formatUtcTime(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()));
+  };
+}
+
+/** The returned function takes a month key, YYYY-MM, which no time zone affects. */
+function createMonthFormatter(options) {
+  const formatUtcTime = createUtcFormatter(options);
+  return monthKey => {
+    const [year, month] = monthKey.split('-').map(Number);
+    return formatUtcTime(Date.UTC(year, month - 1));
+  };
+}
+
+export const formatMonth = createMonthFormatter({ month: 'short' });
+export const formatMonthAndYear = createMonthFormatter({ month: 'long', year: 'numeric' });
+export const formatShortMonthAndYear = createLocalDateFormatter({
   month: 'short',
   year: 'numeric',
 });
-const DATE_FORMAT = new Intl.DateTimeFormat(undefined, {
+export const formatDate = createLocalDateFormatter({
   day: 'numeric',
   month: 'short',
   year: 'numeric',
 });
-
-export const formatMonth = time => MONTH_FORMAT.format(time);
-export const formatMonthAndYear = time => MONTH_AND_YEAR_FORMAT.format(time);
-export const formatShortMonthAndYear = time => SHORT_MONTH_AND_YEAR_FORMAT.format(time);
-export const formatDate = time => DATE_FORMAT.format(time);
 
 /** Returns "Today", "3 days ago", "5 mo ago" or "2 yrs ago". `today` is YYYY-MM-DD. */
 export function formatTimeAgo(time, today) {

@@ -1,9 +1,10 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { getUtcDate } from '../stats/dayNumbers';
+import { createUtcFormatter } from './createUtcFormatter';
 
 function createDayFormatter(options) {
-  const format = new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
-  return dayNumber => format.format(getUtcDate(dayNumber));
+  const formatUtcTime = createUtcFormatter(options);
+  return dayNumber => formatUtcTime(getUtcDate(dayNumber));
 }
 
 export const formatWeekdayInitial = createDayFormatter({ weekday: 'narrow' });
@@ -41,12 +42,8 @@ export function formatDayRange({ firstDay, lastDay }, todayNumber) {
   return `${formatDayAndMonth(firstDay)} – ${formatLastDay(lastDay)}`;
 }
 
-const TIME_FORMAT = new Intl.DateTimeFormat(undefined, {
-  hour: 'numeric',
-  minute: '2-digit',
-  timeZone: 'UTC',
-});
+const formatUtcClockTime = createUtcFormatter({ hour: 'numeric', minute: '2-digit' });
 
 export function formatMinuteOfDay(minuteOfDay) {
-  return TIME_FORMAT.format(minuteOfDay * millisecondsInMinute);
+  return formatUtcClockTime(minuteOfDay * millisecondsInMinute);
 }

@@ -1,4 +1,5 @@
 import { countActiveValues } from '../filters/songFilter';
+import { UNKNOWN_MONTH_KEY } from '../library/months';
 import { ALL_SONGS_SOURCE, findSongGroup, isSameSource } from '../library/songSources';
 import { formatMonth, formatMonthAndYear } from './formatDates';
 
@@ -12,12 +13,12 @@ const TITLES_BY_KEY = {
 
 const UNKNOWN_MONTH_TITLE = 'Unknown date';
 
-export function getMonthTitle({ startTime }) {
-  return startTime === null ? UNKNOWN_MONTH_TITLE : formatMonthAndYear(startTime);
+export function getMonthTitle({ key }) {
+  return key === UNKNOWN_MONTH_KEY ? UNKNOWN_MONTH_TITLE : formatMonthAndYear(key);
 }
 
-export function getShortMonthTitle({ startTime }) {
-  return startTime === null ? UNKNOWN_MONTH_TITLE : formatMonth(startTime);
+export function getShortMonthTitle({ key }) {
+  return key === UNKNOWN_MONTH_KEY ? UNKNOWN_MONTH_TITLE : formatMonth(key);
 }
 
 export function getPlaylistTitle(playlist) {
