@@ -59,7 +59,7 @@ function useAnnouncedAchievements() {
 
 export function AchievementNotice() {
   const { colors } = useTheme();
-  const { headerTop } = useFloatingBarOffsets();
+  const { headerBottom } = useFloatingBarOffsets();
   const achievements = useAnnouncedAchievements();
   if (achievements.length === 0) {
     return null;
@@ -67,7 +67,10 @@ export function AchievementNotice() {
   const { heading, titles } = describeUnlocks(achievements);
 
   return (
-    <FadeInView style={[styles.container, { top: headerTop }]} testID="achievement-notice">
+    <FadeInView
+      style={[styles.container, { top: headerBottom + spacing.sm }]}
+      testID="achievement-notice"
+    >
       <View style={[styles.capsule, { backgroundColor: colors.inverseSurface }]}>
         <View style={styles.badges}>
           {achievements.slice(-MAX_BADGE_COUNT).map(achievement => (

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import { CountdownNotice } from '../components/companions/CountdownNotice';
+import { useFloatingBarOffsets } from '../components/navigation';
 import { undoPendingRemote } from '../store/remote/decisionCommands';
 import { selectPendingRemotes } from '../store/remote/remoteSlice';
 import { layout, spacing } from '../theme';
@@ -9,10 +9,9 @@ import { PairingDialog } from './PairingDialog';
 
 export function RemoteOverlays() {
   const dispatch = useDispatch();
-  const insets = useSafeAreaInsets();
   const pendingRemote = useSelector(state => selectPendingRemotes(state).at(-1));
-  // Below the header, so that Back stays reachable and the snackbar keeps the foot of the screen.
-  const top = Math.max(insets.top, spacing.sm) + layout.headerHeight + spacing.md;
+  // Below the header, so that it covers neither Back nor the snackbar.
+  const top = useFloatingBarOffsets().headerBottom + spacing.sm;
 
   return (
     <>

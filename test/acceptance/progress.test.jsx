@@ -66,7 +66,7 @@ describe('Stats', () => {
     });
 
     expect(screen.getByLabelText('Sorted out: 0')).toBeOnTheScreen();
-    expect(screen.getByTestId('stats-pending')).toHaveTextContent(/4 pending/);
+    expect(screen.getByTestId('stats-pending')).toHaveTextContent(/4 pending4 to sort out/);
   });
 
   test('says how much of the GB is still in the library', async () => {

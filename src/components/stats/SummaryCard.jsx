@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { clamp } from 'lodash-es';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { formatDecisionCounts } from '../../domain/formatting/formatDecisionCounts';
+import { formatPendingCounts } from '../../domain/formatting/formatDecisionCounts';
 import { formatGigabytes, formatInteger } from '../../domain/formatting/formatNumbers';
 import { DECIDED_LABELS } from '../../domain/formatting/songLabels';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
@@ -87,7 +87,7 @@ export function SummaryCard() {
           <ListItem
             icon="clock"
             title={`${formatInteger(openCount)} pending`}
-            subtitle={formatDecisionCounts(totals.openCounts)}
+            subtitle={formatPendingCounts(totals.openCounts)}
             onPress={() => navigation.navigate('Review')}
             testID="stats-pending"
           />
