@@ -12,27 +12,36 @@ import {
   restoreBookmarks,
 } from '../store/songList/songListThunks';
 import { startSwipeSession } from '../store/swipeSession/startSwipeSession';
+import { useUndo } from './useUndo';
 
 /**
- * The actions of a list of `songSource`. `onSongsHandled(songIds)` reports the songs that need no
- * further action, and `dialogProps` go to `BatchDialog`.
+ * The actions of a list of `songSource`. Songs that need no further action leave `selection`, the
+ * result of `useSongSelection`. `dialogProps` go to `BatchDialog`.
  */
-export function useListActions(songSource, onSongsHandled) {
+export function useListActions(songSource, selection) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { showSnackbar } = useSnackbar();
+  const runUndo = useUndo();
   // A closed prompt keeps its content, which is still visible while the dialog fades out.
   const [prompt, setPrompt] = useState(null);
 
   const closePrompt = () => setPrompt(current => ({ ...current, isVisible: false }));
   const openPaywall = feature => navigation.navigate('Paywall', { feature });
 
+  function undoBatch({ batchId, songIds, requestedCount }) {
+    // The rest of a partial batch is still selected, so its undone songs are selected again.
+    if (songIds.length < requestedCount) {
+      selection.selectSongs(songIds);
+    }
+    runUndo(undoDecisions({ songIds, batchId }));
+  }
+
   function showBatchSnackbar({ songs, type, result }) {
-    const { batchId, songIds } = result;
     const message = describeBatch({ songs, type, result });
-    const undoAction = songIds.length > 0 && {
+    const undoAction = result.songIds.length > 0 && {
       actionLabel: 'Undo',
-      onAction: () => dispatch(undoDecisions({ songIds, batchId })),
+      onAction: () => undoBatch(result),
     };
     if (message) {
       showSnackbar({ message, ...undoAction });
@@ -42,7 +51,9 @@ export function useListActions(songSource, onSongsHandled) {
   function reportBatch(batch) {
     const { songIds, requestedCount, lockedCount } = batch.result;
     dispatch(triggerHaptic(lockedCount > 0 ? 'warning' : 'success'));
-    onSongsHandled(songIds.length < requestedCount ? songIds : batch.songs.map(song => song.id));
+    selection.deselectSongs(
+      songIds.length < requestedCount ? songIds : batch.songs.map(song => song.id),
+    );
     if (lockedCount > 0) {
       setPrompt({ kind: 'lockedSongs', isVisible: true, ...batch });
     } else {
@@ -66,7 +77,7 @@ export function useListActions(songSource, onSongsHandled) {
   async function removeBookmarks(songs) {
     const bookmarks = await dispatch(removeListedBookmarks(songs));
     if (bookmarks.length > 0) {
-      onSongsHandled(bookmarks.map(bookmark => bookmark.songId));
+      selection.deselectSongs(bookmarks.map(bookmark => bookmark.songId));
       showSnackbar({
         message: `Removed ${formatCount(bookmarks.length, 'bookmark')}`,
         actionLabel: 'Undo',

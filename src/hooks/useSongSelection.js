@@ -41,6 +41,8 @@ export function useSongSelection(loadedList) {
     [dispatch, setSelected],
   );
 
+  const listSongIndexes = songIds => songIds.map(songId => songList.songIndexById.get(songId));
+
   return {
     ...summary,
     isSongSelected: songIndex => selection.mask[songIndex] === 1,
@@ -48,10 +50,7 @@ export function useSongSelection(loadedList) {
     toggleAll: () => changeSelection(songList.songIndexes, !summary.isAllSelected),
     listSongs: () => listSelectedSongs(selection, songList),
     clearSelection: useCallback(() => setStoredSelection(EMPTY_SELECTION), []),
-    deselectSongs: songIds =>
-      setSelected(
-        songIds.map(songId => songList.songIndexById.get(songId)),
-        false,
-      ),
+    selectSongs: songIds => setSelected(listSongIndexes(songIds), true),
+    deselectSongs: songIds => setSelected(listSongIndexes(songIds), false),
   };
 }

@@ -4,11 +4,17 @@ import { formatCount, formatSize } from '../domain/formatting/formatNumbers';
 import { Dialog } from './Dialog';
 
 function PlanNotes({ plan }) {
-  const lossWarning = formatLossWarning(plan);
+  const copyCount = plan.pairs.length;
+  const lossWarning = formatLossWarning({ ...plan, copyCount });
   const skippedGroups = formatCount(plan.skippedGroupCount, 'group stays', 'groups stay');
   return (
     <>
-      {Boolean(lossWarning) && <Banner tone="warning" message={`Of these, ${lossWarning}`} />}
+      {Boolean(lossWarning) && (
+        <Banner
+          tone="warning"
+          message={copyCount === 1 ? lossWarning : `Of these, ${lossWarning}`}
+        />
+      )}
       {plan.uncheckedCount > 0 && (
         <Banner message="We haven’t been able to check every copy’s quality, or whether you love it." />
       )}

@@ -26,8 +26,8 @@ export function useSongListSheets({ songList, criteria, updateCriteria }, openFa
 
   function cancelFilter() {
     setVisibleSheet(null);
-    // The user asked for a filter and not for this list, so cancelling returns them to where they were.
-    if (isEntrySheet) {
+    // The route was opened for `openFacet`, so cancelling pops it, unless Back already has.
+    if (isEntrySheet && navigation.isFocused()) {
       navigation.goBack();
     }
   }

@@ -10,6 +10,7 @@ import { AppText, EmptyState, Screen } from '../components/ui';
 import { formatCount } from '../domain/formatting/formatNumbers';
 import { BOOKMARKS_SOURCE } from '../domain/library/songSources';
 import { useBookmarkList } from '../hooks/useBookmarkList';
+import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
 import { useListActions } from '../hooks/useListActions';
 import { useSongSelection } from '../hooks/useSongSelection';
 import { useStopPreviewOnBlur } from '../hooks/useStopPreviewOnBlur';
@@ -21,7 +22,8 @@ export function BookmarksScreen({ navigation }) {
   const { tabBarTop } = useFloatingBarOffsets();
   const songList = useBookmarkList();
   const selection = useSongSelection(songList);
-  const actions = useListActions(BOOKMARKS_SOURCE, selection.deselectSongs);
+  const actions = useListActions(BOOKMARKS_SOURCE, selection);
+  const runSingleTap = useDoubleTapGuard();
   const songCount = songList?.songIndexes.length ?? 0;
   useStopPreviewOnBlur();
 
@@ -61,7 +63,12 @@ export function BookmarksScreen({ navigation }) {
         songList={songList}
         selection={selection}
         renderRow={rowProps => (
-          <BookmarkRow actions={actions} isSelecting={selection.selectedCount > 0} {...rowProps} />
+          <BookmarkRow
+            isSelecting={selection.selectedCount > 0}
+            onDecide={(song, type) => runSingleTap(() => actions.decideSongs([song], type))}
+            onRemove={song => actions.removeBookmarks([song])}
+            {...rowProps}
+          />
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={songList ? emptyState : <SongListSkeleton />}

@@ -31,7 +31,7 @@ function SongListContent({ source, filter, focusesSearch, openFacet, onBack }) {
   const list = useSongList(source, filter);
   const { songList, criteria } = list;
   const selection = useSongSelection(songList);
-  const actions = useListActions(source, selection.deselectSongs);
+  const actions = useListActions(source, selection);
   const { sheets, openFilterSheet, openSortSheet } = useSongListSheets(list, openFacet);
   const [isTitleHidden, setIsTitleHidden] = useState(false);
   useStopPreviewOnBlur();

@@ -54,6 +54,15 @@ test('says that an extra copy is loved and in a playlist', async () => {
   expect(extraCopy.getByText('In 1 playlist')).toBeOnTheScreen();
 });
 
+test('refers to the only sorted-out copy as "It"', async () => {
+  const playlists = [{ id: 'p1', name: 'Morning', songIds: ['b'] }];
+  await renderDuplicates({ playlists });
+
+  await pressElement('keep-best-copy-button');
+
+  expect(await screen.findByText('1 copy sorted out. It is in a playlist.')).toBeOnTheScreen();
+});
+
 test('labels missing values as unknown', async () => {
   const missingFields = {
     releaseYear: null,

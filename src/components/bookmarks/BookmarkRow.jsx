@@ -15,8 +15,8 @@ import { Button, IconButton } from '../ui';
 
 const DECISION_TYPES = ['sortOut', 'keep'];
 
-/** Its own decision buttons give way to the batch actions while `isSelecting`. */
-export function BookmarkRow({ actions, isSelecting, ...rowProps }) {
+/** The decision buttons are hidden while `isSelecting`. */
+export function BookmarkRow({ isSelecting, onDecide, onRemove, ...rowProps }) {
   const { song } = rowProps;
   const footer = useIsPreviewed(song) && (
     <View style={styles.footer}>
@@ -25,7 +25,7 @@ export function BookmarkRow({ actions, isSelecting, ...rowProps }) {
         size="small"
         icon="minus"
         label="Remove bookmark"
-        onPress={() => actions.removeBookmarks([song])}
+        onPress={() => onRemove(song)}
         style={styles.removeButton}
         testID="remove-bookmark-button"
       />
@@ -46,7 +46,7 @@ export function BookmarkRow({ actions, isSelecting, ...rowProps }) {
             {...DECISION_STYLES[type]}
             iconSize={19}
             label={`${DECISION_LABELS[type]} ${getTitleLabel(song)}`}
-            onPress={() => actions.decideSongs([song], type)}
+            onPress={() => onDecide(song, type)}
             testID={`${type}-bookmark-button`}
           />
         ))}

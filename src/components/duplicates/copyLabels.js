@@ -58,11 +58,21 @@ export function formatCopyUsage({ playlistCount, isKept, copyCount }) {
   );
 }
 
-/** Returns "1 is loved and 2 are in playlists.", or '' when both counts are 0. */
-export function formatLossWarning({ lovedCount, inPlaylistCount }) {
+/**
+ * Returns "1 is loved and 2 are in playlists." or, when `copyCount` is 1, "It is loved.". Returns ''
+ * when `lovedCount` and `inPlaylistCount` are 0.
+ */
+export function formatLossWarning({ copyCount, lovedCount, inPlaylistCount }) {
+  if (lovedCount === 0 && inPlaylistCount === 0) {
+    return '';
+  }
+  if (copyCount === 1) {
+    const states = [lovedCount > 0 && 'loved', inPlaylistCount > 0 && 'in a playlist'];
+    return `It is ${states.filter(Boolean).join(' and ')}.`;
+  }
   const clauses = [
     lovedCount > 0 && formatCount(lovedCount, 'is loved', 'are loved'),
     inPlaylistCount > 0 && formatCount(inPlaylistCount, 'is in a playlist', 'are in playlists'),
-  ].filter(Boolean);
-  return clauses.length > 0 ? `${clauses.join(' and ')}.` : '';
+  ];
+  return `${clauses.filter(Boolean).join(' and ')}.`;
 }

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'react-redux';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
+import { useUndo } from '../../hooks/useUndo';
 import { selectKeptGroups } from '../../store/duplicates/duplicateSelectors';
 import {
   addKeptGroup,
@@ -19,18 +20,18 @@ import { formatCopyCount, formatLossWarning } from './copyLabels';
 
 const listSongIds = copies => copies.map(copy => copy.song.id);
 
-function createActions({ store: { dispatch, getState }, runSingleTap, showSnackbar }) {
-  function offerUndo(message, undoAction) {
+function createActions({ store: { dispatch, getState }, runSingleTap, runUndo, showSnackbar }) {
+  function offerUndo(message, onUndo) {
     dispatch(stopPreview());
     dispatch(triggerHaptic('success'));
-    showSnackbar({ message, actionLabel: 'Undo', onAction: () => dispatch(undoAction) });
+    showSnackbar({ message, actionLabel: 'Undo', onAction: onUndo });
   }
 
   function reportResolution(resolution, warning = '') {
     const sortedOutCount = resolution.sortedOutSongIds.length;
     if (sortedOutCount > 0) {
       const message = `${formatCopyCount(sortedOutCount)} sorted out. ${warning}`.trim();
-      offerUndo(message, undoResolution(resolution));
+      offerUndo(message, () => runUndo(undoResolution(resolution)));
     } else if (resolution.status === 'outdated') {
       showSnackbar({ message: 'These copies have changed, so nothing was sorted out.' });
     }
@@ -39,6 +40,7 @@ function createActions({ store: { dispatch, getState }, runSingleTap, showSnackb
   async function keepOne(copies, keepSongId) {
     const otherCopies = copies.filter(copy => copy.song.id !== keepSongId);
     const warning = formatLossWarning({
+      copyCount: otherCopies.length,
       lovedCount: otherCopies.filter(copy => copy.song.loved).length,
       inPlaylistCount: otherCopies.filter(copy => copy.playlistCount > 0).length,
     });
@@ -49,14 +51,14 @@ function createActions({ store: { dispatch, getState }, runSingleTap, showSnackb
   function keepAll(copies) {
     const songIds = listSongIds(copies);
     if (dispatch(addKeptGroup(songIds))) {
-      offerUndo('Kept. We won’t ask about these again.', removeKeptGroup(songIds));
+      offerUndo('Kept. We won’t ask about these again.', () => dispatch(removeKeptGroup(songIds)));
     }
   }
 
   function showKeptGroups() {
     const keptGroups = selectKeptGroups(getState());
     if (dispatch(saveKeptGroups([]))) {
-      offerUndo('They’re back in the list.', saveKeptGroups(keptGroups));
+      offerUndo('They’re back in the list.', () => dispatch(saveKeptGroups(keptGroups)));
     }
   }
 
@@ -72,9 +74,10 @@ function createActions({ store: { dispatch, getState }, runSingleTap, showSnackb
 export function useResolutionActions() {
   const store = useStore();
   const runSingleTap = useDoubleTapGuard();
+  const runUndo = useUndo();
   const { showSnackbar } = useSnackbar();
   return useMemo(
-    () => createActions({ store, runSingleTap, showSnackbar }),
-    [store, runSingleTap, showSnackbar],
+    () => createActions({ store, runSingleTap, runUndo, showSnackbar }),
+    [store, runSingleTap, runUndo, showSnackbar],
   );
 }

@@ -50,7 +50,7 @@ export function SongListEmptyState({ list, hasReviewedToggle }) {
       {hasHiddenReviewedSongs && (
         <Button
           variant="text"
-          label="Include reviewed songs"
+          label="Show reviewed"
           onPress={() => updateCriteria({ showsReviewed: true })}
         />
       )}

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { decideLibrarySongs } from '../../../dev/scenarios/decideLibrarySongs';
 import { commitDecisions } from '../../../src/store/commit/commitDecisions';
 import { selectDecision } from '../../../src/store/decisions/decisionSelectors';
@@ -32,6 +32,18 @@ test('charges one action for deciding a bookmark', async () => {
   await pressElement('keep-bookmark-button');
 
   expect(selectDecision(store.getState(), 's2').type).toBe('keep');
+  expect(selectActionsUsedToday(store.getState())).toBe(1);
+});
+
+test('decides one bookmark on a double tap', async () => {
+  const { store } = await renderBookmarks();
+  const [firstButton, secondButton] = await screen.findAllByTestId('sortOut-bookmark-button');
+
+  await act(async () => {
+    fireEvent.press(firstButton);
+    fireEvent.press(secondButton);
+  });
+
   expect(selectActionsUsedToday(store.getState())).toBe(1);
 });
 

@@ -83,6 +83,17 @@ describe('batch actions', () => {
     await expectListedSongIds(['s0', 's1', 's2']);
   });
 
+  test('says so when Undo finds the batch committed', async () => {
+    const { store } = await renderSongList();
+    await selectSongs(['s0']);
+    await pressElement('batch-sortOut-button');
+    await act(() => store.dispatch(commitDecisions()));
+
+    await pressElement('snackbar-action');
+
+    expect(await screen.findByText(/^Nothing to undo/)).toBeOnTheScreen();
+  });
+
   test('says when the search hides selected songs', async () => {
     await renderSongList();
     await selectSongs(['s0', 's1']);
@@ -157,6 +168,16 @@ describe('batch actions', () => {
       await pressElement('batch-bookmark-button');
 
       expect(await screen.findByText('Bookmarked 5 songs')).toBeOnTheScreen();
+    });
+
+    test('selects the songs of a partial batch again on Undo', async () => {
+      await selectAllAfterActions(20);
+      await pressElement('batch-sortOut-button');
+      await pressElement('confirm-button');
+
+      await pressElement('snackbar-action');
+
+      await waitFor(() => expect(screen.getByTestId('selected-count')).toHaveTextContent(/^10/));
     });
 
     test('keeps the selection through a purchase of Pro', async () => {
