@@ -1,3 +1,5 @@
+import { sortedUniq } from 'lodash-es';
+
 export const DURATION_TOLERANCE_MS = 2000;
 
 /**
@@ -6,9 +8,12 @@ export const DURATION_TOLERANCE_MS = 2000;
  * of 198.0 s, 200.0 s and 200.1 s, the last two are the cluster.
  */
 export function clusterDurations(durationsMs) {
-  const sortedMs = [...new Set(durationsMs)].sort((left, right) => left - right);
+  const sortedMs = sortedUniq(durationsMs.slice().sort((left, right) => left - right));
+  if (sortedMs[sortedMs.length - 1] - sortedMs[0] <= DURATION_TOLERANCE_MS) {
+    return () => 1;
+  }
   const firstIndexes = sortedMs.map((_durationMs, index) => index);
-  const lastIndexes = [...firstIndexes];
+  const lastIndexes = firstIndexes.slice();
   const gaps = firstIndexes
     .slice(1)
     .map(index => ({ index, gapMs: sortedMs[index] - sortedMs[index - 1] }))

@@ -19,9 +19,9 @@ export function createCopyLookup({
   return {
     getListedSong,
     getDetailedSong(songId) {
-      const song = { ...getListedSong(songId), ...detailsBySongId.get(songId) };
-      song.loved = Boolean(song.loved) || isLoved(song);
-      return song;
+      const details = detailsBySongId.get(songId);
+      const song = details ? { ...getListedSong(songId), ...details } : getListedSong(songId);
+      return !song.loved && isLoved(song) ? { ...song, loved: true } : song;
     },
     hasDetails: songId => !needsDetails || detailsBySongId.get(songId) !== undefined,
     getPlaylistCount: songId =>

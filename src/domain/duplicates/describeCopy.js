@@ -1,10 +1,10 @@
+import { sortedUniq } from 'lodash-es';
 import { foldText } from '../text/foldText';
 import { normalizeWords } from './normalizeWords';
-import { getVersionKey } from './versionTags';
 
 /** Returns a key that is equal for the same `names` in any order. */
 export function getNamesKey(names) {
-  return names.length === 1 ? names[0] : [...new Set(names)].sort().join(',');
+  return names.length === 1 ? names[0] : sortedUniq(names.slice().sort()).join(',');
 }
 
 function getAlbumKey(album) {
@@ -14,12 +14,15 @@ function getAlbumKey(album) {
 
 // Some services list guests and remixers as artists, and others only in the title.
 function getPerformerNames(mainNames, guestNames, tagWords) {
+  if (mainNames.length === 1 && guestNames.length === 0) {
+    return { leadNames: mainNames, creditsKey: mainNames[0] };
+  }
   const originalNames = mainNames.filter(name => !` ${tagWords} `.includes(` ${name} `));
   const creditedNames = originalNames.length > 0 ? originalNames : mainNames;
   const leadNames = creditedNames.filter(name => !guestNames.includes(name));
   return {
     leadNames: leadNames.length > 0 ? leadNames : creditedNames,
-    creditsKey: getNamesKey([...creditedNames, ...guestNames]),
+    creditsKey: getNamesKey(creditedNames.concat(guestNames)),
   };
 }
 
@@ -28,20 +31,24 @@ function getPerformerNames(mainNames, guestNames, tagWords) {
  * `recordingKey` are identical when their durations agree; it is `null` when none can be.
  */
 export function describeCopy({ song, songIndex, artist, title }, isGeneric) {
-  const tagWords = title.tags.map(tag => tag.words).join(' ');
-  const guestNames = [...artist.guestNames, ...title.guestNames];
-  const { leadNames, creditsKey } = getPerformerNames(artist.mainNames, guestNames, tagWords);
+  const { baseTitle, main, suffix } = title;
+  const guestNames = artist.guestNames.concat(main.guestNames, suffix.guestNames);
+  const { leadNames, creditsKey } = getPerformerNames(
+    artist.mainNames,
+    guestNames,
+    suffix.tagWords,
+  );
   const albumKey = isGeneric ? getAlbumKey(song.album) : '';
   const isComparable = !isGeneric || albumKey !== '';
-  const recordingKey = `${title.baseTitle}|${creditsKey}|${getVersionKey(tagWords)}|${albumKey}`;
+  const recordingKey = `${baseTitle}|${creditsKey}|${suffix.versionKey}|${albumKey}`;
   return {
     songIndex,
-    baseTitle: title.baseTitle,
+    baseTitle,
     isGeneric,
-    spelling: title.spelling,
+    spelling: main.spelling,
     album: song.album,
     durationMs: song.durationMs > 0 ? song.durationMs : null,
-    sourceName: title.sourceName,
+    sourceName: suffix.sourceName,
     leadNames,
     creditsKey,
     recordingKey: isComparable ? recordingKey : null,

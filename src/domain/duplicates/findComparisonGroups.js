@@ -14,7 +14,7 @@ function compareEntries(left, right) {
 
 function listIdsBestFirst(songIds, lookup) {
   const { songId: bestId } = findBestCopy(songIds.map(lookup.getDetailedSong), lookup);
-  return [bestId, ...songIds.filter(songId => songId !== bestId)];
+  return [bestId].concat(songIds.filter(songId => songId !== bestId));
 }
 
 /**

@@ -3,10 +3,9 @@ import { forEachInSlices } from '../timeSlicing';
 import { appendToMap } from './collections';
 import { createDisjointSets } from './disjointSets';
 import { findBestCopy } from './findBestCopy';
-import { findCandidates } from './findCandidates';
+import { findIsrcPairs } from './findIsrcPairs';
+import { findTitleCandidates } from './findTitleCandidates';
 import { matchTitles } from './matchTitles';
-
-const PROGRESS_INTERVAL = 2048;
 
 // The share of a typical scan's time that visiting every song takes.
 const CANDIDATE_PROGRESS_SHARE = 0.5;
@@ -68,11 +67,10 @@ async function createGroups(works, getPlaylistCount) {
  * recording, chosen with `getPlaylistCount(songId)`. `onProgress` receives a fraction from 0 to 1.
  */
 export async function findDuplicateGroups(songs, { onProgress, getPlaylistCount } = {}) {
-  const { titleCandidates, isrcPairs } = await findCandidates(songs, songIndex => {
-    if (songIndex % PROGRESS_INTERVAL === 0) {
-      onProgress?.((CANDIDATE_PROGRESS_SHARE * songIndex) / songs.length);
-    }
-  });
+  const titleCandidates = await findTitleCandidates(songs, fraction =>
+    onProgress?.(CANDIDATE_PROGRESS_SHARE * fraction),
+  );
+  const isrcPairs = await findIsrcPairs(songs);
   onProgress?.(CANDIDATE_PROGRESS_SHARE);
 
   const sets = {

@@ -2,8 +2,7 @@ import { forEachInSlices } from '../timeSlicing';
 import { clusterDurations } from './clusterDurations';
 import { appendToMap, memoizeByString } from './collections';
 import { describeCopy, getNamesKey } from './describeCopy';
-import { parseSegment } from './parseSegment';
-import { isGenericTitle, parseTitle } from './parseTitle';
+import { isGenericTitle, parseSuffix, parseTitle } from './parseTitle';
 import { createWorkTitleGetter } from './workTitles';
 
 // A title with several new tags can take 0.2 ms to parse on a phone.
@@ -25,10 +24,10 @@ async function findCollisions(items, getKey) {
 }
 
 async function describeCopies(songs, titleCandidates) {
-  const getSegment = memoizeByString(parseSegment);
+  const getSuffix = memoizeByString(parseSuffix);
   const parseCandidate = ({ songIndex, artist }) => {
     const song = songs[songIndex];
-    return { song, songIndex, artist, title: parseTitle(song.title, getSegment) };
+    return { song, songIndex, artist, title: parseTitle(song.title, getSuffix) };
   };
   const parsedSongs = [];
   await forEachInSlices(

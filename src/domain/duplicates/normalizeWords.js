@@ -1,7 +1,8 @@
 // Symbols that carry meaning are absent: "C#", "$5", "100%", "Love+" and emoji.
 const PUNCTUATION =
   '\\t\\n\\r!"(),\\-./:;<>?@[\\\\\\]^_{|}~*¡¿«»·\\u200b-\\u200f\\u2016-\\u205e\\ufeff、。〈-】〔-〟・।،؟';
-const SEPARATOR_PATTERN = new RegExp(`[ ${PUNCTUATION}]+`, 'g');
+const SEPARATOR_PATTERN = new RegExp(`[${PUNCTUATION}]`, 'g');
+const REPEATED_SPACE_PATTERN = / {2,}/g;
 const PUNCTUATION_PATTERN = new RegExp(`[${PUNCTUATION}&+'\`]`);
 const NON_ALPHANUMERIC_PATTERN = /[^a-z0-9 ]/;
 
@@ -19,7 +20,8 @@ function removePunctuation(foldedText) {
     .replace(INITIALISM_PATTERN, initialism => initialism.replaceAll('.', ''))
     .replace(CONJUNCTION_PATTERN, ' and ')
     .replace(APOSTROPHE_PATTERN, '')
-    .replace(SEPARATOR_PATTERN, ' ');
+    .replace(SEPARATOR_PATTERN, ' ')
+    .replace(REPEATED_SPACE_PATTERN, ' ');
 }
 
 /**

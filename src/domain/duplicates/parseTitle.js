@@ -1,7 +1,8 @@
 import { foldText } from '../text/foldText';
 import { parseMainSegment, parseSegment } from './parseSegment';
 import { containsYear, findPartNumber, normalizePartNumbers, NUMBER } from './partNumbers';
-import { splitTitle } from './splitTitle';
+import { splitFirstSegment, splitSegments } from './splitTitle';
+import { getVersionKey } from './versionTags';
 import { compileTerms, createPhraseMatcher } from './vocabulary/compileTerms';
 import { GENERIC_QUALIFIER_TERMS, GENERIC_TERMS, PART_TERMS } from './vocabulary/titleTerms';
 
@@ -29,39 +30,55 @@ function isTagDetail(segments, index) {
   return isDetail && findPartNumber(titleWords) === '' && !isGenericTitle(titleWords);
 }
 
-/**
- * Parses `title` into the normalized `baseTitle` that all versions of a song share, its `tags`
- * (`{ label, words }`), `spelling`, `guestNames` and the `sourceName` of a soundtrack song.
- * A scan passes a memoized `getSegment`, because the same tags recur across a library.
- */
-export function parseTitle(title, getSegment = parseSegment) {
-  const segmentTexts = splitTitle(title);
-  const mainText = segmentTexts.shift() ?? '';
-  const { spelling, titleWords, guestNames } = parseMainSegment(mainText);
-  const parsedTitle = { baseTitle: titleWords, spelling, tags: [], sourceName: '', guestNames };
+/** Parses the segments after a title's first. `titleWords` are those that belong to the title. */
+export function parseSuffix(suffix) {
+  const labels = splitSegments(suffix);
+  const segments = labels.map(parseSegment);
+  const tags = [];
+  let titleWords = '';
+  let sourceName = '';
+  let guestNames = [];
 
-  segmentTexts.map(getSegment).forEach((segment, index, segments) => {
-    const label = segmentTexts[index];
+  segments.forEach((segment, index) => {
+    const label = labels[index];
     if (hasTag(segment)) {
-      parsedTitle.tags.push({ label, words: segment.tagWords });
+      tags.push({ label, words: segment.tagWords });
     }
     if (!hasTag(segment) && isTagDetail(segments, index)) {
-      parsedTitle.tags.push({ label, words: segment.titleWords });
+      tags.push({ label, words: segment.titleWords });
     } else if (segment.titleWords !== '') {
-      parsedTitle.baseTitle += ` ${segment.titleWords}`;
+      titleWords += ` ${segment.titleWords}`;
     }
-    parsedTitle.sourceName ||= segment.sourceName;
-    parsedTitle.guestNames.push(...segment.guestNames);
+    sourceName ||= segment.sourceName;
+    guestNames = guestNames.concat(segment.guestNames);
   });
 
+  const tagWords = tags.map(tag => tag.words).join(' ');
+  return {
+    titleWords,
+    tags,
+    tagWords,
+    versionKey: getVersionKey(tagWords),
+    sourceName,
+    guestNames,
+  };
+}
+
+/**
+ * Parses `title` into the normalized `baseTitle` that all versions of a song share, and its `main`
+ * segment and `suffix`. `getSuffix` is a memoized `parseSuffix`: suffixes recur across a library.
+ */
+export function parseTitle(title, getSuffix) {
+  const { segment: mainText, suffix: suffixText } = splitFirstSegment(title);
+  const main = parseMainSegment(mainText);
+  const suffix = getSuffix(suffixText);
+  const words = normalizePartNumbers((main.titleWords + suffix.titleWords).trim());
   // A title of only punctuation, such as "?" or "...", stays as it is.
-  parsedTitle.baseTitle =
-    normalizePartNumbers(parsedTitle.baseTitle.trim()) || foldText(mainText || title.trim());
-  return parsedTitle;
+  return { baseTitle: words || foldText(mainText || title.trim()), main, suffix };
 }
 
 /** Returns the version tags of `title` as written ("Live · 2011 Remaster"), or `null`. */
 export function getVersionLabel(title) {
-  const labels = parseTitle(title ?? '').tags.map(tag => tag.label.replace(/-$/, ''));
-  return labels.join(' · ') || null;
+  const { tags } = parseSuffix(splitFirstSegment(title ?? '').suffix);
+  return tags.map(tag => tag.label.replace(/-$/, '')).join(' · ') || null;
 }

@@ -3,30 +3,44 @@ const CLOSING_BRACKETS = ')]}>）］】〉〕';
 
 // A bracket, a spaced dash or bar, a tilde, or the first hyphen of "Title-Live ver.-".
 const DELIMITER_PATTERN = /[()[\]{}<>（）［］【】〈〉〔〕~〜～－]|\s[-‐–—―|]+|-(?=\s|[^-]+-$)/g;
-const NON_WORD_PATTERN = /[^\w ]/;
+const DELIMITER_CHARACTER_PATTERN = /[()[\]{}<>（）［］【】〈〉〔〕~〜～－‐–—―|-]/;
 
-/** Splits `title` at top-level brackets and dashes: "A (B) - C" gives `['A', 'B', 'C']`. */
-export function splitTitle(title) {
-  if (!NON_WORD_PATTERN.test(title)) {
-    return [title.trim()];
+/** Splits `title` after its first segment: "A (B) - C" gives the segment "A" and "(B) - C". */
+export function splitFirstSegment(title) {
+  const characterIndex = title.search(DELIMITER_CHARACTER_PATTERN);
+  if (characterIndex === -1) {
+    return { segment: title.trim(), suffix: '' };
   }
-  const segments = [];
   let startIndex = 0;
   let depth = 0;
-  // On Hermes, `split` with a regular expression costs several times more than this loop.
+  // A delimiter may begin with the space before that character.
+  DELIMITER_PATTERN.lastIndex = Math.max(0, characterIndex - 1);
   for (let match = DELIMITER_PATTERN.exec(title); match; match = DELIMITER_PATTERN.exec(title)) {
     const delimiter = match[0];
     if (depth > 0 && CLOSING_BRACKETS.includes(delimiter)) {
       depth -= 1;
     }
     if (depth === 0) {
-      segments.push(title.slice(startIndex, match.index));
+      const segment = title.slice(startIndex, match.index).trim();
+      if (segment !== '') {
+        return { segment, suffix: title.slice(match.index) };
+      }
       startIndex = match.index + delimiter.length;
     }
     if (OPENING_BRACKETS.includes(delimiter)) {
       depth += 1;
     }
   }
-  segments.push(title.slice(startIndex));
-  return segments.map(segment => segment.trim()).filter(Boolean);
+  return { segment: title.slice(startIndex).trim(), suffix: '' };
+}
+
+/** Splits `text` at top-level brackets and dashes: "(B) - C" gives `['B', 'C']`. */
+export function splitSegments(text) {
+  const segments = [];
+  let { segment, suffix } = splitFirstSegment(text);
+  while (segment !== '') {
+    segments.push(segment);
+    ({ segment, suffix } = splitFirstSegment(suffix));
+  }
+  return segments;
 }
