@@ -7,7 +7,7 @@ import { findIsrcPairs } from './findIsrcPairs';
 import { findTitleCandidates } from './findTitleCandidates';
 import { matchTitles } from './matchTitles';
 
-// The share of a typical scan's time that visiting every song takes.
+// The share of a typical scan's time that finding the candidates takes.
 const CANDIDATE_PROGRESS_SHARE = 0.5;
 
 function createGroup(matchKind, songIds, identifyingSongIds) {

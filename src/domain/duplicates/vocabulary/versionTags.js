@@ -114,6 +114,8 @@ export const SUBTITLE_TERMS = {
   english: `live in the moment, live in the now, live in fear, live in me, live in you, live in my,
     live in your, live with me, live with you, live with it, live on forever, in the mix,
     continuous mix, continuous dj mix, version of`,
+  other: `versión de mí, versión de ti, versão de mim, versão de você, version de moi,
+    version de toi, versione di me, versione di te, version von mir, version von dir`,
 };
 
 /** Introduce the film, series or game that a song comes from: `From "Night Train"`. */

@@ -33,6 +33,7 @@ test.each([
   ['Night Road', 'Night Road (Demo) [Reel 2] - Remaster'],
   ['Corazón de Sal', 'Corazon de sal (En Vivo Desde Bogotá)'],
   ['Luna Rota', 'Luna Rota - Versión Salsa'],
+  ['Luna Rota', 'Luna Rota (Versión de Estudio)'],
   ['Luna Rota', 'Luna Rota - Remasterizado 2019'],
   ['Luna Rota', 'Luna Rota (Directo Acústico)'],
   ['Luna Rota', 'Luna Rota (Directo Las Ventas 2004)'],
@@ -218,6 +219,21 @@ test.each([
   ['Live', 'Remix'],
   ['Untitled #3', 'Untitled #3 (Live)'],
   ['Track01', 'Track 01'],
+  ['Chapitre 2', 'Chapitre 2'],
+  ['Глава 1', 'Глава 1'],
+  ['第1章', '第1章'],
+  ['Úvod', 'Úvod'],
+  ['Вступ', 'Вступ'],
+  ['مقدمة', 'مقدمة'],
+  ['Ella', 'Ella (La Otra Versión de Mí)'],
+  ['Elle', 'Elle (Une Autre Version de Moi)'],
 ])('classifies %j and %j as distinct', async (leftTitle, rightTitle) => {
   expect(await classifyTitles(leftTitle, rightTitle)).toBe('distinct');
 });
+
+test.each(['Невідомий виконавець', 'فنان غير معروف', 'Άγνωστος καλλιτέχνης'])(
+  'classifies one title by the placeholder artist %j as distinct',
+  async artist => {
+    expect(await classifyPair({ artist }, { artist })).toBe('distinct');
+  },
+);
