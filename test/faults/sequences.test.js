@@ -8,7 +8,14 @@ import {
 } from './support/runSequence';
 
 const COMMON_ACTIONS = [
-  ...['decideBatch', 'swipeCard', 'commitDecisions', 'undoInReview', 'changeInReview'],
+  ...[
+    'decideBatch',
+    'swipeCard',
+    'commitDecisions',
+    'undoInReview',
+    'restoreInReview',
+    'changeInReview',
+  ],
   ...['restartApp', 'scheduleKill', 'scheduleFailedWrite', 'advanceTime', 'setConnected'],
 ];
 

@@ -123,7 +123,13 @@ export function createSimulation({ platform = 'ios', songCount = 32, isPro = fal
       }
       return false;
     };
-    Object.assign(simulation, { appProcess, store, lastBatch: null, pendingClearCount: 0 });
+    Object.assign(simulation, {
+      appProcess,
+      store,
+      lastBatch: null,
+      lastUndo: null,
+      pendingClearCount: 0,
+    });
     simulation.reopenedDecisions.clear();
     store.dispatch(addListener({ predicate, effect: () => {} }));
     store.dispatch(startApp());

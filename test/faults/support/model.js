@@ -52,6 +52,14 @@ export function undoSongs(model, keys) {
   );
 }
 
+/** Reverses the Undo of `decision` at no cost. */
+export function restoreSong(model, key, decision) {
+  const stage = decision.stage === 'queued' ? 'unconfirmed' : decision.stage;
+  return updateDecisions(model, [key], current =>
+    isLocked(current) ? current : { ...decision, stage },
+  );
+}
+
 export function removeBookmarks(model, keys) {
   const bookmarkKeys = keys.filter(key => model.decisions[key]?.type === 'bookmark');
   return updateDecisions(model, bookmarkKeys, () => undefined);

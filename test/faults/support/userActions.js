@@ -2,26 +2,33 @@ import fc from 'fast-check';
 import { selectAppStage } from '../../../src/store/app/appSelectors';
 import { setHasSaveFailed } from '../../../src/store/app/appSlice';
 import { commitDecisions, retryFailedDecisions } from '../../../src/store/commit/commitDecisions';
+import { selectDecision } from '../../../src/store/decisions/decisionSelectors';
 import {
   changeDecisionType,
   removeBookmarks,
   reopenDecision,
   undoDecisions,
 } from '../../../src/store/decisions/editDecisions';
+import { restoreDecision } from '../../../src/store/decisions/restoreDecision';
 import { resolveGroup, undoResolution } from '../../../src/store/duplicates/resolveDuplicates';
-import { selectLibrary } from '../../../src/store/library/librarySelectors';
 import { synchronizeLibrary } from '../../../src/store/library/synchronizeLibrary';
 import { clearLocalData } from '../../../src/store/persistence/clearLocalData';
 import { renameSortOutPlaylist } from '../../../src/store/settings/settingsThunks';
 import { loveSong } from '../../../src/store/songDetails/songDetailsThunks';
 import { decideListedSongs } from '../../../src/store/songList/songListThunks';
 import { startSwipeSession } from '../../../src/store/swipeSession/startSwipeSession';
-import { selectCurrentSong } from '../../../src/store/swipeSession/swipeSessionSelectors';
 import * as swipeThunks from '../../../src/store/swipeSession/swipeThunks';
 import { COPY_KEY_PAIRS, getSongKey } from './createDevice';
 import * as rules from './model';
-import { observeState } from './observeState';
 import { anyDecisionType, decisionType, pickItem, playlistName, songIndex } from './parameters';
+import {
+  findCard,
+  getKey,
+  listDecidedSongs,
+  listSongs,
+  performAction,
+  withDecidedSong,
+} from './userActionHelpers';
 
 const ALL_SONGS = { type: 'filter', key: 'all' };
 const SOURCES = [
@@ -31,30 +38,6 @@ const SOURCES = [
   { type: 'playlist', key: 'mix' },
   { type: 'smart', key: 'random' },
 ];
-
-const getKey = song => getSongKey(song.id);
-
-const listDecidedSongs = simulation => Object.values(observeState(simulation.getState()).decisions);
-
-/** Leaves out a song whose decision is under its other id, in the middle of a resync. */
-function listSongs(simulation) {
-  const { decisions } = observeState(simulation.getState());
-  const { songs } = simulation.select(selectLibrary);
-  return songs.filter(song => (decisions[getKey(song)]?.songId ?? song.id) === song.id);
-}
-
-function findCard(simulation) {
-  const song = simulation.select(selectCurrentSong);
-  return listSongs(simulation).includes(song) ? song : null;
-}
-
-/** `applyRule(model, context, result)` returns the expected model, or one for each write. */
-function performAction(simulation, thunk, applyRule = model => model) {
-  const context = simulation.getContext();
-  return simulation.performUserAction(thunk, result =>
-    [applyRule(simulation.model, context, result)].flat(),
-  );
-}
 
 function startSession(simulation, { source }) {
   simulation.store.dispatch(startSwipeSession({ source }));
@@ -109,26 +92,26 @@ function undoBatch(simulation) {
   performAction(simulation, lastBatch.undoThunk, model => rules.undoSongs(model, keys));
 }
 
-/** Makes an action on one song among those whose decision passes `isIncluded`. */
-function withDecidedSong(isIncluded, run) {
-  return (simulation, parameters) => {
-    const { decisions } = simulation.model;
-    const songs = listSongs(simulation).filter(
-      song => decisions[getKey(song)] && isIncluded(decisions[getKey(song)]),
-    );
-    if (songs.length > 0) {
-      run(simulation, pickItem(songs, parameters.index), parameters);
-    }
-  };
-}
-
 const isOpen = ({ stage }) => stage !== 'committed';
 
-const undoInReview = withDecidedSong(isOpen, (simulation, song) =>
+const undoInReview = withDecidedSong(isOpen, (simulation, song) => {
+  const key = getKey(song);
+  const expected = simulation.model.decisions[key];
+  const decision = simulation.select(selectDecision, song.id);
   performAction(simulation, undoDecisions({ songIds: [song.id] }), model =>
-    rules.undoSongs(model, [getKey(song)]),
-  ),
-);
+    rules.undoSongs(model, [key]),
+  );
+  simulation.lastUndo = simulation.model.decisions[key] !== expected && { key, expected, decision };
+});
+
+function restoreInReview(simulation) {
+  if (simulation.lastUndo && !simulation.hasResynced) {
+    const { key, expected, decision } = simulation.lastUndo;
+    performAction(simulation, restoreDecision(decision), (model, context, isRestored) =>
+      isRestored ? rules.restoreSong(model, key, expected) : model,
+    );
+  }
+}
 
 const changeInReview = withDecidedSong(isOpen, (simulation, song) => {
   const key = getKey(song);
@@ -232,6 +215,7 @@ export const USER_ACTIONS = {
   }),
   undoBatch: defineAction(3, undoBatch),
   undoInReview: defineAction(4, undoInReview, { index: songIndex }),
+  restoreInReview: defineAction(2, restoreInReview),
   changeInReview: defineAction(4, changeInReview, { index: songIndex }),
   removeBookmark: defineAction(1, removeBookmark, { index: songIndex }),
   reopenFromHistory: defineAction(3, reopenFromHistory, { index: songIndex }),
