@@ -11,3 +11,12 @@ export function getProviderNames({ provider }) {
 export function isAppleMusic({ provider }) {
   return provider === 'appleMusic';
 }
+
+/** Omits the `options` that set `needsPlayData` when the provider has no play data. */
+export function listSupportedOptions(options, { hasPlayData }) {
+  return options.filter(option => hasPlayData || !option.needsPlayData);
+}
+
+export function getCompanionsTitle({ hasCompanions }) {
+  return hasCompanions ? 'Voice, watch and Mac' : 'Voice and earbuds';
+}

@@ -3,13 +3,13 @@ import { useServices } from './useServices';
 
 export const ARTWORK_SIZES_PX = { small: 180, large: 900 };
 
-// Lets a recycled row show its artwork on the first frame. Songs dropped by a refresh leave with it.
+// A WeakMap, so an entry is released with its song. A recycled row reads it on its first render.
 const urlsBySong = new WeakMap();
 
 /** Returns the artwork URL of `song`: null when it has none, and undefined while it loads. */
 export function useArtworkUrl(song, sizePx = ARTWORK_SIZES_PX.small) {
   const { musicLibrary } = useServices();
-  const [, setLoadedSong] = useState(null);
+  const [lastLoad, setLastLoad] = useState(null);
   const url = song ? (song.artworkUrl ?? urlsBySong.get(song)?.[sizePx]) : null;
 
   useEffect(() => {
@@ -17,19 +17,20 @@ export function useArtworkUrl(song, sizePx = ARTWORK_SIZES_PX.small) {
       return undefined;
     }
     let isCurrent = true;
-    musicLibrary
-      .getArtworkUrl(song.id, sizePx)
-      .catch(() => null)
-      .then(loadedUrl => {
+    const finishLoad = hasFailed => isCurrent && setLastLoad({ song, sizePx, hasFailed });
+    musicLibrary.getArtworkUrl(song.id, sizePx).then(
+      loadedUrl => {
         urlsBySong.set(song, { ...urlsBySong.get(song), [sizePx]: loadedUrl });
-        if (isCurrent) {
-          setLoadedSong({ song, sizePx });
-        }
-      });
+        finishLoad(false);
+      },
+      () => finishLoad(true),
+    );
     return () => {
       isCurrent = false;
     };
   }, [musicLibrary, sizePx, song, url]);
 
-  return url;
+  // A failure is not cached, so the next mount loads the artwork again.
+  const isUnavailable = lastLoad?.hasFailed && lastLoad.song === song && lastLoad.sizePx === sizePx;
+  return isUnavailable ? (url ?? null) : url;
 }

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
-import { DECISION_ICONS } from '../components/song/decisionIcons';
-import { Icon, IconBadge, ListItem } from '../components/ui';
+import { DECISION_STYLES } from '../components/song/decisionStyles';
+import { IconBadge, ListItem, RadioItem } from '../components/ui';
 import { DECISION_LABELS, getTitleLabel } from '../domain/formatting/songLabels';
 import { useOpenStoreLink } from '../hooks/useOpenStoreLink';
 import { selectIsPro } from '../store/entitlement/entitlementSlice';
@@ -8,9 +8,9 @@ import { selectSongById } from '../store/library/librarySelectors';
 import { Sheet } from './Sheet';
 
 const OPTIONS = [
-  { type: 'sortOut', description: 'Goes to the playlist', fill: 'sortOutSoft' },
-  { type: 'keep', description: 'Stays, and leaves your lists', fill: 'keepSoft' },
-  { type: 'bookmark', description: 'Decide another day', fill: 'accentSoft' },
+  { type: 'sortOut', description: 'Goes to the playlist' },
+  { type: 'keep', description: 'Stays, and leaves your lists' },
+  { type: 'bookmark', description: 'Decide another day' },
 ];
 
 /** `decision` stays set while the sheet closes, so its content does not change mid-animation. */
@@ -27,16 +27,13 @@ export function ChangeDecisionSheet({ isVisible, decision, onSelect, onClose }) 
       title={decision ? getTitleLabel(decision.songSnapshot) : ''}
       testID="change-decision-sheet"
     >
-      {OPTIONS.map(({ type, description, fill }) => (
-        <ListItem
+      {OPTIONS.map(({ type, description }) => (
+        <RadioItem
           key={type}
-          role="radio"
-          aria-checked={type === decision?.type}
-          leading={<IconBadge icon={DECISION_ICONS[type]} color={type} backgroundColor={fill} />}
+          isSelected={type === decision?.type}
+          leading={<IconBadge {...DECISION_STYLES[type]} />}
           title={DECISION_LABELS[type]}
           subtitle={isCharged(type) ? `${description} · uses 1 action` : description}
-          trailing={type === decision?.type && <Icon name="check" color="accentStrong" />}
-          hasChevron={false}
           onPress={() => (type === decision.type ? onClose() : onSelect(type))}
           testID={`change-to-${type}`}
         />

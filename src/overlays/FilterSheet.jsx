@@ -10,6 +10,7 @@ import { Button } from '../components/ui';
 import { listDecadeOptions, listLastPlayedOptions } from '../domain/filters/facetOptions';
 import { countActiveValues, EMPTY_FILTER } from '../domain/filters/songFilter';
 import { formatCount } from '../domain/formatting/formatNumbers';
+import { listSupportedOptions } from '../domain/providers';
 import { useAndroidBack } from '../hooks/useAndroidBack';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useFilterDraft } from '../hooks/useFilterDraft';
@@ -54,8 +55,8 @@ function getApplyLabel(songCount) {
 }
 
 function FacetList({ firstFacet, ...facetProps }) {
-  const { hasPlayData } = useSelector(selectCapabilities);
-  const availableFacets = FACETS.filter(facet => hasPlayData || !facet.needsPlayData);
+  const capabilities = useSelector(selectCapabilities);
+  const availableFacets = listSupportedOptions(FACETS, capabilities);
   return (
     <View style={styles.facets}>
       {sortBy(availableFacets, facet => facet.name !== firstFacet).map(({ name, Facet }) => (

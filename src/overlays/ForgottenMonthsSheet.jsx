@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { AppText, Icon, ListItem } from '../components/ui';
+import { AppText, RadioItem } from '../components/ui';
 import { formatCount } from '../domain/formatting/formatNumbers';
 import { DEFAULT_SETTINGS, selectSettings } from '../store/settings/settingsSlice';
 import { updateSettings } from '../store/settings/settingsThunks';
@@ -25,16 +25,11 @@ export function ForgottenMonthsSheet({ isVisible, onClose }) {
       </AppText>
       <View role="radiogroup" aria-label="Time since the last play" style={styles.options}>
         {MONTH_COUNTS.map(monthCount => (
-          <ListItem
+          <RadioItem
             key={monthCount}
-            role="radio"
-            aria-checked={monthCount === selectedMonthCount}
+            isSelected={monthCount === selectedMonthCount}
             title={formatCount(monthCount, 'month')}
             value={monthCount === DEFAULT_SETTINGS.forgottenMonths ? 'Default' : undefined}
-            trailing={
-              monthCount === selectedMonthCount && <Icon name="check" color="accentStrong" />
-            }
-            hasChevron={false}
             onPress={() => saveMonthCount(monthCount)}
             style={styles.option}
             testID={`forgotten-months-${monthCount}`}

@@ -2,14 +2,15 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { SORT_OPTIONS } from '../components/songList/sortOptions';
 import { AppText, Chip } from '../components/ui';
+import { listSupportedOptions } from '../domain/providers';
 import { SOURCE_ORDER } from '../domain/songList/songOrder';
 import { selectCapabilities } from '../store/app/appSelectors';
 import { spacing } from '../theme';
 import { Sheet } from './Sheet';
 
 export function SortSheet({ isVisible, order, onSelect, onClose }) {
-  const { hasPlayData } = useSelector(selectCapabilities);
-  const options = SORT_OPTIONS.filter(option => hasPlayData || !option.needsPlayData);
+  const capabilities = useSelector(selectCapabilities);
+  const options = listSupportedOptions(SORT_OPTIONS, capabilities);
 
   return (
     <Sheet

@@ -1,7 +1,8 @@
-import { ScrollView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native';
 import { AchievementListItem } from '../components/achievements/AchievementListItem';
-import { EmptyState, ListGroup, Screen, ScreenHeader, ScreenTitle } from '../components/ui';
+import { ScrollPage } from '../components/layout/ScrollPage';
+import { ProLockedState } from '../components/paywall/ProLockedState';
+import { ListGroup, ScreenTitle } from '../components/ui';
 import { formatUnlockedCount, METRIC_TITLES } from '../domain/formatting/achievementLabels';
 import { useFocusedSelector } from '../hooks/useFocusedSelector';
 import { selectAchievements } from '../store/achievements/achievementSelectors';
@@ -27,33 +28,25 @@ function AchievementGroups({ achievements }) {
   );
 }
 
-export function AchievementsScreen({ navigation }) {
-  const insets = useSafeAreaInsets();
+export function AchievementsScreen() {
   const achievements = useFocusedSelector(selectAchievements);
 
   return (
-    <Screen edges={['top']} testID="achievements-screen">
-      <ScreenHeader onBack={navigation.goBack} />
-      <ScrollView
-        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xxl }]}
-      >
-        {achievements ? (
-          <AchievementGroups achievements={achievements} />
-        ) : (
-          <EmptyState
-            illustration="pro"
-            title="Achievements come with Pro"
-            message="Your progress already counts, so every badge that you have earned will be waiting."
-            actionLabel="Unlock with Pro"
-            onAction={() => navigation.navigate('Paywall', { feature: 'achievements' })}
-            testID="achievements-locked"
-          />
-        )}
-      </ScrollView>
-    </Screen>
+    <ScrollPage contentStyle={styles.content} testID="achievements-screen">
+      {achievements ? (
+        <AchievementGroups achievements={achievements} />
+      ) : (
+        <ProLockedState
+          feature="achievements"
+          title="Achievements come with Pro"
+          message="Your progress already counts, so every badge that you have earned will be waiting."
+          testID="achievements-locked"
+        />
+      )}
+    </ScrollPage>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.xl, paddingHorizontal: spacing.screen },
+  content: { flexGrow: 1, gap: spacing.xl },
 });

@@ -1,65 +1,28 @@
-import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useDispatch, useSelector } from 'react-redux';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
 import { EarbudSection } from '../components/companions/EarbudSection';
 import { MacSection } from '../components/companions/MacSection';
 import { useCompanionStatus } from '../components/companions/useCompanionStatus';
 import { VoiceSection } from '../components/companions/VoiceSection';
 import { WatchSection } from '../components/companions/WatchSection';
-import { Banner, Screen, ScreenHeader, ScreenTitle, useSnackbar } from '../components/ui';
-import { Dialog } from '../overlays/Dialog';
+import { ScrollPage } from '../components/layout/ScrollPage';
+import { Banner, ScreenTitle } from '../components/ui';
+import { getCompanionsTitle } from '../domain/providers';
+import { useOverlayState } from '../hooks/useOverlayState';
+import { UnpairDialog } from '../overlays/UnpairDialog';
 import { selectCapabilities } from '../store/app/appSelectors';
-import { unpairMac } from '../store/remote/companionThunks';
 import { spacing } from '../theme';
 
-function UnpairDialog({ device, isVisible, onClose }) {
-  const dispatch = useDispatch();
-  const { showSnackbar } = useSnackbar();
-
-  async function confirmUnpairing() {
-    onClose();
-    const isUnpaired = await dispatch(unpairMac(device.id));
-    showSnackbar({
-      message: isUnpaired ? `Unpaired ${device.name}` : 'Couldn’t unpair. Try again.',
-    });
-  }
-
-  return (
-    <Dialog
-      isVisible={isVisible}
-      onClose={onClose}
-      icon="laptop"
-      title={`Unpair “${device.name}”?`}
-      message="It won’t be able to reach this iPhone. To pair it again, choose Unpair iPhone on the Mac and scan the new code."
-      actions={[
-        {
-          label: 'Unpair',
-          variant: 'destructive',
-          onPress: confirmUnpairing,
-          testID: 'confirm-unpair-button',
-        },
-        { label: 'Cancel', onPress: onClose },
-      ]}
-      testID="unpair-dialog"
-    />
-  );
-}
-
-export function CompanionsScreen({ navigation }) {
-  const insets = useSafeAreaInsets();
-  const { hasCompanions } = useSelector(selectCapabilities);
+export function CompanionsScreen() {
+  const capabilities = useSelector(selectCapabilities);
   const { companionStatus, hasFailed } = useCompanionStatus();
-  const [unpairing, setUnpairing] = useState(null);
+  const unpairing = useOverlayState();
 
   return (
-    <Screen edges={['top']} testID="companions-screen">
-      <ScreenHeader onBack={navigation.goBack} />
-      <ScrollView
-        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xxxl }]}
-      >
+    <>
+      <ScrollPage contentStyle={styles.content} testID="companions-screen">
         <ScreenTitle
-          title={hasCompanions ? 'Voice, watch and Mac' : 'Voice and earbuds'}
+          title={getCompanionsTitle(capabilities)}
           subtitle="Sort while you listen, without picking up your phone."
           style={styles.title}
         />
@@ -71,28 +34,26 @@ export function CompanionsScreen({ navigation }) {
           />
         )}
         <VoiceSection companionStatus={companionStatus} />
-        {hasCompanions && (
+        {capabilities.hasCompanions && (
           <>
             <WatchSection companionStatus={companionStatus} />
-            <MacSection
-              companionStatus={companionStatus}
-              onUnpair={device => setUnpairing({ device, isVisible: true })}
-            />
+            <MacSection companionStatus={companionStatus} onUnpair={unpairing.openOverlay} />
           </>
         )}
         <EarbudSection />
-      </ScrollView>
-      {unpairing && (
+      </ScrollPage>
+      {unpairing.value && (
         <UnpairDialog
-          {...unpairing}
-          onClose={() => setUnpairing({ ...unpairing, isVisible: false })}
+          device={unpairing.value}
+          isVisible={unpairing.isVisible}
+          onClose={unpairing.closeOverlay}
         />
       )}
-    </Screen>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.xxxl, paddingHorizontal: spacing.screen },
+  content: { gap: spacing.xxxl },
   title: { marginBottom: -spacing.md },
 });

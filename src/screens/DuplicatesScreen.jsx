@@ -6,13 +6,13 @@ import { ScanStatus } from '../components/duplicates/ScanStatus';
 import { useBulkResolution } from '../components/duplicates/useBulkResolution';
 import { useDuplicateScan } from '../components/duplicates/useDuplicateScan';
 import { useResolutionActions } from '../components/duplicates/useResolutionActions';
+import { ProLockedState } from '../components/paywall/ProLockedState';
 import {
   PENDING_BAR_CLEARANCE,
   PendingDecisionsBar,
 } from '../components/review/PendingDecisionsBar';
 import {
   Button,
-  EmptyState,
   Screen,
   ScreenHeader,
   ScreenTitle,
@@ -96,12 +96,10 @@ export function DuplicatesScreen({ navigation }) {
         <ScanResults hasGroups={hasGroups} paddingBottom={paddingBottom} />
       ) : (
         <TitledPage paddingBottom={paddingBottom}>
-          <EmptyState
-            illustration="pro"
+          <ProLockedState
+            feature="duplicates"
             title="Find duplicates with Pro"
             message="See identical copies and other versions side by side, and keep the best one."
-            actionLabel="See Pro"
-            onAction={() => navigation.navigate('Paywall', { feature: 'duplicates' })}
             actionTestID="unlock-duplicates-button"
             testID="duplicates-locked"
           />

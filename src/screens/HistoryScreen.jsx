@@ -5,20 +5,24 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HistoryDayHeader } from '../components/history/HistoryDayHeader';
 import { HistoryFilters } from '../components/history/HistoryFilters';
 import { HistoryListItem } from '../components/history/HistoryListItem';
-import { HistoryPlaceholder } from '../components/history/HistoryPlaceholder';
+import { HistorySkeleton } from '../components/history/HistorySkeleton';
 import { useHistoryRows } from '../components/history/useHistoryRows';
-import { EmptyState, Screen, ScreenHeader, ScreenTitle } from '../components/ui';
+import {
+  EmptyState,
+  FIXED_SCROLL_POSITION,
+  Screen,
+  ScreenHeader,
+  ScreenTitle,
+} from '../components/ui';
 import { formatCount } from '../domain/formatting/formatNumbers';
 import { useFocusedSelector } from '../hooks/useFocusedSelector';
+import { useOverlayState } from '../hooks/useOverlayState';
 import { HistoryDecisionSheet } from '../overlays/HistoryDecisionSheet';
 import { selectDecisionTotals, selectOpenCount } from '../store/decisions/decisionSelectors';
 import { selectCommittedCount } from '../store/stats/statsSelectors';
 import { spacing } from '../theme';
 
-const EMPTY_FILTER = { query: '', type: null };
-
-// A new search must start at the top rather than follow the rows that were visible.
-const VISIBLE_POSITION_OPTIONS = { disabled: true };
+const EMPTY_HISTORY_FILTER = { query: '', type: null };
 
 const getRowKey = row => (row.decision ? `song-${row.decision.songId}` : `day-${row.dayNumber}`);
 const getRowType = row => (row.decision ? 'decision' : 'day');
@@ -46,7 +50,7 @@ function EmptyHistory({ navigation }) {
 
 function HistoryList({ committedCount, onDecisionPress }) {
   const insets = useSafeAreaInsets();
-  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const [filter, setFilter] = useState(EMPTY_HISTORY_FILTER);
   const { committedCounts } = useFocusedSelector(selectDecisionTotals);
   const rows = useHistoryRows(filter);
 
@@ -66,7 +70,7 @@ function HistoryList({ committedCount, onDecisionPress }) {
       renderItem={renderRow}
       keyExtractor={getRowKey}
       getItemType={getRowType}
-      maintainVisibleContentPosition={VISIBLE_POSITION_OPTIONS}
+      maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets
@@ -89,11 +93,11 @@ function HistoryList({ committedCount, onDecisionPress }) {
             title="No matches"
             message="Try another song, artist or album."
             actionLabel="Show everything"
-            onAction={() => setFilter(EMPTY_FILTER)}
+            onAction={() => setFilter(EMPTY_HISTORY_FILTER)}
             testID="history-no-results"
           />
         ) : (
-          <HistoryPlaceholder />
+          <HistorySkeleton />
         )
       }
     />
@@ -102,13 +106,15 @@ function HistoryList({ committedCount, onDecisionPress }) {
 
 export function HistoryScreen({ navigation }) {
   const committedCount = useFocusedSelector(selectCommittedCount);
-  // The decision outlives `isVisible`, so the sheet keeps its content while it closes.
-  const [sheet, setSheet] = useState({ decision: null, isVisible: false });
+  const { value: shownDecision, isVisible, openOverlay, closeOverlay } = useOverlayState();
 
-  const openSheet = useCallback(decision => {
-    Keyboard.dismiss();
-    setSheet({ decision, isVisible: true });
-  }, []);
+  const openSheet = useCallback(
+    decision => {
+      Keyboard.dismiss();
+      openOverlay(decision);
+    },
+    [openOverlay],
+  );
 
   return (
     <Screen edges={['top']} testID="history-screen">
@@ -118,10 +124,7 @@ export function HistoryScreen({ navigation }) {
       ) : (
         <HistoryList committedCount={committedCount} onDecisionPress={openSheet} />
       )}
-      <HistoryDecisionSheet
-        {...sheet}
-        onClose={() => setSheet(current => ({ ...current, isVisible: false }))}
-      />
+      <HistoryDecisionSheet decision={shownDecision} isVisible={isVisible} onClose={closeOverlay} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useRef } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { EmptyLibrary } from '../components/home/EmptyLibrary';
@@ -12,8 +12,9 @@ import {
   PENDING_BAR_CLEARANCE,
   PendingDecisionsBar,
 } from '../components/review/PendingDecisionsBar';
-import { Screen } from '../components/ui';
+import { FIXED_SCROLL_POSITION, Screen } from '../components/ui';
 import { buildMonthGridRows, summarizeMonths } from '../domain/library/libraryOverview';
+import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useFocusedSelector } from '../hooks/useFocusedSelector';
 import { selectLibrary, selectReviewIndex } from '../store/library/librarySelectors';
 import { synchronizeLibrary } from '../store/library/synchronizeLibrary';
@@ -22,22 +23,12 @@ import { spacing, useTheme } from '../theme';
 // Covers load through a native call, so rows mount well before they scroll into view.
 const DRAW_DISTANCE = 900;
 
-function useManualRefresh() {
-  const dispatch = useDispatch();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-  async function refresh() {
-    setIsRefreshing(true);
-    await dispatch(synchronizeLibrary());
-    setIsRefreshing(false);
-  }
-  return { isRefreshing, refresh };
-}
-
 export function HomeScreen() {
   const { colors } = useTheme();
   const { headerBottom, tabBarTop } = useFloatingBarOffsets();
   const { paddingTop, paddingBottom } = useTabScreenPadding();
-  const { isRefreshing, refresh } = useManualRefresh();
+  const dispatch = useDispatch();
+  const refresh = useAsyncAction(() => dispatch(synchronizeLibrary()));
   const library = useFocusedSelector(selectLibrary);
   const reviewIndex = useFocusedSelector(selectReviewIndex);
   const columnCount = useMonthColumnCount();
@@ -53,7 +44,7 @@ export function HomeScreen() {
     <Screen edges={[]} testID="home-screen">
       {library.songs.length === 0 ? (
         <ScrollView contentContainerStyle={[styles.emptyContent, contentPadding]}>
-          <EmptyLibrary isRefreshing={isRefreshing} onRefresh={refresh} />
+          <EmptyLibrary isRefreshing={refresh.isRunning} onRefresh={refresh.runAction} />
         </ScrollView>
       ) : (
         <FlashList
@@ -64,13 +55,13 @@ export function HomeScreen() {
           renderItem={({ item }) => <MonthGridRow row={item} Tile={MonthTile} />}
           ListHeaderComponent={HomeHeader}
           drawDistance={DRAW_DISTANCE}
-          maintainVisibleContentPosition={{ disabled: true }}
+          maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
           showsVerticalScrollIndicator={false}
           contentContainerStyle={contentPadding}
           refreshControl={
             <RefreshControl
-              refreshing={isRefreshing}
-              onRefresh={refresh}
+              refreshing={refresh.isRunning}
+              onRefresh={refresh.runAction}
               progressViewOffset={headerBottom}
               tintColor={colors.accent}
               colors={[colors.accent]}

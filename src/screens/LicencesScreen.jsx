@@ -1,19 +1,18 @@
-import { useState } from 'react';
 import licences from '../../assets/licences.json';
 import { DocumentLayout } from '../components/settings/DocumentLayout';
 import { ListGroup, ListItem } from '../components/ui';
+import { useOverlayState } from '../hooks/useOverlayState';
 import { LicenceSheet } from '../overlays/LicenceSheet';
 
 export function LicencesScreen() {
-  // The entry outlives `isVisible`, so that the sheet keeps its text while it closes.
-  const [sheet, setSheet] = useState({ entry: licences.font, isVisible: false });
+  const sheet = useOverlayState(licences.font);
 
   const renderEntry = entry => (
     <ListItem
       key={entry.name}
       title={entry.name}
       subtitle={entry.licence}
-      onPress={() => setSheet({ entry, isVisible: true })}
+      onPress={() => sheet.openOverlay(entry)}
       testID={`licence-${entry.name}`}
     />
   );
@@ -28,7 +27,7 @@ export function LicencesScreen() {
         <ListGroup title="Typeface">{renderEntry(licences.font)}</ListGroup>
         <ListGroup title="Software">{licences.packages.map(renderEntry)}</ListGroup>
       </DocumentLayout>
-      <LicenceSheet {...sheet} onClose={() => setSheet({ ...sheet, isVisible: false })} />
+      <LicenceSheet entry={sheet.value} isVisible={sheet.isVisible} onClose={sheet.closeOverlay} />
     </>
   );
 }

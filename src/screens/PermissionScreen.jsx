@@ -1,11 +1,12 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { describeAccessProblem } from '../components/onboarding/describeAccessProblem';
+import { RetryActions } from '../components/onboarding/RetryActions';
 import { StageLayout } from '../components/onboarding/StageLayout';
 import { StepList } from '../components/onboarding/StepList';
 import { Banner, Button } from '../components/ui';
 import { formatCount } from '../domain/formatting/formatNumbers';
 import { useAsyncAction } from '../hooks/useAsyncAction';
-import { useServices } from '../hooks/useServices';
+import { useOpenSettings } from '../hooks/useOpenSettings';
 import { selectAccessProblem } from '../store/access/accessSelectors';
 import { requestAccess } from '../store/access/requestAccess';
 import { selectCapabilities, selectIsLibraryOffline } from '../store/app/appSelectors';
@@ -15,30 +16,9 @@ import { synchronizeLibrary } from '../store/library/synchronizeLibrary';
 
 const OFFLINE_MESSAGE = 'You’re offline, so Tunesift couldn’t check.';
 
-function RetryActions({ failureMessage }) {
-  const dispatch = useDispatch();
-  const isOffline = useSelector(selectIsLibraryOffline);
-  const { runAction, isRunning, hasFinished } = useAsyncAction(() =>
-    dispatch(synchronizeLibrary()),
-  );
-
-  return (
-    <>
-      {hasFinished && (
-        <Banner
-          tone="warning"
-          message={isOffline ? OFFLINE_MESSAGE : failureMessage}
-          testID="retry-notice"
-        />
-      )}
-      <Button label="Retry" isLoading={isRunning} onPress={runAction} testID="retry-button" />
-    </>
-  );
-}
-
 function AuthorizationActions({ status }) {
   const dispatch = useDispatch();
-  const { linking } = useServices();
+  const openSettings = useOpenSettings();
   const { runAction, isRunning } = useAsyncAction(() => dispatch(requestAccess()));
   const canRequest = status !== 'blocked';
 
@@ -57,7 +37,7 @@ function AuthorizationActions({ status }) {
         <Button
           variant={canRequest ? 'text' : 'primary'}
           label="Open Settings"
-          onPress={() => linking.openSettings()}
+          onPress={openSettings}
           testID="open-settings-button"
         />
       )}
@@ -66,6 +46,8 @@ function AuthorizationActions({ status }) {
 }
 
 export function PermissionScreen() {
+  const dispatch = useDispatch();
+  const isOffline = useSelector(selectIsLibraryOffline);
   const problem = useSelector(selectAccessProblem);
   const capabilities = useSelector(selectCapabilities);
   const hasLibrary = useSelector(selectHasLibrary);
@@ -82,7 +64,11 @@ export function PermissionScreen() {
       {...heroProps}
       footer={
         retryFailureMessage ? (
-          <RetryActions failureMessage={retryFailureMessage} />
+          <RetryActions
+            label="Retry"
+            onRetry={() => dispatch(synchronizeLibrary())}
+            failureMessage={isOffline ? OFFLINE_MESSAGE : retryFailureMessage}
+          />
         ) : (
           <AuthorizationActions status={problem} />
         )

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { CommitBar } from '../components/review/CommitBar';
 import { DecisionListItem } from '../components/review/DecisionListItem';
@@ -8,7 +8,8 @@ import { ReviewSectionHeader } from '../components/review/ReviewSectionHeader';
 import { ReviewSummary } from '../components/review/ReviewSummary';
 import { useReviewActions } from '../components/review/useReviewActions';
 import { useReviewSections } from '../components/review/useReviewSections';
-import { Screen, ScreenHeader, Spinner } from '../components/ui';
+import { FIXED_SCROLL_POSITION, Screen, ScreenHeader, Spinner } from '../components/ui';
+import { useOverlayState } from '../hooks/useOverlayState';
 import { useStopPreviewOnBlur } from '../hooks/useStopPreviewOnBlur';
 import { ChangeDecisionSheet } from '../overlays/ChangeDecisionSheet';
 import { CommitDialog } from '../overlays/CommitDialog';
@@ -20,9 +21,7 @@ export function ReviewScreen({ navigation, route }) {
   const { sections, rows, warnings, warningFilter, isChecking } = useReviewSections();
   const actions = useReviewActions();
   const [isConfirming, setIsConfirming] = useState(false);
-  const [sheet, setSheet] = useState({ isVisible: false, decision: null });
-  const openSheet = useCallback(decision => setSheet({ isVisible: true, decision }), []);
-  const closeSheet = () => setSheet({ ...sheet, isVisible: false });
+  const sheet = useOverlayState();
   const sortOutCount = sections?.sortOut.decisions.length ?? 0;
   useStopPreviewOnBlur();
 
@@ -37,7 +36,7 @@ export function ReviewScreen({ navigation, route }) {
       <DecisionListItem
         decision={item}
         warning={item.type === 'sortOut' ? warnings?.warningsBySongId.get(item.songId) : undefined}
-        onChange={openSheet}
+        onChange={sheet.openOverlay}
         onUndo={actions.undoDecision}
       />
     );
@@ -61,16 +60,17 @@ export function ReviewScreen({ navigation, route }) {
             <Spinner style={styles.spinner} />
           )
         }
-        maintainVisibleContentPosition={{ disabled: true }}
+        maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
         contentContainerStyle={styles.content}
       />
       {rows && <CommitBar sortOutCount={sortOutCount} onCommit={() => setIsConfirming(true)} />}
       <ChangeDecisionSheet
-        {...sheet}
-        onClose={closeSheet}
+        decision={sheet.value}
+        isVisible={sheet.isVisible}
+        onClose={sheet.closeOverlay}
         onSelect={type => {
-          closeSheet();
-          actions.changeDecision(sheet.decision, type);
+          sheet.closeOverlay();
+          actions.changeDecision(sheet.value, type);
         }}
       />
       <CommitDialog

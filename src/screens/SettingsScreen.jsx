@@ -9,6 +9,7 @@ import { ProCard, SubscriptionSettings } from '../components/settings/ProSetting
 import { SortingSettings } from '../components/settings/SortingSettings';
 import { ThemePicker } from '../components/settings/ThemePicker';
 import { ListGroup, ListItem, Screen, ScreenTitle } from '../components/ui';
+import { getCompanionsTitle } from '../domain/providers';
 import { ClearDataDialog } from '../overlays/ClearDataDialog';
 import { ForgottenMonthsSheet } from '../overlays/ForgottenMonthsSheet';
 import { PlaylistNameDialog } from '../overlays/PlaylistNameDialog';
@@ -22,7 +23,7 @@ const DOCUMENT_ROWS = [
 ];
 
 export function SettingsScreen({ navigation }) {
-  const { hasCompanions } = useSelector(selectCapabilities);
+  const capabilities = useSelector(selectCapabilities);
   const padding = useTabScreenPadding();
   const [overlayName, setOverlayName] = useState(null);
   const closeOverlay = () => setOverlayName(null);
@@ -42,7 +43,7 @@ export function SettingsScreen({ navigation }) {
         <ListGroup title="While you listen">
           <ListItem
             icon="microphone"
-            title={hasCompanions ? 'Voice, watch and Mac' : 'Voice and earbuds'}
+            title={getCompanionsTitle(capabilities)}
             subtitle="Sort out the song that’s playing"
             onPress={() => navigation.navigate('Companions')}
             testID="companions-row"

@@ -1,15 +1,13 @@
 import { useDispatch, useSelector } from 'react-redux';
+import { RetryActions } from '../components/onboarding/RetryActions';
 import { StageLayout } from '../components/onboarding/StageLayout';
 import { StepList } from '../components/onboarding/StepList';
-import { Banner, Button } from '../components/ui';
-import { useAsyncAction } from '../hooks/useAsyncAction';
 import { selectStartupStatus } from '../store/app/appSelectors';
 import { resumeApp } from '../store/app/appThunks';
 
 export function StorageErrorScreen() {
   const dispatch = useDispatch();
   const startupStatus = useSelector(selectStartupStatus);
-  const { runAction, isRunning, hasFinished } = useAsyncAction(() => dispatch(resumeApp()));
 
   if (startupStatus === 'newerSchema') {
     return (
@@ -31,21 +29,11 @@ export function StorageErrorScreen() {
       title="Your data is locked"
       message="After a restart, it stays protected until you unlock your phone. Nothing is lost."
       footer={
-        <>
-          {hasFinished && (
-            <Banner
-              tone="warning"
-              message="Still no luck. Check that your phone has free space, or restart it."
-              testID="retry-notice"
-            />
-          )}
-          <Button
-            label="Try again"
-            isLoading={isRunning}
-            onPress={runAction}
-            testID="retry-button"
-          />
-        </>
+        <RetryActions
+          label="Try again"
+          onRetry={() => dispatch(resumeApp())}
+          failureMessage="Still no luck. Check that your phone has free space, or restart it."
+        />
       }
       testID="storage-unavailable"
     />

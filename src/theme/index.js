@@ -4,5 +4,7 @@ export * from './sleevePalettes';
 export * from './ThemeProvider';
 export * from './tokens';
 export * from './useAnimatedTarget';
+export * from './useIsCompactHeight';
 export * from './useIsLargeText';
+export * from './useIsNarrowWidth';
 export * from './useLoopProgress';

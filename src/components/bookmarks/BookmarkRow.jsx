@@ -7,8 +7,8 @@ import {
   joinLabels,
 } from '../../domain/formatting/songLabels';
 import { spacing } from '../../theme';
+import { DECISION_STYLES } from '../song/decisionStyles';
 import { StoreLinkButton } from '../song/StoreLinkButton';
-import { DECISION_STYLES } from '../songList/decisionStyles';
 import { CHECKBOX_WIDTH, SelectableSongRow } from '../songList/SelectableSongRow';
 import { useIsPreviewed } from '../songList/useIsPreviewed';
 import { Button, IconButton } from '../ui';

@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { formatGigabytes } from '../../domain/formatting/formatNumbers';
+import { formatGigabytes, markEstimate } from '../../domain/formatting/formatNumbers';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { selectWrittenPlaylistName } from '../../store/commit/commitSelectors';
 import { triggerHaptic } from '../../store/settings/settingsThunks';
 import { spacing } from '../../theme';
@@ -20,10 +21,10 @@ export function CommitSummary({ result }) {
   const { illustration, title, message } = describeCommitResult(result, playlistName);
   const { movedDecisions, failedCount, freedBytes } = result;
   const movedCount = movedDecisions.length;
+  useAnnouncement(title);
 
   useEffect(() => {
     dispatch(triggerHaptic(illustration === 'error' ? 'warning' : 'success'));
-    AccessibilityInfo.announceForAccessibility(title);
   }, [dispatch, illustration, title]);
 
   return (
@@ -43,7 +44,7 @@ export function CommitSummary({ result }) {
             testID="failed-count"
           />
           <StatTile
-            value={`${result.isSizeEstimated ? '~' : ''}${formatGigabytes(freedBytes)}`}
+            value={markEstimate(formatGigabytes(freedBytes), result.isSizeEstimated)}
             label="GB freed"
             color="accentStrong"
           />

@@ -1,11 +1,8 @@
-import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
 import { formatSize } from '../../domain/formatting/formatNumbers';
-import { getBytesStillInLibrary } from '../../domain/stats/getBytesStillInLibrary';
-import { useAsyncResult } from '../../hooks/useAsyncResult';
+import { useBytesStillInLibrary } from '../../hooks/useBytesStillInLibrary';
 import { selectCapabilities } from '../../store/app/appSelectors';
-import { selectDecisionTotals, selectLedger } from '../../store/decisions/decisionSelectors';
-import { selectLibrary } from '../../store/library/librarySelectors';
+import { selectDecisionTotals } from '../../store/decisions/decisionSelectors';
 import { ListGroup, ListItem } from '../ui';
 
 const DELETE_INSTRUCTIONS = {
@@ -14,12 +11,8 @@ const DELETE_INSTRUCTIONS = {
 };
 
 function useStorageNote() {
-  const ledger = useSelector(selectLedger);
-  const library = useSelector(selectLibrary);
   const { freedBytes, estimatedSizeCount } = useSelector(selectDecisionTotals);
-  const { value: remainingBytes } = useAsyncResult(
-    useCallback(() => getBytesStillInLibrary(ledger, library), [ledger, library]),
-  );
+  const remainingBytes = useBytesStillInLibrary();
   if (remainingBytes === undefined) {
     return null;
   }

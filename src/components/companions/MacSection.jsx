@@ -1,10 +1,10 @@
 import { useSelector } from 'react-redux';
 import { selectIsPro } from '../../store/entitlement/entitlementSlice';
 import { StepList } from '../onboarding/StepList';
+import { UnlockButton } from '../paywall/UnlockButton';
 import { Button, ListGroup, ListItem } from '../ui';
 import { CompanionSection } from './CompanionSection';
 import { describeMacStatus } from './describeStatus';
-import { UnlockButton } from './UnlockButton';
 
 const PAIRING_STEPS = [
   'Open Tunesift on your Mac and click its menu bar icon',

@@ -1,10 +1,10 @@
 import { useSelector } from 'react-redux';
 import { selectIsPro } from '../../store/entitlement/entitlementSlice';
 import { StepList } from '../onboarding/StepList';
+import { UnlockButton } from '../paywall/UnlockButton';
 import { ListGroup, ListItem } from '../ui';
 import { CompanionSection } from './CompanionSection';
 import { describeWatchStatus } from './describeStatus';
-import { UnlockButton } from './UnlockButton';
 
 const PAIRING_STEP = 'Pair your watch with this iPhone in the Watch app';
 const INSTALLATION_STEPS = [

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { formatCount, formatSize } from '../../domain/formatting/formatNumbers';
+import { formatCount, formatSize, markEstimate } from '../../domain/formatting/formatNumbers';
 import { joinLabels } from '../../domain/formatting/songLabels';
 import { spacing } from '../../theme';
 import { AppText, Card, Chip, Icon, ScreenTitle, Spinner, TAB_ROLE } from '../ui';
@@ -34,7 +34,7 @@ export function GroupListHeader({ openGroups, matchKind, onMatchKindChange, bulk
   const { identical, alternate, extraBytes, hasEstimatedSizes } = openGroups;
   const subtitle = joinLabels(
     formatCount(identical.length + alternate.length, 'group'),
-    extraBytes > 0 && `${hasEstimatedSizes ? '~' : ''}${formatSize(extraBytes)} of extra copies`,
+    extraBytes > 0 && `${markEstimate(formatSize(extraBytes), hasEstimatedSizes)} of extra copies`,
   );
 
   return (

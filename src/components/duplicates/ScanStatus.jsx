@@ -1,6 +1,6 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { selectIsLibraryOffline } from '../../store/app/appSelectors';
 import { selectPendingResult, selectScan } from '../../store/duplicates/duplicateSelectors';
 import { showPendingResult } from '../../store/duplicates/resultThunks';
@@ -41,12 +41,7 @@ export function ScanStatus() {
   const { status, percent } = useSelector(selectScan);
   const hasPendingResult = useSelector(state => selectPendingResult(state) !== null);
   const isOffline = useSelector(selectIsLibraryOffline);
-
-  useEffect(() => {
-    if (hasPendingResult) {
-      AccessibilityInfo.announceForAccessibility('New matches are ready.');
-    }
-  }, [hasPendingResult]);
+  useAnnouncement(hasPendingResult && 'New matches are ready.');
 
   if (hasPendingResult) {
     return (

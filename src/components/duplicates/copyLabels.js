@@ -1,7 +1,8 @@
 import { formatShortMonthAndYear } from '../../domain/formatting/formatDates';
 import { formatCount, formatDuration, formatInteger } from '../../domain/formatting/formatNumbers';
-import { UNKNOWN_LABEL } from '../../domain/formatting/formatSongFacts';
+import { formatIfKnown, UNKNOWN_LABEL } from '../../domain/formatting/formatSongFacts';
 import { joinLabels } from '../../domain/formatting/songLabels';
+import { listSupportedOptions } from '../../domain/providers';
 
 export const BEST_REASON_LABELS = {
   quality: 'Highest quality',
@@ -11,8 +12,6 @@ export const BEST_REASON_LABELS = {
   oldest: 'Added first',
   tie: 'As good as any',
 };
-
-const formatIfKnown = (value, formatValue) => (value === null ? UNKNOWN_LABEL : formatValue(value));
 
 function formatQuality({ isLossless, bitrateKbps }) {
   if (isLossless) {
@@ -40,8 +39,8 @@ const FACTS = [
 ];
 
 /** Returns the rows of a group's cards. `isDifferent` is true where the `copies` disagree. */
-export function listFacts(copies, { hasPlayData }) {
-  return FACTS.filter(fact => hasPlayData || !fact.needsPlayData).map(fact => {
+export function listFacts(copies, capabilities) {
+  return listSupportedOptions(FACTS, capabilities).map(fact => {
     const firstValue = fact.formatValue(copies[0]);
     return { ...fact, isDifferent: copies.some(copy => fact.formatValue(copy) !== firstValue) };
   });

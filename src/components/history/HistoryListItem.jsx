@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import { DECIDED_LABELS, getArtistLabel, joinLabels } from '../../domain/formatting/songLabels';
 import { selectSongById } from '../../store/library/librarySelectors';
-import { DECISION_ICONS } from '../song/decisionIcons';
+import { DECISION_STYLES } from '../song/decisionStyles';
 import { SongListItem } from '../song/SongListItem';
 import { getLibraryNote, getOriginLabel } from './historyLabels';
 
@@ -20,7 +20,7 @@ export const HistoryListItem = memo(function DecisionRow({ decision, onPress }) 
       song={song}
       snapshot={songSnapshot}
       subtitle={getArtistLabel(songSnapshot)}
-      note={{ icon: DECISION_ICONS[type], color: type, text }}
+      note={{ icon: DECISION_STYLES[type].icon, color: type, text }}
       onPress={() => onPress(decision)}
       testID="history-item"
     />

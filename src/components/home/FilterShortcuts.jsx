@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { ALL_SONGS_SOURCE } from '../../domain/library/songSources';
+import { listSupportedOptions } from '../../domain/providers';
 import { selectCapabilities } from '../../store/app/appSelectors';
 import { Chip } from '../ui';
 import { HorizontalRow } from './HorizontalRow';
@@ -15,23 +16,21 @@ const SHORTCUTS = [
 
 export function FilterShortcuts() {
   const navigation = useNavigation();
-  const { hasPlayData } = useSelector(selectCapabilities);
+  const capabilities = useSelector(selectCapabilities);
 
   return (
     <HorizontalRow>
-      {SHORTCUTS.filter(({ needsPlayData }) => hasPlayData || !needsPlayData).map(
-        ({ facet, label, icon }) => (
-          <Chip
-            key={facet}
-            label={label}
-            icon={icon}
-            onPress={() =>
-              navigation.navigate('SongList', { source: ALL_SONGS_SOURCE, openFacet: facet })
-            }
-            testID={`filter-shortcut-${facet}`}
-          />
-        ),
-      )}
+      {listSupportedOptions(SHORTCUTS, capabilities).map(({ facet, label, icon }) => (
+        <Chip
+          key={facet}
+          label={label}
+          icon={icon}
+          onPress={() =>
+            navigation.navigate('SongList', { source: ALL_SONGS_SOURCE, openFacet: facet })
+          }
+          testID={`filter-shortcut-${facet}`}
+        />
+      ))}
     </HorizontalRow>
   );
 }

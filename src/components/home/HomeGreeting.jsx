@@ -1,6 +1,10 @@
 import { getHours } from 'date-fns';
 import { StyleSheet, View } from 'react-native';
-import { formatCount, formatGigabytes, formatInteger } from '../../domain/formatting/formatNumbers';
+import {
+  formatCount,
+  formatGigabytesWithUnit,
+  formatInteger,
+} from '../../domain/formatting/formatNumbers';
 import { useServices } from '../../hooks/useServices';
 import { spacing, useIsLargeText } from '../../theme';
 import { AnimatedNumber, AppText } from '../ui';
@@ -11,8 +15,6 @@ function getGreeting(hour) {
   }
   return hour >= 12 && hour < 18 ? 'Good afternoon' : 'Good evening';
 }
-
-const formatFreedBytes = byteCount => `${formatGigabytes(byteCount)} GB`;
 
 export function HomeGreeting({ songCount, unreviewedCount, freedBytes }) {
   const { clock } = useServices();
@@ -33,12 +35,12 @@ export function HomeGreeting({ songCount, unreviewedCount, freedBytes }) {
       </View>
       <View
         accessible
-        aria-label={`${formatFreedBytes(freedBytes)} freed`}
+        aria-label={`${formatGigabytesWithUnit(freedBytes)} freed`}
         style={[styles.counter, isLargeText && styles.wrappedCounter]}
       >
         <AnimatedNumber
           value={freedBytes}
-          formatValue={formatFreedBytes}
+          formatValue={formatGigabytesWithUnit}
           variant="section"
           color="accentStrong"
           testID="storage-counter"

@@ -6,6 +6,7 @@ import {
   NEVER_PLAYED_SOURCE,
   RANDOM_SOURCE,
 } from '../../domain/library/songSources';
+import { listSupportedOptions } from '../../domain/providers';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useOpenFeature } from '../../hooks/useOpenFeature';
 import { selectCapabilities } from '../../store/app/appSelectors';
@@ -82,10 +83,10 @@ function SmartFilterTile({ feature, label, icon, route, selectCount }) {
 }
 
 export function SmartFilterTiles() {
-  const { hasPlayData } = useSelector(selectCapabilities);
+  const capabilities = useSelector(selectCapabilities);
   return (
     <HorizontalRow>
-      {TILES.filter(tile => hasPlayData || !tile.needsPlayData).map(tile => (
+      {listSupportedOptions(TILES, capabilities).map(tile => (
         <SmartFilterTile key={tile.feature} {...tile} />
       ))}
     </HorizontalRow>

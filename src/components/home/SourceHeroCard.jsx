@@ -2,18 +2,18 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatCount } from '../../domain/formatting/formatNumbers';
 import { getArtworkSeed } from '../../domain/formatting/songLabels';
 import { ARTWORK_SIZES_PX, useArtworkUrl } from '../../hooks/useArtworkUrl';
-import { palettes, pressScales, radii, spacing } from '../../theme';
+import { palettes, pressScales, radii, spacing, useIsNarrowWidth } from '../../theme';
 import { SongArtwork } from '../song/SongArtwork';
 import { AppText, ArtworkBackdrop, IconBadge, PressableScale } from '../ui';
 
 const ARTWORK_WINDOW_WIDTH_RATIO = 0.26;
-const NARROW_WINDOW_WIDTH = 360;
 
 // The card is dark in every theme, so its button keeps the light palette.
 const BUTTON_COLORS = palettes.light;
 
 export function SourceHeroCard({ heading, title, song, songCount, actionLabel, onPress }) {
   const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrowWidth();
   const artworkSize = Math.round(width * ARTWORK_WINDOW_WIDTH_RATIO);
   const backdropUrl = useArtworkUrl(song);
   const countLabel = `${formatCount(songCount, 'song')} left`;
@@ -32,11 +32,7 @@ export function SourceHeroCard({ heading, title, song, songCount, actionLabel, o
         <AppText variant="label" color="onArtwork">
           {heading}
         </AppText>
-        <AppText
-          variant={width < NARROW_WINDOW_WIDTH ? 'block' : 'section'}
-          color="onArtwork"
-          numberOfLines={2}
-        >
+        <AppText variant={isNarrow ? 'block' : 'section'} color="onArtwork" numberOfLines={2}>
           {title}
         </AppText>
         <AppText variant="caption" color="onArtwork">

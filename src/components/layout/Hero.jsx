@@ -1,15 +1,14 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { spacing } from '../../theme';
+import { spacing, useIsCompactHeight } from '../../theme';
 import { Illustration } from '../illustrations';
 import { AppText } from '../ui';
 
-const COMPACT_WINDOW_HEIGHT = 700;
 const COMPACT_ILLUSTRATION_SCALE = 0.7;
 
 /** An illustration, as wide as `heightRatio` of the window's height, above a title and message. */
 export function Hero({ illustration, heightRatio, title, message }) {
   const { width, height } = useWindowDimensions();
-  const isCompact = height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsCompactHeight();
   const size = height * heightRatio * (isCompact ? COMPACT_ILLUSTRATION_SCALE : 1);
 
   return (

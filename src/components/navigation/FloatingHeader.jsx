@@ -1,14 +1,12 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { layout, spacing } from '../../theme';
+import { StyleSheet, View } from 'react-native';
+import { layout, spacing, useIsNarrowWidth } from '../../theme';
 import { AppText, EdgeFade, TranslucentPanel } from '../ui';
 import { useFloatingBarOffsets } from './useTabScreenPadding';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 /** Floats over its parent; render it after the scrolling content. `children` go on the right. */
 export function FloatingHeader({ children, testID }) {
   const { headerTop, headerBottom } = useFloatingBarOffsets();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWidth();
 
   return (
     <>

@@ -5,7 +5,7 @@ import { useHasElapsed } from '../../hooks/useHasElapsed';
 import { selectCapabilities } from '../../store/app/appSelectors';
 import { DISABLED_OPACITY } from '../../theme';
 import { AppText, Banner, Button } from '../ui';
-import { OfferPicker, OfferPickerPlaceholder } from './OfferPicker';
+import { OfferPicker, OfferPickerSkeleton } from './OfferPicker';
 import { describeOutcome } from './paywallContent';
 import { useOffers } from './useOffers';
 
@@ -30,7 +30,7 @@ function PlanForm({ offers, checkout }) {
           disabled={checkout.isBusy}
         />
       ) : (
-        <OfferPickerPlaceholder />
+        <OfferPickerSkeleton />
       )}
       <Button
         label={offers ? 'Subscribe' : 'Loading prices'}

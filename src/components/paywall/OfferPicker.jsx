@@ -59,7 +59,7 @@ export function OfferPicker({ offers, selectedOffer, onSelect, disabled }) {
   );
 }
 
-export function OfferPickerPlaceholder() {
+export function OfferPickerSkeleton() {
   return (
     <View style={styles.row} testID="offers-loading">
       {Object.keys(PERIOD_LABELS).map(period => (

@@ -2,34 +2,22 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { formatMinuteOfDay } from '../../domain/formatting/formatDays';
 import { STREAK_REMINDER_MINUTE_OF_DAY } from '../../domain/reminders/planReminders';
-import { useServices } from '../../hooks/useServices';
+import { useOpenSettings } from '../../hooks/useOpenSettings';
 import { selectSettings } from '../../store/settings/settingsSlice';
 import { updateSettings } from '../../store/settings/settingsThunks';
 import { spacing } from '../../theme';
-import { Banner, ListGroup, ListItem, Switch } from '../ui';
+import { SwitchItem } from '../settings/SwitchItem';
+import { Banner, ListGroup } from '../ui';
 import { ReminderTimePicker } from './ReminderTimePicker';
 import { useReminderPermission } from './useReminderPermission';
 
 export function ReminderSettings() {
   const dispatch = useDispatch();
-  const { linking } = useServices();
+  const openSettings = useOpenSettings();
   const settings = useSelector(selectSettings);
   const { isBlocked, turnOnReminder } = useReminderPermission(
     settings.isDailyReminderEnabled || settings.isStreakReminderEnabled,
   );
-
-  function getSwitchProps(settingName) {
-    const isEnabled = settings[settingName];
-    return {
-      role: 'switch',
-      'aria-checked': isEnabled,
-      trailing: <Switch value={isEnabled} />,
-      onPress: () =>
-        isEnabled
-          ? dispatch(updateSettings({ [settingName]: false }))
-          : turnOnReminder(settingName),
-    };
-  }
 
   return (
     <View style={styles.section} testID="reminder-settings">
@@ -37,11 +25,12 @@ export function ReminderSettings() {
         title="Reminders"
         footer="Neither is sent on a day when you have already sorted a song."
       >
-        <ListItem
+        <SwitchItem
           icon="bell"
           title="Daily reminder"
+          settingName="isDailyReminderEnabled"
+          onEnable={turnOnReminder}
           testID="daily-reminder-switch"
-          {...getSwitchProps('isDailyReminderEnabled')}
         />
         {settings.isDailyReminderEnabled && (
           <ReminderTimePicker
@@ -51,12 +40,13 @@ export function ReminderSettings() {
             }
           />
         )}
-        <ListItem
+        <SwitchItem
           icon="flame"
           title="Streak notice"
           subtitle={`At ${formatMinuteOfDay(STREAK_REMINDER_MINUTE_OF_DAY)}, if it is about to end`}
+          settingName="isStreakReminderEnabled"
+          onEnable={turnOnReminder}
           testID="streak-reminder-switch"
-          {...getSwitchProps('isStreakReminderEnabled')}
         />
       </ListGroup>
       {isBlocked && (
@@ -64,7 +54,7 @@ export function ReminderSettings() {
           tone="warning"
           message="Notifications are turned off for Tunesift."
           actionLabel="Open Settings"
-          onAction={() => linking.openSettings()}
+          onAction={openSettings}
           testID="notifications-blocked"
         />
       )}

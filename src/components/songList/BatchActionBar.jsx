@@ -6,6 +6,7 @@ import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { FIXED_BAR_MAX_FONT_SCALE, radii, spacing, useTheme } from '../../theme';
 import { PendingDecisionsBar } from '../review/PendingDecisionsBar';
+import { DECISION_STYLES } from '../song/decisionStyles';
 import {
   AppText,
   BottomBar,
@@ -15,7 +16,6 @@ import {
   PressableScale,
   TranslucentPanel,
 } from '../ui';
-import { DECISION_STYLES } from './decisionStyles';
 
 const BAR_HEIGHT = 62;
 const NOTICE_HEIGHT = 30;

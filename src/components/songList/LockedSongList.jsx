@@ -1,6 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet } from 'react-native';
-import { EmptyState } from '../ui';
+import { ProLockedState } from '../paywall/ProLockedState';
 
 const MESSAGES_BY_SOURCE_KEY = {
   neverPlayed: 'See every song that you added and never pressed play on.',
@@ -10,15 +9,12 @@ const MESSAGES_BY_SOURCE_KEY = {
 
 /** Stands in for a smart filter's list, as when Pro lapses while it is open. */
 export function LockedSongList({ source, title }) {
-  const navigation = useNavigation();
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <EmptyState
-        illustration="pro"
+      <ProLockedState
+        feature={source.key}
         title={`${title} is part of Pro`}
         message={MESSAGES_BY_SOURCE_KEY[source.key]}
-        actionLabel="See Pro"
-        onAction={() => navigation.navigate('Paywall', { feature: source.key })}
         actionTestID="see-pro-button"
         testID="song-list-locked"
       />

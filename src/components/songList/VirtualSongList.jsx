@@ -1,13 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
+import { FIXED_SCROLL_POSITION } from '../ui';
 
 // FlashList lays out every item that it is given in one task, so a long list arrives in pages.
 const PAGE_SIZE = 500;
 
 const NO_SONG_INDEXES = [];
-
-// A new order or search must not scroll to follow the song that was visible before.
-const FIXED_SCROLL_POSITION = { disabled: true };
 
 /** `renderRow(rowProps)` returns a SelectableSongRow, or a component that wraps one. */
 export function VirtualSongList({ songList, selection, renderRow, ...listProps }) {

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { times } from 'lodash-es';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing, useTheme } from '../../theme';
-import { AppText, Button, Icon } from '../ui';
+import { UnlockButton } from '../paywall/UnlockButton';
+import { AppText, Icon } from '../ui';
 import { StatsCard } from './StatsCard';
 
 // Every outline has uniform shapes, so that none can be mistaken for the user's data.
@@ -33,7 +33,6 @@ function ChartOutline({ title, shapeCount, shapeStyleName }) {
 }
 
 export function LockedStatsCard() {
-  const navigation = useNavigation();
   return (
     <StatsCard
       title="Detailed stats"
@@ -48,9 +47,10 @@ export function LockedStatsCard() {
           <ChartOutline key={outline.title} {...outline} />
         ))}
       </View>
-      <Button
+      <UnlockButton
+        feature="stats"
+        variant="primary"
         label="Unlock with Pro"
-        onPress={() => navigation.navigate('Paywall', { feature: 'stats' })}
         testID="stats-unlock"
       />
     </StatsCard>

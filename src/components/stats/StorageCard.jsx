@@ -1,12 +1,9 @@
-import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { formatCount, formatGigabytes } from '../../domain/formatting/formatNumbers';
-import { getBytesStillInLibrary } from '../../domain/stats/getBytesStillInLibrary';
-import { useAsyncResult } from '../../hooks/useAsyncResult';
+import { formatCount, formatGigabytesWithUnit } from '../../domain/formatting/formatNumbers';
+import { useBytesStillInLibrary } from '../../hooks/useBytesStillInLibrary';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
-import { selectLedger } from '../../store/decisions/decisionSelectors';
-import { selectLibrary } from '../../store/library/librarySelectors';
+import { selectDecisionTotals } from '../../store/decisions/decisionSelectors';
 import { selectSettings } from '../../store/settings/settingsSlice';
 import { AppText, ProgressBar, Skeleton, StatTile } from '../ui';
 import { StatsCard } from './StatsCard';
@@ -19,10 +16,10 @@ function StorageShares({ remainingBytes, freedBytes }) {
     <>
       <ProgressBar progress={deletedBytes / freedBytes} height={8} trackColor="accentSoft" />
       <View style={styles.shares}>
-        <StatTile variant="plain" value={`${formatGigabytes(deletedBytes)} GB`} label="Deleted" />
+        <StatTile variant="plain" value={formatGigabytesWithUnit(deletedBytes)} label="Deleted" />
         <StatTile
           variant="plain"
-          value={`${formatGigabytes(remainingBytes)} GB`}
+          value={formatGigabytesWithUnit(remainingBytes)}
           label="Still in library"
           style={styles.remainder}
         />
@@ -36,14 +33,10 @@ function StorageShares({ remainingBytes, freedBytes }) {
   );
 }
 
-/** Says how much of the GB counter the user has really got back. */
+/** Splits `freedBytes` into deleted bytes and bytes still in the library. */
 export function StorageCard() {
-  const ledger = useFocusedSelector(selectLedger);
-  const library = useFocusedSelector(selectLibrary);
-  const { value: remainingBytes } = useAsyncResult(
-    useCallback(() => getBytesStillInLibrary(ledger, library), [ledger, library]),
-  );
-  const { freedBytes, estimatedSizeCount } = ledger.totals;
+  const remainingBytes = useBytesStillInLibrary();
+  const { freedBytes, estimatedSizeCount } = useFocusedSelector(selectDecisionTotals);
   if (freedBytes === 0) {
     return null;
   }
@@ -51,7 +44,7 @@ export function StorageCard() {
   return (
     <StatsCard
       title="Storage"
-      detail={`${formatGigabytes(freedBytes)} GB freed`}
+      detail={`${formatGigabytesWithUnit(freedBytes)} freed`}
       testID="stats-storage"
     >
       {remainingBytes === undefined ? (

@@ -1,7 +1,9 @@
+import { DECIDED_LABELS } from '../../domain/formatting/songLabels';
+
 /** The parts of a stacked bar, starting at its base. */
 export const COMMITTED_SERIES = [
-  { name: 'sortOut', label: 'Sorted out', color: 'sortOut' },
-  { name: 'keep', label: 'Kept', color: 'keep' },
+  { name: 'sortOut', label: DECIDED_LABELS.sortOut, color: 'sortOut' },
+  { name: 'keep', label: DECIDED_LABELS.keep, color: 'keep' },
 ];
 
 export const ACTIVITY_SERIES = [

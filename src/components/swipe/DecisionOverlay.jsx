@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import { DECISION_LABELS } from '../../domain/formatting/songLabels';
 import { radii, spacing, useTheme } from '../../theme';
-import { DECISION_ICONS } from '../song/decisionIcons';
+import { DECISION_STYLES } from '../song/decisionStyles';
 import { AppText, Icon } from '../ui';
 import { DIRECTIONS_BY_TYPE, getDragRatio } from './swipeGeometry';
 
@@ -18,7 +18,7 @@ export function DecisionOverlay({ type, translateX }) {
   return (
     <Animated.View aria-hidden style={[styles.overlay, { borderColor: colors[type] }, fadeStyle]}>
       <View style={[styles.label, styles[type], { backgroundColor: colors[type] }]}>
-        <Icon name={DECISION_ICONS[type]} size={20} color="onAccent" strokeWidth={2.2} />
+        <Icon name={DECISION_STYLES[type].icon} size={20} color="onAccent" strokeWidth={2.2} />
         <AppText variant="block" color="onAccent">
           {DECISION_LABELS[type]}
         </AppText>

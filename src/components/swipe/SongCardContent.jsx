@@ -7,14 +7,13 @@ import {
   getTitleLabel,
 } from '../../domain/formatting/songLabels';
 import { ARTWORK_SIZES_PX } from '../../hooks/useArtworkUrl';
-import { radii, spacing, useIsLargeText } from '../../theme';
+import { radii, spacing, useIsCompactHeight, useIsLargeText } from '../../theme';
 import { SongArtwork } from '../song/SongArtwork';
 import { StoreLinkButton } from '../song/StoreLinkButton';
 import { AppText, Divider } from '../ui';
 import { LoveButton } from './LoveButton';
 import { PreviewControl } from './PreviewControl';
 import { SongFacts } from './SongFacts';
-import { useIsCompactHeight } from './useIsCompactHeight';
 
 const LONG_TITLE_LENGTH = 20;
 

@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 import { formatShortMonthAndYear } from '../../domain/formatting/formatDates';
 import { formatDuration, formatInteger } from '../../domain/formatting/formatNumbers';
 import {
+  formatIfKnown,
   formatLastPlayed,
   formatSongSize,
   UNKNOWN_LABEL,
@@ -11,20 +12,18 @@ import { selectToday } from '../../store/app/appSelectors';
 import { spacing } from '../../theme';
 import { AppText } from '../ui';
 
-const formatKnown = (value, format) => (value === null ? UNKNOWN_LABEL : format(value));
-
 function listFacts(song, today) {
   const size = { label: 'Size', value: formatSongSize(song) };
   if (song.playCount !== null || song.lastPlayedAt !== null) {
     return [
-      { label: 'Plays', value: formatKnown(song.playCount, formatInteger) },
+      { label: 'Plays', value: formatIfKnown(song.playCount, formatInteger) },
       { label: 'Last played', value: formatLastPlayed(song, today) },
       size,
     ];
   }
   return [
-    { label: 'Length', value: formatKnown(song.durationMs, formatDuration) },
-    { label: 'Added', value: formatKnown(song.dateAddedAt, formatShortMonthAndYear) },
+    { label: 'Length', value: formatIfKnown(song.durationMs, formatDuration) },
+    { label: 'Added', value: formatIfKnown(song.dateAddedAt, formatShortMonthAndYear) },
     size,
   ];
 }

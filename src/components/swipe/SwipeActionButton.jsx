@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { FIXED_BAR_MAX_FONT_SCALE, radii, useTheme } from '../../theme';
+import { FIXED_BAR_MAX_FONT_SCALE, radii, useIsCompactHeight, useTheme } from '../../theme';
 import { AppText, Icon, PressableScale } from '../ui';
 import { DIRECTIONS_BY_TYPE } from './swipeGeometry';
-import { useIsCompactHeight } from './useIsCompactHeight';
 
 const DIAMETERS = { decision: 66, compactDecision: 52, secondary: 46 };
 

@@ -4,7 +4,7 @@ import { DECISION_LABELS } from '../../domain/formatting/songLabels';
 import { selectDecision } from '../../store/decisions/decisionSelectors';
 import { selectUndoableStep } from '../../store/swipeSession/swipeSessionSelectors';
 import { spacing } from '../../theme';
-import { DECISION_ICONS } from '../song/decisionIcons';
+import { DECISION_STYLES } from '../song/decisionStyles';
 import { SwipeActionButton } from './SwipeActionButton';
 
 /** `song` is missing for the moment between the last card and Review. */
@@ -18,7 +18,7 @@ export function SwipeActions({ song, dragRatio, actions }) {
     type,
     dragRatio,
     label: DECISION_LABELS[type],
-    icon: DECISION_ICONS[type],
+    icon: DECISION_STYLES[type].icon,
     disabled: !song,
     onPress: () => actions.decideSong(song, type),
   });

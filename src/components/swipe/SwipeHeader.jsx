@@ -8,9 +8,8 @@ import { BOOKMARKS_SOURCE, isSameSource } from '../../domain/library/songSources
 import { selectLibrary } from '../../store/library/librarySelectors';
 import { selectSwipeableCount } from '../../store/swipeSession/swipeSessionSelectors';
 import { selectRemainingActionCount } from '../../store/usage/usageSelectors';
-import { spacing } from '../../theme';
+import { spacing, useIsCompactHeight } from '../../theme';
 import { IconButton, ProgressBar, ScreenHeader } from '../ui';
-import { useIsCompactHeight } from './useIsCompactHeight';
 
 function getPositionLabel({ card, songCount, swipeableCount, isCompact }) {
   if (!card) {

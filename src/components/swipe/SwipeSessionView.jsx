@@ -6,7 +6,7 @@ import { useSelector } from 'react-redux';
 import { formatCount } from '../../domain/formatting/formatNumbers';
 import { selectUnconfirmedCount } from '../../store/decisions/decisionSelectors';
 import { selectCards } from '../../store/swipeSession/swipeSessionSelectors';
-import { FIXED_BAR_MAX_FONT_SCALE, layout, spacing } from '../../theme';
+import { FIXED_BAR_MAX_FONT_SCALE, layout, spacing, useIsCompactHeight } from '../../theme';
 import { AppText, BottomBar, Button, Screen } from '../ui';
 import { CardStack } from './CardStack';
 import { SwipeActions } from './SwipeActions';
@@ -14,7 +14,6 @@ import { SwipeBackdrop } from './SwipeBackdrop';
 import { SwipeHeader } from './SwipeHeader';
 import { CARD_EXIT_DURATION_MS } from './useCardMotion';
 import { useCardPreviews } from './useCardPreviews';
-import { useIsCompactHeight } from './useIsCompactHeight';
 import { useSwipeActions } from './useSwipeActions';
 
 function useReviewAfterLastCard(isFinished, source) {

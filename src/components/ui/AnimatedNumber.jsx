@@ -1,24 +1,16 @@
 import { useEffect, useRef, useState } from 'react';
 import { Easing, useReducedMotion } from 'react-native-reanimated';
+import { formatInteger } from '../../domain/formatting/formatNumbers';
 import { durationsMs } from '../../theme';
 import { AppText } from './AppText';
 
 const easeOut = Easing.out(Easing.cubic);
 
-function formatInteger(value) {
-  return Math.round(value).toLocaleString();
-}
-
-/** Counts to each new `value`. Pass `initialValue` to count on mount as well. */
-export function AnimatedNumber({
-  value,
-  initialValue = value,
-  formatValue = formatInteger,
-  ...textProps
-}) {
+/** Counts to each new `value`. */
+export function AnimatedNumber({ value, formatValue = formatInteger, ...textProps }) {
   const isMotionReduced = useReducedMotion();
-  const [frameValue, setFrameValue] = useState(initialValue);
-  const frameValueRef = useRef(initialValue);
+  const [frameValue, setFrameValue] = useState(value);
+  const frameValueRef = useRef(value);
 
   useEffect(() => {
     const startValue = frameValueRef.current;

@@ -30,9 +30,18 @@ export function formatGigabytes(byteCount) {
   return GIGABYTE_FORMAT.format(byteCount / BYTES_PER_GB);
 }
 
+export function formatGigabytesWithUnit(byteCount) {
+  return `${formatGigabytes(byteCount)} GB`;
+}
+
+/** A tilde marks a size that is estimated from the duration. */
+export function markEstimate(sizeText, isEstimated) {
+  return isEstimated ? `~${sizeText}` : sizeText;
+}
+
 export function formatSize(byteCount) {
   return byteCount >= BYTES_PER_GB
-    ? `${formatGigabytes(byteCount)} GB`
+    ? formatGigabytesWithUnit(byteCount)
     : `${MEGABYTE_FORMAT.format(byteCount / BYTES_PER_MB)} MB`;
 }
 

@@ -1,8 +1,12 @@
 import { getSongSizeBytes, isSizeEstimated } from '../songSize';
 import { formatTimeAgo } from './formatDates';
-import { formatCount, formatSize } from './formatNumbers';
+import { formatCount, formatSize, markEstimate } from './formatNumbers';
 
 export const UNKNOWN_LABEL = 'Unknown';
+
+export function formatIfKnown(value, formatValue) {
+  return value === null ? UNKNOWN_LABEL : formatValue(value);
+}
 
 /** Returns "3 plays", or null when the play count is unknown. */
 export function formatPlayCount({ playCount }) {
@@ -16,11 +20,10 @@ export function formatLastPlayed({ lastPlayedAt, playCount }, today) {
   return playCount === 0 ? 'Never' : UNKNOWN_LABEL;
 }
 
-/** A tilde marks a size that is estimated from the duration. */
 export function formatSongSize(song) {
   const sizeBytes = getSongSizeBytes(song);
   if (sizeBytes === 0) {
     return UNKNOWN_LABEL;
   }
-  return `${isSizeEstimated(song) ? '~' : ''}${formatSize(sizeBytes)}`;
+  return markEstimate(formatSize(sizeBytes), isSizeEstimated(song));
 }

@@ -12,7 +12,7 @@ jest.mock('react-native-reanimated', () => ({
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-test('shows value on mount when initialValue is omitted', () => {
+test('shows value on mount', () => {
   render(<AnimatedNumber value={3} formatValue={value => value.toFixed(2)} />);
 
   expect(screen.getByText('3.00')).toBeOnTheScreen();
@@ -28,9 +28,10 @@ test('ends exactly on a new value', () => {
 });
 
 test('shows value without counting when motion is reduced', () => {
+  render(<AnimatedNumber value={0} />);
   useReducedMotion.mockReturnValueOnce(true);
 
-  render(<AnimatedNumber value={42} initialValue={0} />);
+  screen.rerender(<AnimatedNumber value={42} />);
 
   expect(screen.getByText('42')).toBeOnTheScreen();
 });

@@ -5,7 +5,7 @@ import { Skeleton } from '../ui';
 
 const ROW_COUNT = 7;
 
-export function HistoryPlaceholder() {
+export function HistorySkeleton() {
   return (
     <View accessible aria-busy aria-label="Loading history" style={styles.list}>
       <Skeleton width={110} height={18} />

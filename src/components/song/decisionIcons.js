@@ -1,1 +1,0 @@
-export const DECISION_ICONS = { sortOut: 'archive', keep: 'check', bookmark: 'bookmark' };
