@@ -1,7 +1,7 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { RetryActions } from '../components/onboarding/RetryActions';
 import { StageLayout } from '../components/onboarding/StageLayout';
-import { StepList } from '../components/onboarding/StepList';
+import { StepList } from '../components/ui';
 import { selectStartupStatus } from '../store/app/appSelectors';
 import { resumeApp } from '../store/app/appThunks';
 

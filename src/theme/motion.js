@@ -6,12 +6,10 @@ export const durationsMs = {
   enter: 380,
   progress: 500,
   count: 700,
-  stagger: 60,
 };
 
 export const easings = {
   standard: Easing.bezier(0.2, 0.7, 0.2, 1),
-  exit: Easing.bezier(0.4, 0, 0.2, 1),
 };
 
 export const springs = {

@@ -10,7 +10,6 @@ function createTextStyle(fontFamily, fontSize, lineHeight, letterSpacing = 0) {
 }
 
 export const typography = {
-  display: createTextStyle(fonts.regular, 48, 56, -1.6),
   screenTitle: createTextStyle(fonts.regular, 34, 42, -1),
   title: createTextStyle(fonts.semibold, 26, 32, -0.4),
   wordmark: createTextStyle(fonts.semibold, 24, 30, -0.5),
@@ -29,7 +28,6 @@ export const MAX_FONT_SCALE = 2;
 
 /** Headings grow less than body text, as the system's do, so that a long word still fits a line. */
 export const MAX_FONT_SCALES_BY_VARIANT = {
-  display: 1.2,
   screenTitle: 1.35,
   title: 1.5,
   section: 1.6,

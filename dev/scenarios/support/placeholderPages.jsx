@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider, useSelector } from 'react-redux';
-import { HistoryPlaceholder } from '../../../src/components/history/HistorySkeleton';
+import { HistorySkeleton } from '../../../src/components/history/HistorySkeleton';
 import { ActivityCard } from '../../../src/components/stats/ActivityCard';
 import { BreakdownCard } from '../../../src/components/stats/BreakdownCard';
 import { Screen, ScreenTitle } from '../../../src/components/ui';
@@ -43,7 +43,7 @@ export function HistoryPlaceholderPage({ store }) {
   return (
     <PlaceholderPage store={store}>
       <ScreenTitle title="History" style={styles.title} />
-      <HistoryPlaceholder />
+      <HistorySkeleton />
     </PlaceholderPage>
   );
 }

@@ -1,8 +1,7 @@
 import { useSelector } from 'react-redux';
 import { selectIsPro } from '../../store/entitlement/entitlementSlice';
-import { StepList } from '../onboarding/StepList';
 import { UnlockButton } from '../paywall/UnlockButton';
-import { Button, ListGroup, ListItem } from '../ui';
+import { Button, ListGroup, ListItem, StepList } from '../ui';
 import { CompanionSection } from './CompanionSection';
 import { describeMacStatus } from './describeStatus';
 

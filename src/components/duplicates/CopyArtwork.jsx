@@ -22,9 +22,9 @@ function Badge({ icon, label, fill, color }) {
   );
 }
 
-function PreviewControl({ status, fill }) {
+function PreviewBadge({ status, fill }) {
   return (
-    <View style={[styles.previewControl, { backgroundColor: fill }]}>
+    <View style={[styles.previewBadge, { backgroundColor: fill }]}>
       {status === 'loading' ? (
         <Spinner size={18} color="onArtwork" aria-hidden />
       ) : (
@@ -54,7 +54,7 @@ export function CopyArtwork({ song, isBest, previewStatus }) {
         {previewStatus === 'unavailable' ? (
           <Badge icon="offline" label="No preview" fill={scrim} color="onArtwork" />
         ) : (
-          <PreviewControl status={previewStatus} fill={scrim} />
+          <PreviewBadge status={previewStatus} fill={scrim} />
         )}
       </View>
     </View>
@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     borderRadius: radii.full,
   },
-  previewControl: {
+  previewBadge: {
     width: 36,
     height: 36,
     alignItems: 'center',

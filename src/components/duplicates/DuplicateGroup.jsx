@@ -40,7 +40,7 @@ function formatKindLabel(isIdentical, copyCount) {
   return copyCount > 2 ? formatCopyCount(copyCount) : 'same recording';
 }
 
-export const DuplicateGroup = memo(function GroupComparison({ group, onKeepOne, onKeepAll }) {
+export const DuplicateGroup = memo(function DuplicateGroup({ group, onKeepOne, onKeepAll }) {
   const capabilities = useSelector(selectCapabilities);
   const comparison = useFocusedSelector(useMemo(() => createComparisonSelector(group), [group]));
   if (!comparison) {

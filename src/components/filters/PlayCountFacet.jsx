@@ -16,7 +16,7 @@ import { AppText, SectionHeader } from '../ui';
 function PlayCountSlider({ title, label, playCount, onStepChange, testID }) {
   const { colors } = useTheme();
   const stepIndex = getStepIndex(playCount);
-  // `value` moves the thumb, so it is held during a drag: a late value would fight the finger.
+  // `value` is held during a drag, because a late update would move the thumb.
   const [dragStartIndex, setDragStartIndex] = useState(null);
   return (
     <View style={styles.row}>

@@ -6,7 +6,7 @@ import { DECISION_STYLES } from '../song/decisionStyles';
 import { SongListItem } from '../song/SongListItem';
 import { getLibraryNote, getOriginLabel } from './historyLabels';
 
-export const HistoryListItem = memo(function DecisionRow({ decision, onPress }) {
+export const HistoryListItem = memo(function HistoryListItem({ decision, onPress }) {
   const { type, songId, songSnapshot } = decision;
   const song = useSelector(state => selectSongById(state, songId));
   const text = joinLabels(

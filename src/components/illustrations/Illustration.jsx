@@ -34,7 +34,7 @@ export const SCENES = {
 };
 
 /** `size` is the width; the height is five sixths of it. */
-export const Illustration = memo(function SceneCanvas({
+export const Illustration = memo(function Illustration({
   name,
   size = CANVAS_WIDTH,
   isAnimated = true,

@@ -78,9 +78,11 @@ export function Badge({ icon, width = 44, color = 'accentStrong', ...layerProps 
 export function Sparkle({ width = 16, color = 'gold', phase = 0, ...layerProps }) {
   const tip = width / 2;
   const bend = tip * 0.14;
-  const d = `M0 ${-tip}Q${bend} ${-bend} ${tip} 0Q${bend} ${bend} 0 ${tip}Q${-bend} ${bend} ${-tip} 0Q${-bend} ${-bend} 0 ${-tip}z`;
+  const pathData = `M0 ${-tip}Q${bend} ${-bend} ${tip} 0Q${bend} ${bend} 0 ${tip}Q${-bend} ${bend} ${-tip} 0Q${-bend} ${-bend} 0 ${-tip}z`;
   const motion = { growth: 0.22, cycles: 2, phase };
-  return <Drawing width={width} paths={[{ d, fill: color }]} motion={motion} {...layerProps} />;
+  return (
+    <Drawing width={width} paths={[{ d: pathData, fill: color }]} motion={motion} {...layerProps} />
+  );
 }
 
 const NOTE_PATH = `${createCirclePath(-4, 7, 5)}M-1.5 7H1V-5C3-4 6-4 8 0 10-8 1-8-1.5-12z`;

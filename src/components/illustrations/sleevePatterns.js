@@ -1,5 +1,5 @@
 import { range } from 'lodash-es';
-import { createCirclePath as circle, createRectanglePath as rectangle } from '../ui/svgPaths';
+import { createCirclePath, createRectanglePath } from '../ui/svgPaths';
 
 function joinPaths(values, createPath) {
   return values.map(createPath).join('');
@@ -24,11 +24,11 @@ function createRayPath(index) {
 function createHalftonePath(index) {
   const [column, row] = [index % 6, Math.floor(index / 6)];
   const radius = (column + row - 2) * 0.875;
-  return radius > 0 ? circle(12.5 + column * 15, 12.5 + row * 15, radius) : '';
+  return radius > 0 ? createCirclePath(12.5 + column * 15, 12.5 + row * 15, radius) : '';
 }
 
 function createBarPath(height, index) {
-  return rectangle(11 + index * 11.5, 88 - height, 8.5, height, 4.25);
+  return createRectanglePath(11 + index * 11.5, 88 - height, 8.5, height, 4.25);
 }
 
 const CORNER_INITIAL = { x: 18, y: 18, color: 'highlight' };
@@ -43,11 +43,15 @@ export const SLEEVE_PATTERNS = {
       ['primary', 'M23.7 58a27 27 0 1 1 52.6 0z'],
       [
         'highlight',
-        joinPaths(range(3), row => rectangle(26 + row * 4, 61 + row * 5.5, 48 - row * 8, 2.2)),
+        joinPaths(range(3), row =>
+          createRectanglePath(26 + row * 4, 61 + row * 5.5, 48 - row * 8, 2.2),
+        ),
       ],
       [
         'secondary',
-        joinPaths(range(3), row => rectangle(37 + row * 4, 77.5 + row * 5.5, 26 - row * 8, 2.2)),
+        joinPaths(range(3), row =>
+          createRectanglePath(37 + row * 4, 77.5 + row * 5.5, 26 - row * 8, 2.2),
+        ),
       ],
     ],
     initial: { x: 50, y: 44, color: 'base' },
@@ -56,23 +60,23 @@ export const SLEEVE_PATTERNS = {
     layers: [
       ['primary', joinPaths([48, 57, 75, 84], createWavePath)],
       ['highlight', joinPaths([39, 66, 93], createWavePath)],
-      ['secondary', circle(76, 21, 11)],
+      ['secondary', createCirclePath(76, 21, 11)],
     ],
     initial: CORNER_INITIAL,
   },
   rings: {
     layers: [
-      ['secondary', circle(38, 66, 66)],
-      ['primary', circle(40, 63, 52)],
-      ['highlight', circle(42, 60, 40)],
-      ['primary', circle(44, 57, 28)],
-      ['base', circle(46, 54, 17)],
+      ['secondary', createCirclePath(38, 66, 66)],
+      ['primary', createCirclePath(40, 63, 52)],
+      ['highlight', createCirclePath(42, 60, 40)],
+      ['primary', createCirclePath(44, 57, 28)],
+      ['base', createCirclePath(46, 54, 17)],
     ],
     initial: { x: 46, y: 54, color: 'highlight' },
   },
   mountains: {
     layers: [
-      ['highlight', circle(72, 26, 14)],
+      ['highlight', createCirclePath(72, 26, 14)],
       ['secondary', 'M28 100 70 50l30 34v16z'],
       ['primary', 'M0 82l32-46 46 64H0z'],
       ['highlight', 'M32 36 21.2 51.5l7-2.5 4.3 5.5 4-5.5 6.6 2.5z'],
@@ -83,7 +87,10 @@ export const SLEEVE_PATTERNS = {
     layers: [
       ['secondary', 'M50 0h50v50H50zM0 50h50v50H0z'],
       ['primary', 'M50 50V0a50 50 0 0 1 50 50zM50 50v50A50 50 0 0 1 0 50z'],
-      ['highlight', `M50 100a50 50 0 0 1 50-50v25a25 25 0 0 0-25 25z${circle(25, 25, 17)}`],
+      [
+        'highlight',
+        `M50 100a50 50 0 0 1 50-50v25a25 25 0 0 0-25 25z${createCirclePath(25, 25, 17)}`,
+      ],
     ],
     initial: { x: 25, y: 25, color: 'base' },
   },
@@ -98,7 +105,7 @@ export const SLEEVE_PATTERNS = {
   },
   equalizer: {
     layers: [
-      ['secondary', circle(72, 36, 38)],
+      ['secondary', createCirclePath(72, 36, 38)],
       ['primary', joinPaths([20, 34, 48, 38, 70, 54, 30], createBarPath)],
       ['highlight', joinPaths([8.5, 14, 22, 16, 34, 24, 12], createBarPath)],
     ],
@@ -107,30 +114,33 @@ export const SLEEVE_PATTERNS = {
   record: {
     layers: [
       ['secondary', 'M0 100 100 0v100z'],
-      ['primary', circle(50, 50, 39)],
-      ['base', joinPaths([33, 32.2, 27.5, 26.7, 22, 21.2], radius => circle(50, 50, radius))],
-      ['base', circle(50, 50, 15)],
+      ['primary', createCirclePath(50, 50, 39)],
+      [
+        'base',
+        joinPaths([33, 32.2, 27.5, 26.7, 22, 21.2], radius => createCirclePath(50, 50, radius)),
+      ],
+      ['base', createCirclePath(50, 50, 15)],
     ],
     initial: { x: 50, y: 50, color: 'highlight' },
   },
   sunburst: {
     layers: [
       ['secondary', joinPaths(range(12), createRayPath)],
-      ['highlight', circle(50, 62, 25)],
-      ['primary', circle(50, 62, 19)],
+      ['highlight', createCirclePath(50, 62, 25)],
+      ['primary', createCirclePath(50, 62, 19)],
     ],
     initial: { x: 50, y: 62, color: 'base' },
   },
   halftone: {
     layers: [
-      ['secondary', circle(100, 100, 72)],
+      ['secondary', createCirclePath(100, 100, 72)],
       ['primary', joinPaths(range(36), createHalftonePath)],
     ],
     initial: CORNER_INITIAL,
   },
   dunes: {
     layers: [
-      ['highlight', circle(36, 34, 19)],
+      ['highlight', createCirclePath(36, 34, 19)],
       ['secondary', 'M0 66c24 6 56-32 100-20v54H0z'],
       ['primary', 'M0 62c34-12 56 22 100 10v28H0z'],
       ['base', 'M0 94c36 2 60-16 100-8v14H0z'],

@@ -16,8 +16,10 @@ import {
 import { Box, Drawing } from './shapes';
 
 function CoverOutline({ width, ...layerProps }) {
-  const d = createRectanglePath(2 - width / 2, 2 - width / 2, width - 4, width - 4, 9);
-  const paths = [{ d, fill: 'surface', stroke: 'accent', strokeWidth: 2, strokeDasharray: [5, 6] }];
+  const pathData = createRectanglePath(2 - width / 2, 2 - width / 2, width - 4, width - 4, 9);
+  const paths = [
+    { d: pathData, fill: 'surface', stroke: 'accent', strokeWidth: 2, strokeDasharray: [5, 6] },
+  ];
   return <Drawing width={width} paths={paths} {...layerProps} />;
 }
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { layout, spacing, useIsNarrowWidth } from '../../theme';
 import { AppText, EdgeFade, TranslucentPanel } from '../ui';
-import { useFloatingBarOffsets } from './useTabScreenPadding';
+import { useFloatingBarOffsets } from './useFloatingBarOffsets';
 
 /** Floats over its parent; render it after the scrolling content. `children` go on the right. */
 export function FloatingHeader({ children, testID }) {

@@ -17,7 +17,7 @@ import {
   TAB_ROLE,
   TranslucentPanel,
 } from '../ui';
-import { useFloatingBarOffsets } from './useTabScreenPadding';
+import { useFloatingBarOffsets } from './useFloatingBarOffsets';
 
 const ICONS_BY_ROUTE_NAME = {
   Home: 'home',

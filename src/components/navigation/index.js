@@ -1,3 +1,4 @@
 export * from './FloatingHeader';
 export * from './FloatingTabBar';
+export * from './useFloatingBarOffsets';
 export * from './useTabScreenPadding';

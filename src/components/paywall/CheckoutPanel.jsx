@@ -5,8 +5,8 @@ import { useHasElapsed } from '../../hooks/useHasElapsed';
 import { selectCapabilities } from '../../store/app/appSelectors';
 import { DISABLED_OPACITY } from '../../theme';
 import { AppText, Banner, Button } from '../ui';
+import { describeOutcome } from './describeOutcome';
 import { OfferPicker, OfferPickerSkeleton } from './OfferPicker';
-import { describeOutcome } from './paywallContent';
 import { useOffers } from './useOffers';
 
 // Offering the plans again in these states would invite a second payment.

@@ -14,7 +14,7 @@ export function CommitBar({ sortOutCount, onCommit }) {
   if (unconfirmedCount === 0) {
     return null;
   }
-  const songsGo = formatCount(sortOutCount, 'song goes', 'songs go');
+  const countLabel = formatCount(sortOutCount, 'song goes', 'songs go');
 
   return (
     <BottomBar style={styles.bar}>
@@ -32,7 +32,7 @@ export function CommitBar({ sortOutCount, onCommit }) {
         maxFontSizeMultiplier={FIXED_BAR_MAX_FONT_SCALE}
       >
         {sortOutCount > 0
-          ? `${songsGo} to “${sortOutPlaylistName}”. Nothing is deleted.`
+          ? `${countLabel} to “${sortOutPlaylistName}”. Nothing is deleted.`
           : 'Your library stays exactly as it is.'}
       </AppText>
     </BottomBar>

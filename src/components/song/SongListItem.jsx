@@ -27,15 +27,14 @@ function PreviewBadge({ status }) {
 }
 
 /**
- * A song in any list. `leading` sits inside the pressable area and `children` beside it. `note` is
- * `{ icon, text, color }`. Pass `snapshot` as well where `song` may have left the library.
+ * A song in any list. `children` sit beside the pressable area. `note` is `{ icon, text, color }`.
+ * Pass `snapshot` as well where `song` may have left the library.
  */
 export function SongListItem({
   song,
   snapshot = song,
   subtitle,
   note,
-  leading,
   children,
   style,
   ...pressableProps
@@ -50,7 +49,6 @@ export function SongListItem({
   return (
     <View style={[styles.row, style]}>
       <Container style={styles.content} {...containerProps}>
-        {leading}
         <View>
           <SongArtwork song={song} snapshot={snapshot} size={ARTWORK_SIZE} />
           <PreviewBadge status={previewStatus} />

@@ -105,7 +105,7 @@ function SelectionBar({ selection, actions, isBookmarkList, bottom }) {
   );
 }
 
-/** The batch actions while songs are selected, and otherwise the way to Review. */
+/** Renders SelectionBar while `selectedCount` > 0, otherwise PendingDecisionsBar. */
 export function BatchActionBar(props) {
   return props.selection.selectedCount > 0 ? (
     <SelectionBar {...props} />

@@ -17,7 +17,7 @@ function getStatusNote(status) {
   return DECISION_STYLES[type] && { ...DECISION_STYLES[type], text: DECIDED_LABELS[type] };
 }
 
-export const SongListRow = memo(function SongListRowContent({ status, orderKey, ...rowProps }) {
+export const SongListRow = memo(function SongListRow({ status, orderKey, ...rowProps }) {
   const today = useSelector(selectToday);
   const isPreviewed = useIsPreviewed(rowProps.song);
   return (

@@ -27,7 +27,7 @@ function ActivityPage({ page, range, onRangeChange }) {
   return (
     <>
       <PageControls
-        name="activity"
+        testIDPrefix="activity"
         title={formatDayRange(readout, todayNumber)}
         subtitle={formatDecisionCounts(readout)}
         unit={`${range.period}s`}

@@ -3,13 +3,21 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../theme';
 import { AppText, IconButton } from '../ui';
 
-/** Steps through time. Page 0 is the latest. `name` prefixes the test IDs. */
-export function PageControls({ name, title, subtitle, unit, pageIndex, hasEarlierPage, onChange }) {
+/** Steps through time. Page 0 is the latest. */
+export function PageControls({
+  testIDPrefix,
+  title,
+  subtitle,
+  unit,
+  pageIndex,
+  hasEarlierPage,
+  onChange,
+}) {
   useAnnouncement(`${title}: ${subtitle}`, { announcesOnMount: false });
 
   return (
     <View style={styles.row}>
-      <View accessible style={styles.texts} testID={`${name}-readout`}>
+      <View accessible style={styles.texts} testID={`${testIDPrefix}-readout`}>
         <AppText variant="row">{title}</AppText>
         <AppText variant="caption" color="textSecondary" isTabular>
           {subtitle}
@@ -21,7 +29,7 @@ export function PageControls({ name, title, subtitle, unit, pageIndex, hasEarlie
         label={`Earlier ${unit}`}
         disabled={!hasEarlierPage}
         onPress={() => onChange(pageIndex + 1)}
-        testID={`${name}-earlier`}
+        testID={`${testIDPrefix}-earlier`}
       />
       <IconButton
         icon="chevronRight"
@@ -29,7 +37,7 @@ export function PageControls({ name, title, subtitle, unit, pageIndex, hasEarlie
         label={`Later ${unit}`}
         disabled={pageIndex === 0}
         onPress={() => onChange(pageIndex - 1)}
-        testID={`${name}-later`}
+        testID={`${testIDPrefix}-later`}
       />
     </View>
   );

@@ -66,7 +66,7 @@ export function StreakCalendar({ activeDays }) {
   return (
     <>
       <PageControls
-        name="calendar"
+        testIDPrefix="calendar"
         title={title}
         subtitle={formatCount(activeDaysOfMonth.length, 'active day')}
         unit="month"

@@ -1,5 +1,5 @@
 const THRESHOLD_WIDTH_RATIO = 0.3;
-const FLING_VELOCITY = 800;
+const FLING_VELOCITY_POINTS_PER_SECOND = 800;
 const MIN_FLING_DISTANCE = 32;
 
 export const DIRECTIONS_BY_TYPE = { sortOut: -1, keep: 1 };
@@ -13,7 +13,7 @@ export function getDragRatio(translationX, windowWidth) {
 /** Returns the decision type for a released card, or null when it springs back. */
 export function getReleaseType({ translationX, velocityX }, windowWidth) {
   'worklet';
-  const isFast = Math.abs(velocityX) >= FLING_VELOCITY;
+  const isFast = Math.abs(velocityX) >= FLING_VELOCITY_POINTS_PER_SECOND;
   const isMovingOutward = Math.sign(velocityX) === Math.sign(translationX);
   const isDecided = isFast
     ? isMovingOutward && Math.abs(translationX) >= MIN_FLING_DISTANCE

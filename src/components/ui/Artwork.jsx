@@ -6,7 +6,7 @@ import { getSleeveDesign } from '../illustrations/sleeveDesign';
 import { useImageSource } from './useImageSource';
 
 /** Shows the image at `url`, or a sleeve derived from `seedText`. Set `size` or size it by `style`. */
-export const Artwork = memo(function ArtworkImage({
+export const Artwork = memo(function Artwork({
   url,
   seedText,
   size,

@@ -4,7 +4,6 @@ import { radii, spacing, useTheme } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
-import { IconButton } from './IconButton';
 
 const TONES = {
   info: { fill: 'accentSoft', content: 'onAccentSoft', defaultIcon: 'info' },
@@ -19,7 +18,6 @@ export function Banner({
   message,
   actionLabel,
   onAction,
-  onDismiss,
   style,
   testID,
 }) {
@@ -44,7 +42,6 @@ export function Banner({
           style={styles.action}
         />
       )}
-      {onDismiss && <IconButton icon="close" iconSize={17} label="Dismiss" onPress={onDismiss} />}
     </View>
   );
 }

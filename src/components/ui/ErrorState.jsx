@@ -1,11 +1,11 @@
 import { EmptyState } from './EmptyState';
 
-export function ErrorState({ onRetry, retryLabel = 'Try again', ...emptyStateProps }) {
+export function ErrorState({ onRetry, ...emptyStateProps }) {
   return (
     <EmptyState
       illustration="error"
       title="Something went wrong"
-      actionLabel={onRetry && retryLabel}
+      actionLabel={onRetry && 'Try again'}
       onAction={onRetry}
       actionTestID="retry-button"
       {...emptyStateProps}

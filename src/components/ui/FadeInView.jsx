@@ -4,7 +4,6 @@ import Animated, {
   useAnimatedStyle,
   useReducedMotion,
   useSharedValue,
-  withDelay,
   withTiming,
 } from 'react-native-reanimated';
 import { durationsMs, easings, ENTER_TRANSLATE_Y } from '../../theme';
@@ -16,13 +15,13 @@ const FADE_CONFIG = {
   reduceMotion: ReduceMotion.Never,
 };
 
-export function FadeInView({ delayMs = 0, style, ...viewProps }) {
+export function FadeInView({ style, ...viewProps }) {
   const progress = useSharedValue(0);
   const startTranslateY = useReducedMotion() ? 0 : ENTER_TRANSLATE_Y;
 
   useEffect(() => {
-    progress.set(withDelay(delayMs, withTiming(1, FADE_CONFIG), ReduceMotion.Never));
-  }, [delayMs, progress]);
+    progress.set(withTiming(1, FADE_CONFIG));
+  }, [progress]);
 
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),

@@ -9,7 +9,7 @@ import { Snackbar } from './Snackbar';
 export const MESSAGE_TIMEOUT_MS = 3500;
 export const ACTION_TIMEOUT_MS = 7000;
 // A screen reader has to step through the screen to reach the action.
-export const SCREEN_READER_ACTION_TIMEOUT_MS = 30_000;
+const SCREEN_READER_ACTION_TIMEOUT_MS = 30_000;
 
 const SnackbarContext = createContext(null);
 

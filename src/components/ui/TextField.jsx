@@ -11,9 +11,7 @@ export function TextField({
   hint,
   icon,
   trailing,
-
   onFocus,
-  onBlur,
   style,
   frameStyle,
   ...inputProps
@@ -33,11 +31,6 @@ export function TextField({
     onFocus?.(event);
   }
 
-  function handleBlur(event) {
-    setIsFocused(false);
-    onBlur?.(event);
-  }
-
   return (
     <View style={[styles.field, style]}>
       {label && (
@@ -54,7 +47,7 @@ export function TextField({
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.accent}
           onFocus={handleFocus}
-          onBlur={handleBlur}
+          onBlur={() => setIsFocused(false)}
           style={[styles.input, { color: colors.textPrimary }]}
           {...inputProps}
         />

@@ -34,6 +34,7 @@ export * from './SnackbarProvider';
 export * from './Spinner';
 export * from './StatTile';
 export * from './StatTileRow';
+export * from './StepList';
 export * from './Switch';
 export * from './tabRole';
 export * from './TextField';

@@ -1,9 +1,9 @@
 import { useCallback, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { applyFilter } from '../domain/filters/applyFilter';
-import { EMPTY_FILTER } from '../domain/filters/songFilter';
-import { selectToday } from '../store/app/appSelectors';
-import { useAsyncResult } from './useAsyncResult';
+import { applyFilter } from '../../domain/filters/applyFilter';
+import { EMPTY_FILTER } from '../../domain/filters/songFilter';
+import { useAsyncResult } from '../../hooks/useAsyncResult';
+import { selectToday } from '../../store/app/appSelectors';
 
 function useFilterResult(songList, filter) {
   const today = useSelector(selectToday);

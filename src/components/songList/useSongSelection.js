@@ -7,8 +7,8 @@ import {
   remapSelection,
   setSongsSelected,
   summarizeSelection,
-} from '../domain/songList/songSelection';
-import { triggerHaptic } from '../store/settings/settingsThunks';
+} from '../../domain/songList/songSelection';
+import { triggerHaptic } from '../../store/settings/settingsThunks';
 
 const EMPTY_LIST = { songs: EMPTY_SELECTION.songs, selectableIndexes: [], songIndexes: [] };
 

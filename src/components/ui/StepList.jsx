@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { FIXED_BAR_MAX_FONT_SCALE, radii, useColor } from '../../theme';
-import { AppText, ListGroup, ListItem } from '../ui';
+import { AppText } from './AppText';
+import { ListGroup } from './ListGroup';
+import { ListItem } from './ListItem';
 
 function StepNumber({ value }) {
   return (

@@ -1,11 +1,15 @@
 import { useCallback, useState } from 'react';
-import { EMPTY_FILTER } from '../domain/filters/songFilter';
-import { isSameSource, RANDOM_SOURCE } from '../domain/library/songSources';
-import { buildSongList } from '../domain/songList/buildSongList';
-import { createRandomOrder, reshuffleSongList, SOURCE_ORDER } from '../domain/songList/songOrder';
-import { selectSongListContext } from '../store/songList/songListSelectors';
-import { useAsyncResult } from './useAsyncResult';
-import { useFocusedSelector } from './useFocusedSelector';
+import { EMPTY_FILTER } from '../../domain/filters/songFilter';
+import { isSameSource, RANDOM_SOURCE } from '../../domain/library/songSources';
+import { buildSongList } from '../../domain/songList/buildSongList';
+import {
+  createRandomOrder,
+  reshuffleSongList,
+  SOURCE_ORDER,
+} from '../../domain/songList/songOrder';
+import { useAsyncResult } from '../../hooks/useAsyncResult';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
+import { selectSongListContext } from '../../store/songList/songListSelectors';
 
 /**
  * Holds the `criteria` of a list of `source`. `songList` is undefined until it first loads, and

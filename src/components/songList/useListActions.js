@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { useSnackbar } from '../components/ui';
-import { formatCount } from '../domain/formatting/formatNumbers';
-import { describeBatch } from '../domain/songList/describeBatch';
-import { undoDecisions } from '../store/decisions/editDecisions';
-import { triggerHaptic } from '../store/settings/settingsThunks';
+import { formatCount } from '../../domain/formatting/formatNumbers';
+import { describeBatch } from '../../domain/songList/describeBatch';
+import { useUndo } from '../../hooks/useUndo';
+import { undoDecisions } from '../../store/decisions/editDecisions';
+import { triggerHaptic } from '../../store/settings/settingsThunks';
 import {
   decideListedSongs,
   removeListedBookmarks,
   restoreBookmarks,
-} from '../store/songList/songListThunks';
-import { startSwipeSession } from '../store/swipeSession/startSwipeSession';
-import { useUndo } from './useUndo';
+} from '../../store/songList/songListThunks';
+import { startSwipeSession } from '../../store/swipeSession/startSwipeSession';
+import { useSnackbar } from '../ui';
 
 /**
  * The actions of a list of `songSource`. Songs that need no further action leave `selection`, the
