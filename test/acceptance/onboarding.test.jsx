@@ -66,6 +66,15 @@ describe('onboarding', () => {
 });
 
 describe('Permission screen', () => {
+  test('shows a message when openSettings rejects', async () => {
+    const { services } = await renderApp({ scenario: 'permission-blocked' });
+    jest.spyOn(services.linking, 'openSettings').mockRejectedValue(new Error('unavailable'));
+
+    await pressElement('open-settings-button');
+
+    expect(await screen.findByText('Couldn’t open Settings.')).toBeOnTheScreen();
+  });
+
   test('requests access again when the status is denied', async () => {
     await renderApp({ scenario: 'permission-denied-android' });
 

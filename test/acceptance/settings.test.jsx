@@ -37,7 +37,7 @@ describe('playlist name', () => {
     await closeDialog();
     await pressElement('playlist-name-row');
 
-    expect(screen.getByTestId('playlist-name-input')).toHaveDisplayValue(expectedValue);
+    expect(await screen.findByTestId('playlist-name-input')).toHaveDisplayValue(expectedValue);
   });
 });
 
