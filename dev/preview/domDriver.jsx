@@ -5,6 +5,7 @@ import { App } from '../../src/App';
 const ELEMENT_TIMEOUT_MS = 15_000;
 const STATIONARY_FRAME_COUNT = 8;
 const MOVEMENT_TIMEOUT_MS = 2000;
+const ENABLED_SELECTOR = ':not([aria-disabled="true"])';
 
 let root = null;
 
@@ -58,8 +59,9 @@ export const domDriver = {
   },
   findElement: waitForElement,
   async pressElement(testId) {
-    await waitUntilStationary(await waitForElement(testId));
-    const element = await waitForElement(testId, ':not([aria-disabled="true"])');
+    // Pressable applies `disabled` in an effect, so it drops a click in the frame that enables it.
+    await waitUntilStationary(await waitForElement(testId, ENABLED_SELECTOR));
+    const element = await waitForElement(testId, ENABLED_SELECTOR);
     element.click();
   },
   async typeText(testId, text) {
