@@ -16,6 +16,8 @@ const NATIVE_SERVICE_PACKAGES = [
   'react-native-track-player',
 ];
 
+const SOURCE_EXTENSIONS = ['.js', '.jsx', '.mjs'];
+
 const MISSING_IN_HERMES = 'Hermes does not implement it.';
 
 module.exports = {
@@ -24,8 +26,14 @@ module.exports = {
   plugins: ['import'],
   env: { es2022: true },
   ignorePatterns: ['android/', 'ios/', 'build/', 'coverage/'],
-  settings: { 'import/resolver': { node: { extensions: ['.js', '.jsx', '.mjs'] } } },
+  settings: {
+    'import/extensions': SOURCE_EXTENSIONS,
+    'import/ignore': ['node_modules'],
+    'import/resolver': { node: { extensions: SOURCE_EXTENSIONS } },
+  },
   rules: {
+    'import/named': 'error',
+    'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
     'import/no-restricted-paths': [
       'error',
       {

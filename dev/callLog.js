@@ -25,6 +25,15 @@ const STATE_CHANGING_METHODS = {
   remoteChannel: ['pairDevice', 'setStatus', 'unpairDevice'],
 };
 
+// The log is not encrypted, and the fake only checks the format of a key.
+const REDACTED_PAIRING_KEY = '0'.repeat(64);
+
+function redactParameters(methodName, parameters) {
+  return methodName === 'pairDevice'
+    ? [{ ...parameters[0], key: REDACTED_PAIRING_KEY }]
+    : parameters;
+}
+
 async function replayCalls(services, calls) {
   // Latency is set last, or it would delay every replayed call.
   const orderedCalls = partition(calls, call => call.methodName !== 'setLatencyMs').flat();
@@ -52,8 +61,13 @@ export async function attachCallLog(fakes, storage) {
     const method = fakes[serviceName][methodName];
     fakes[serviceName][methodName] = (...parameters) => {
       const returnValue = method(...parameters);
+      const call = {
+        serviceName,
+        methodName,
+        parameters: redactParameters(methodName, parameters),
+      };
       Promise.resolve(returnValue).then(
-        result => appendCall({ serviceName, methodName, parameters, result }),
+        result => appendCall({ ...call, result }),
         // The caller handles the rejection, and a failed call has changed nothing.
         () => {},
       );

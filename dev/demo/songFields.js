@@ -1,5 +1,6 @@
-const DAY_MS = 24 * 60 * 60 * 1000;
-const FORGOTTEN_AGE_MS = 370 * DAY_MS;
+import { millisecondsInDay } from 'date-fns/constants';
+
+const FORGOTTEN_AGE_MS = 370 * millisecondsInDay;
 const NEVER_PLAYED_SHARE = 0.25;
 const FORGOTTEN_SHARE_OF_OLD_SONGS = 0.5;
 const LOVED_PLAY_COUNT = 15;
@@ -14,8 +15,8 @@ export function createPlayHistory(random, { dateAddedAt, currentTime }) {
   const isForgotten = ageMs > FORGOTTEN_AGE_MS && random.getBoolean(FORGOTTEN_SHARE_OF_OLD_SONGS);
   const idleMs = isForgotten
     ? FORGOTTEN_AGE_MS + random.getFraction() * (ageMs - FORGOTTEN_AGE_MS)
-    : random.getFraction() ** 2 * Math.min(ageMs, 360 * DAY_MS);
-  const maximumPlayCount = isForgotten ? 40 : Math.min(240, 5 + ageMs / DAY_MS);
+    : random.getFraction() ** 2 * Math.min(ageMs, 360 * millisecondsInDay);
+  const maximumPlayCount = isForgotten ? 40 : Math.min(240, 5 + ageMs / millisecondsInDay);
   const playCount = Math.round(maximumPlayCount ** (random.getFraction() ** 1.6));
   return {
     playCount,

@@ -1,9 +1,9 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { createEmitter } from '../../src/domain/createEmitter';
 import { createCallSimulator } from './createCallSimulator';
 import { createCodedError } from './createCodedError';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-const DURATION_MS_BY_PERIOD = { month: 30 * DAY_MS, year: 365 * DAY_MS };
+const DURATION_MS_BY_PERIOD = { month: 30 * millisecondsInDay, year: 365 * millisecondsInDay };
 
 const OFFERS = [
   { id: 'app.tunesift.pro.yearly', period: 'year', displayPrice: '$14.99', price: 14.99 },

@@ -30,11 +30,16 @@ function usePolledValue(readValue) {
   return value;
 }
 
-function ButtonRow({ buttons }) {
+function ButtonRow({ buttons, isDisabled = false }) {
   return (
     <div className="field button-row">
       {Object.entries(buttons).map(([label, onClick]) => (
-        <button key={label} type="button" disabled={!onClick} onClick={onClick || undefined}>
+        <button
+          key={label}
+          type="button"
+          disabled={isDisabled || !onClick}
+          onClick={onClick || undefined}
+        >
           {label}
         </button>
       ))}
@@ -117,6 +122,7 @@ function WatchControls({ services: { remoteChannel }, sender }) {
         }
       />
       <ButtonRow
+        isDisabled={!status?.isWatchAppInstalled}
         buttons={{
           'Sort Out': createSongHandler('sortOut'),
           Bookmark: createSongHandler('bookmark'),
@@ -130,10 +136,11 @@ function WatchControls({ services: { remoteChannel }, sender }) {
   );
 }
 
-function MacControls({ services: { clock, linking }, sender, songs }) {
+function MacControls({ services: { clock, linking, remoteChannel }, sender, songs }) {
   const [song, setSong] = useState(null);
   const [delivery, setDelivery] = useState(null);
   const [countdown, setCountdown] = useState(null);
+  const status = usePolledValue(remoteChannel.getStatus);
   const songOptions = useMemo(() => listSongOptions(songs), [songs]);
 
   // Like the Mac, it sends no id and holds a decision through the undo window.
@@ -174,6 +181,7 @@ function MacControls({ services: { clock, linking }, sender, songs }) {
         onChange={songId => setSong(songs.find(({ id }) => id === songId))}
       />
       <ButtonRow
+        isDisabled={!status?.pairedDevices.length}
         buttons={{
           'Sort Out': createDecisionHandler('sortOut'),
           Keep: createDecisionHandler('keep'),

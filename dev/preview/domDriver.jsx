@@ -15,8 +15,8 @@ function waitForFrame() {
 
 async function waitForElement(testId, selectorSuffix = '') {
   const selector = `[data-testid="${CSS.escape(testId)}"]:not([aria-hidden="true"] *)${selectorSuffix}`;
-  const deadline = performance.now() + ELEMENT_TIMEOUT_MS;
-  while (performance.now() < deadline) {
+  const timeoutAt = performance.now() + ELEMENT_TIMEOUT_MS;
+  while (performance.now() < timeoutAt) {
     await waitForFrame();
     const element = document.querySelector(selector);
     if (element) {
@@ -30,9 +30,9 @@ async function waitForElement(testId, selectorSuffix = '') {
 
 // A sheet ignores a dismissal that arrives before it has been laid out and opened.
 async function waitUntilStationary(element) {
-  const deadline = performance.now() + MOVEMENT_TIMEOUT_MS;
+  const timeoutAt = performance.now() + MOVEMENT_TIMEOUT_MS;
   let stationaryFrameCount = 0;
-  while (stationaryFrameCount < STATIONARY_FRAME_COUNT && performance.now() < deadline) {
+  while (stationaryFrameCount < STATIONARY_FRAME_COUNT && performance.now() < timeoutAt) {
     const { top } = element.getBoundingClientRect();
     await waitForFrame();
     stationaryFrameCount =

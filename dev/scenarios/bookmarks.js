@@ -1,6 +1,7 @@
 import { decideLibrarySongs } from './decideLibrarySongs';
+import { createTabRoute } from './support/routes';
 
-const routes = [{ name: 'Tabs', params: { screen: 'Bookmarks' } }];
+const routes = [createTabRoute('Bookmarks')];
 
 function bookmarkSongs({ store }) {
   decideLibrarySongs(store, 'bookmark', songs => songs.filter((song, index) => index % 45 === 0));

@@ -1,18 +1,19 @@
 import { recordDecisions } from '../../src/store/decisions/recordDecisions';
 import { selectCopyLookup, selectOpenGroups } from '../../src/store/duplicates/duplicateSelectors';
+import { disconnectNetwork } from './support/deviceSetUp';
+import { createStackRoutes } from './support/routes';
 
-const ROUTES = [{ name: 'Tabs' }, { name: 'Duplicates' }];
+const ROUTES = createStackRoutes('Duplicates');
 const WAIT_FOR_GROUPS = { waitFor: 'identical-group' };
-const disconnectNetwork = ({ networkMonitor }) => networkMonitor.setConnected(false);
 
-const selectSongs = isIncluded => library => ({
+const filterLibrary = isIncluded => library => ({
   ...library,
   songs: library.songs.filter(isIncluded),
 });
-const selectTitle = title => selectSongs(song => song.title?.startsWith(title));
-const selectDistinctSongs = selectSongs(song => ['Bin Day', 'Spare Key'].includes(song.title));
+const filterByTitle = title => filterLibrary(song => song.title?.startsWith(title));
+const filterDistinctSongs = filterLibrary(song => ['Bin Day', 'Spare Key'].includes(song.title));
 
-/** Adds a copy that only its ISRC gives away. */
+/** Adds a copy that matches by ISRC only. */
 function addRetitledCopy(library) {
   const original = library.songs.find(song => song.title === 'Bin Day');
   const copy = { ...original, id: 'retitled-copy', title: 'Jour des poubelles' };
@@ -49,7 +50,7 @@ export const duplicatesScenarios = [
   },
   {
     name: 'duplicates-three-copies',
-    library: selectTitle('Top Down Tonight'),
+    library: filterByTitle('Top Down Tonight'),
     steps: [WAIT_FOR_GROUPS],
   },
   {
@@ -79,7 +80,7 @@ export const duplicatesScenarios = [
   },
   {
     name: 'duplicates-scanning',
-    library: selectDistinctSongs,
+    library: filterDistinctSongs,
     beforeStart: suspendDetails,
     steps: [{ waitFor: 'duplicates-scanning' }],
   },
@@ -92,7 +93,7 @@ export const duplicatesScenarios = [
   },
   {
     name: 'duplicates-offline-empty',
-    library: selectDistinctSongs,
+    library: filterDistinctSongs,
     beforeStart: disconnectNetwork,
     steps: [{ waitFor: 'duplicates-incomplete' }],
   },
@@ -103,7 +104,7 @@ export const duplicatesScenarios = [
   },
   {
     name: 'duplicates-clean',
-    library: selectTitle('Plot Twist'),
+    library: filterByTitle('Plot Twist'),
     steps: [{ press: 'keep-all-button' }, { waitFor: 'duplicates-clean' }],
   },
   { name: 'duplicates-locked', isPro: false },

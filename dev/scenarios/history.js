@@ -8,8 +8,9 @@ import {
   listUndecidedSongs,
   recordPastDecisions,
 } from './support/recordPastDecisions';
+import { createTabRoute } from './support/routes';
 
-const ROUTES = [{ name: 'Tabs', params: { screen: 'Stats' } }, { name: 'History' }];
+const ROUTES = [createTabRoute('Stats'), { name: 'History' }];
 
 const createCatalogSong = song => ({ ...song, id: `external:${song.id}`, inLibrary: false });
 

@@ -1,9 +1,11 @@
+import { achievementsScenarios } from './achievements';
 import { bookmarksScenarios } from './bookmarks';
 import { duplicatesScenarios } from './duplicates';
 import { historyScenarios } from './history';
 import { homeScenarios } from './home';
 import { onboardingScenarios } from './onboarding';
 import { paywallScenarios } from './paywall';
+import { remindersScenarios } from './reminders';
 import { remoteScenarios } from './remote';
 import { reviewScenarios } from './review';
 import { settingsScenarios } from './settings';
@@ -22,6 +24,8 @@ export const scenarios = [
   ...settingsScenarios,
   ...duplicatesScenarios,
   ...statsScenarios,
+  ...achievementsScenarios,
+  ...remindersScenarios,
   ...historyScenarios,
   ...remoteScenarios,
 ];

@@ -1,4 +1,5 @@
-const createRoutes = params => [{ name: 'Tabs' }, { name: 'Paywall', params }];
+import { disconnectNetwork } from './support/deviceSetUp';
+import { createStackRoutes } from './support/routes';
 
 const PURCHASE = { press: 'purchase-button' };
 const RESTORE = { press: 'restore-button' };
@@ -8,7 +9,7 @@ function createPaywallScenario(
   name,
   { feature, steps = [{ waitFor: 'offer-year' }], ...fields } = {},
 ) {
-  return { name, routes: createRoutes({ feature }), steps, ...fields };
+  return { name, routes: createStackRoutes('Paywall', { feature }), steps, ...fields };
 }
 
 function createPurchaseScenario(outcome) {
@@ -30,7 +31,7 @@ export const paywallScenarios = [
     steps: [],
   }),
   createPaywallScenario('paywall-unavailable', {
-    beforeStart: ({ networkMonitor }) => networkMonitor.setConnected(false),
+    beforeStart: disconnectNetwork,
     steps: [{ waitFor: 'offers-unavailable' }],
   }),
   createPaywallScenario('paywall-purchasing', {

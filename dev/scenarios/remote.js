@@ -2,8 +2,9 @@ import { createRemoteSong } from '../../src/domain/remote/parseCommand';
 import { selectLibrary } from '../../src/store/library/librarySelectors';
 import { DEMO_MAC, DEMO_PAIRING_LINK } from '../demo/demoPairing';
 import { createRemoteSender } from '../fakes/createRemoteSender';
+import { createTabRoute } from './support/routes';
 
-const routes = [{ name: 'Tabs', params: { screen: 'Settings' } }, { name: 'Companions' }];
+const routes = [createTabRoute('Settings'), { name: 'Companions' }];
 
 const READY_STATUS = {
   isWatchPaired: true,

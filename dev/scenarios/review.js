@@ -4,12 +4,15 @@ import { selectLedger } from '../../src/store/decisions/decisionSelectors';
 import { recordDecisions } from '../../src/store/decisions/recordDecisions';
 import { selectLibrary } from '../../src/store/library/librarySelectors';
 import { refreshLibrary } from '../../src/store/library/refreshLibrary';
+import { decideLibrarySongs } from './decideLibrarySongs';
 import {
   getMonthSource,
   listSourceSongs,
   queueOfflineCommit,
   swipeLatestMonth,
 } from './sortingSetUp';
+import { disconnectNetwork } from './support/deviceSetUp';
+import { createStackRoutes } from './support/routes';
 
 const OPEN_DIALOG = [{ press: 'commit-button' }];
 const COMMIT = [...OPEN_DIALOG, { press: 'confirm-button' }];
@@ -47,7 +50,7 @@ const failTwoSongs = afterSwiping(async ({ musicLibrary }, store) => {
   await store.dispatch(refreshLibrary());
 });
 
-const goOffline = afterSwiping(({ networkMonitor }) => networkMonitor.setConnected(false));
+const disconnectAfterSwiping = afterSwiping(disconnectNetwork);
 
 export const reviewScenarios = [
   { name: 'review' },
@@ -58,8 +61,7 @@ export const reviewScenarios = [
     name: 'review-large',
     isPro: true,
     afterStart({ store }) {
-      const songs = selectLibrary(store.getState()).songs.slice(0, 5000);
-      store.dispatch(recordDecisions({ songs, type: 'sortOut', source: 'batch' }));
+      decideLibrarySongs(store, 'sortOut', songs => songs.slice(0, 5000));
     },
   },
   {
@@ -81,7 +83,7 @@ export const reviewScenarios = [
   {
     name: 'review-month-finished',
     isPro: true,
-    routes: [{ name: 'Tabs' }, { name: 'Swipe' }],
+    routes: createStackRoutes('Swipe'),
     afterStart(context) {
       const songs = listSourceSongs(context.store, getMonthSource(context.store));
       const steps = songs.slice(1).map((song, index) => (index % 3 === 0 ? 'sortOut' : 'keep'));
@@ -91,7 +93,7 @@ export const reviewScenarios = [
   },
   { name: 'commit-confirm', steps: OPEN_DIALOG },
   { name: 'commit-confirm-warnings', afterStart: sortOutFavourites, steps: OPEN_DIALOG },
-  { name: 'commit-confirm-offline', afterStart: goOffline, steps: OPEN_DIALOG },
+  { name: 'commit-confirm-offline', afterStart: disconnectAfterSwiping, steps: OPEN_DIALOG },
   {
     name: 'commit-progress',
     afterStart: afterSwiping(({ musicLibrary }) => musicLibrary.suspendCalls('addToPlaylist')),
@@ -100,14 +102,14 @@ export const reviewScenarios = [
   { name: 'commit-result', steps: COMMIT },
   { name: 'commit-result-android', platform: 'android', steps: COMMIT },
   { name: 'commit-result-failed', afterStart: failTwoSongs, steps: COMMIT },
-  { name: 'commit-result-queued', afterStart: goOffline, steps: COMMIT },
+  { name: 'commit-result-queued', afterStart: disconnectAfterSwiping, steps: COMMIT },
   {
     name: 'commit-result-keeps-only',
     afterStart: context => swipeLatestMonth(context, ['keep', 'keep', 'bookmark']),
     steps: COMMIT,
   },
 ].map(scenario => ({
-  routes: [{ name: 'Tabs' }, { name: 'Review' }],
+  routes: createStackRoutes('Review'),
   afterStart: swipeLatestMonth,
   ...scenario,
 }));

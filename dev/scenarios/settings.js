@@ -1,7 +1,8 @@
 import { renameSortOutPlaylist } from '../../src/store/settings/settingsThunks';
 import { decideLibrarySongs } from './decideLibrarySongs';
+import { createTabRoute } from './support/routes';
 
-const SETTINGS_ROUTE = { name: 'Tabs', params: { screen: 'Settings' } };
+const SETTINGS_ROUTE = createTabRoute('Settings');
 const SCROLL_TO_END = { scrollTo: 'clear-data-row' };
 const OPEN_NAME_DIALOG = { press: 'playlist-name-row' };
 

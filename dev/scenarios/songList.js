@@ -3,6 +3,8 @@ import { ALL_SONGS_SOURCE, FORGOTTEN_SOURCE } from '../../src/domain/library/son
 import { commitDecisions } from '../../src/store/commit/commitDecisions';
 import { decideLibrarySongs } from './decideLibrarySongs';
 import { spendActions } from './sortingSetUp';
+import { disconnectNetwork } from './support/deviceSetUp';
+import { createStackRoutes } from './support/routes';
 
 const INDIE_FILTER = {
   ...EMPTY_FILTER,
@@ -11,12 +13,10 @@ const INDIE_FILTER = {
   maxPlayCount: 5,
 };
 
-const openList = params => [
-  { name: 'Tabs' },
-  { name: 'SongList', params: { source: ALL_SONGS_SOURCE, ...params } },
-];
+const createListRoutes = params =>
+  createStackRoutes('SongList', { source: ALL_SONGS_SOURCE, ...params });
 
-const selectSongs = (...songNumbers) =>
+const createSelectionSteps = (...songNumbers) =>
   songNumbers.map(songNumber => ({ press: `select-demo-song-${songNumber}` }));
 
 const searchFor = text => ({ type: 'song-search-field', text });
@@ -44,32 +44,36 @@ const listScenarios = [
   { name: 'list-android', platform: 'android', steps: [{ press: 'song-demo-song-2' }] },
   {
     name: 'list-playlist',
-    routes: openList({ source: { type: 'playlist', key: 'demo-playlist-2' } }),
+    routes: createListRoutes({ source: { type: 'playlist', key: 'demo-playlist-2' } }),
     steps: [{ waitFor: 'song-row' }],
   },
   {
     name: 'list-long-title',
-    routes: openList({ source: { type: 'playlist', key: 'demo-playlist-8' } }),
+    routes: createListRoutes({ source: { type: 'playlist', key: 'demo-playlist-8' } }),
     steps: [{ waitFor: 'song-row' }],
   },
   { name: 'list-preview', steps: [{ press: 'song-demo-song-2' }] },
   {
     name: 'list-offline',
-    afterStart: ({ services }) => services.networkMonitor.setConnected(false),
+    afterStart: ({ services }) => disconnectNetwork(services),
     steps: [{ press: 'song-demo-song-2' }],
   },
-  { name: 'list-search', routes: openList({ focusesSearch: true }), steps: [searchFor('night')] },
+  {
+    name: 'list-search',
+    routes: createListRoutes({ focusesSearch: true }),
+    steps: [searchFor('night')],
+  },
   { name: 'list-search-empty', steps: [searchFor('zzz'), { waitFor: 'song-list-empty' }] },
   { name: 'list-order-sheet', steps: [{ press: 'sort-button' }, { waitFor: 'sort-sheet' }] },
   { name: 'list-ordered', steps: [{ press: 'sort-button' }, { press: 'sort-size-desc' }] },
   {
     name: 'list-filtered',
-    routes: openList({ filter: INDIE_FILTER }),
+    routes: createListRoutes({ filter: INDIE_FILTER }),
     steps: [{ waitFor: 'song-row' }],
   },
   {
     name: 'list-filtered-empty',
-    routes: openList({ filter: { ...INDIE_FILTER, decades: [1920] } }),
+    routes: createListRoutes({ filter: { ...INDIE_FILTER, decades: [1920] } }),
     steps: [{ waitFor: 'song-list-empty' }],
   },
   {
@@ -85,24 +89,28 @@ const listScenarios = [
   },
   {
     name: 'list-empty',
-    routes: openList({ source: { type: 'playlist', key: 'deleted-playlist' } }),
+    routes: createListRoutes({ source: { type: 'playlist', key: 'deleted-playlist' } }),
     steps: [{ waitFor: 'song-list-empty' }],
   },
   {
     name: 'list-smart',
     isPro: true,
-    routes: openList({ source: FORGOTTEN_SOURCE }),
+    routes: createListRoutes({ source: FORGOTTEN_SOURCE }),
     steps: [{ waitFor: 'song-row' }],
   },
-  { name: 'list-smart-locked', routes: openList({ source: FORGOTTEN_SOURCE }) },
+  { name: 'list-smart-locked', routes: createListRoutes({ source: FORGOTTEN_SOURCE }) },
 ];
 
 const batchScenarios = [
-  { name: 'batch-selection', steps: selectSongs(1, 3, 4) },
-  { name: 'batch-hidden-selection', steps: [...selectSongs(1, 3, 4), searchFor('night')] },
+  { name: 'batch-selection', steps: createSelectionSteps(1, 3, 4) },
+  { name: 'batch-hidden-selection', steps: [...createSelectionSteps(1, 3, 4), searchFor('night')] },
   {
     name: 'batch-done',
-    steps: [...selectSongs(1, 3, 4), { press: 'batch-sortOut-button' }, { waitFor: 'snackbar' }],
+    steps: [
+      ...createSelectionSteps(1, 3, 4),
+      { press: 'batch-sortOut-button' },
+      { waitFor: 'snackbar' },
+    ],
   },
   {
     name: 'batch-over-allowance',
@@ -118,7 +126,7 @@ const batchScenarios = [
     afterStart: reviewFirstSongs,
     steps: [
       { press: 'show-reviewed-button' },
-      ...selectSongs(1, 2, 3),
+      ...createSelectionSteps(1, 2, 3),
       { press: 'batch-keep-button' },
       { waitFor: 'locked-songs-dialog' },
     ],
@@ -128,27 +136,27 @@ const batchScenarios = [
 const waitForFacets = { waitFor: 'decade-option-2010' };
 
 const filterScenarios = [
-  { name: 'filter', routes: openList({ openFacet: 'all' }), steps: [waitForFacets] },
+  { name: 'filter', routes: createListRoutes({ openFacet: 'all' }), steps: [waitForFacets] },
   {
     name: 'filter-active',
-    routes: openList({ filter: INDIE_FILTER }),
+    routes: createListRoutes({ filter: INDIE_FILTER }),
     steps: [{ press: 'filter-button' }, waitForFacets],
   },
   {
     name: 'filter-play-count',
-    routes: openList({ openFacet: 'playCount' }),
+    routes: createListRoutes({ openFacet: 'playCount' }),
     steps: [waitForFacets],
   },
   {
     name: 'filter-many-genres',
     library: addSubgenres,
-    routes: openList({ openFacet: 'genre' }),
+    routes: createListRoutes({ openFacet: 'genre' }),
     steps: [{ press: 'genre-more-button' }, { waitFor: 'genre-search-field' }],
   },
   {
     name: 'filter-genre-search',
     library: addSubgenres,
-    routes: openList({ openFacet: 'genre' }),
+    routes: createListRoutes({ openFacet: 'genre' }),
     steps: [
       { press: 'genre-more-button' },
       { type: 'genre-search-field', text: 'folk' },
@@ -157,17 +165,17 @@ const filterScenarios = [
   },
   {
     name: 'filter-no-match',
-    routes: openList({ openFacet: 'all', filter: { ...INDIE_FILTER, decades: [1920] } }),
+    routes: createListRoutes({ openFacet: 'all', filter: { ...INDIE_FILTER, decades: [1920] } }),
     steps: [waitForFacets],
   },
   {
     name: 'filter-android',
     platform: 'android',
-    routes: openList({ openFacet: 'all' }),
+    routes: createListRoutes({ openFacet: 'all' }),
     steps: [waitForFacets],
   },
 ];
 
 export const songListScenarios = [...listScenarios, ...batchScenarios, ...filterScenarios].map(
-  scenario => ({ routes: openList(), ...scenario }),
+  scenario => ({ routes: createListRoutes(), ...scenario }),
 );

@@ -1,27 +1,15 @@
-import { times } from 'lodash-es';
-import { ACHIEVEMENTS } from '../../src/domain/achievements/achievementTable';
-import { setAchievementsRecord } from '../../src/store/achievements/achievementsSlice';
 import { refreshLibrary } from '../../src/store/library/refreshLibrary';
-import { commitDecisions } from '../../src/store/commit/commitDecisions';
-import { enableReminder } from '../../src/store/reminders/reminderThunks';
 import { DEFAULT_SETTINGS } from '../../src/store/settings/settingsSlice';
-import { generateLibrary } from '../demo/generateLibrary';
 import { StatsPlaceholderPage } from './support/placeholderPages';
 import {
   decideNextSongs,
-  RECENT_ACTION_COUNTS,
   recordPastDecisions,
+  recordRecentDecisions,
 } from './support/recordPastDecisions';
+import { createTabRoute } from './support/routes';
+import { threeYears } from './support/threeYears';
 
-const STATS_TAB = { name: 'Tabs', params: { screen: 'Stats' } };
-const SETTINGS_ROUTES = [{ name: 'Tabs', params: { screen: 'Settings' } }];
-const ACHIEVEMENTS_ROUTES = [STATS_TAB, { name: 'Achievements' }];
-
-const THREE_YEAR_ACTION_COUNTS = times(3 * 365, daysAgo =>
-  daysAgo > 120 && daysAgo % 3 > 0 ? 0 : 2 + ((daysAgo * daysAgo) % 13),
-);
-
-const recordRecentDecisions = context => recordPastDecisions(context, RECENT_ACTION_COUNTS);
+const STATS_TAB = createTabRoute('Stats');
 
 async function recordWithPendingDecisions(context) {
   await recordRecentDecisions(context);
@@ -39,25 +27,10 @@ async function recordAndDeleteSongs(context) {
   await context.store.dispatch(refreshLibrary());
 }
 
-function createCommitStep(songCount) {
-  return {
-    run({ store }) {
-      decideNextSongs(store, { songCount, type: 'keep' });
-      return store.dispatch(commitDecisions());
-    },
-  };
-}
-
 const free = { routes: [STATS_TAB], afterStart: recordRecentDecisions };
 const pro = { ...free, isPro: true };
 
-const threeYears = {
-  ...pro,
-  library: () => generateLibrary({ songCount: 5000, seed: 1, currentTime: Date.now() }),
-  afterStart: context => recordPastDecisions(context, THREE_YEAR_ACTION_COUNTS),
-};
-
-const statsTabScenarios = [
+export const statsScenarios = [
   { name: 'stats', ...free },
   { name: 'stats-loading', Root: StatsPlaceholderPage },
   { name: 'stats-empty', routes: [STATS_TAB] },
@@ -95,53 +68,10 @@ const statsTabScenarios = [
     steps: [{ scrollTo: 'stats-decades' }],
   },
   { name: 'stats-pro-one-day', ...pro, afterStart: context => recordPastDecisions(context, [6]) },
-  { name: 'stats-pro-three-years', ...threeYears, steps: [{ press: 'activity-period-week' }] },
-];
-
-function unlockAllAchievements({ store, services }) {
-  const unlocks = ACHIEVEMENTS.map(({ key }) => [key, services.clock.getCurrentTime()]);
-  store.dispatch(setAchievementsRecord({ unlockedAtByKey: Object.fromEntries(unlocks) }));
-}
-
-const achievementScenarios = [
   {
-    name: 'achievements-complete',
-    isPro: true,
-    routes: ACHIEVEMENTS_ROUTES,
-    afterStart: unlockAllAchievements,
-    steps: [{ scrollTo: 'achievement-duplicates25' }],
-  },
-  { name: 'achievements', ...pro, routes: ACHIEVEMENTS_ROUTES },
-  { name: 'achievements-empty', isPro: true, routes: ACHIEVEMENTS_ROUTES },
-  { name: 'achievements-locked', routes: ACHIEVEMENTS_ROUTES },
-  {
-    name: 'achievements-three-years',
+    name: 'stats-pro-three-years',
     ...threeYears,
-    routes: ACHIEVEMENTS_ROUTES,
-    steps: [{ scrollTo: 'achievement-freed5' }],
-  },
-  {
-    name: 'achievements-notice',
-    isPro: true,
     routes: [STATS_TAB],
-    steps: [createCommitStep(120), { waitFor: 'achievement-notice' }],
+    steps: [{ press: 'activity-period-week' }],
   },
 ];
-
-const reminderScenarios = [
-  { name: 'reminders', routes: SETTINGS_ROUTES, steps: [{ scrollTo: 'reminder-settings' }] },
-  {
-    name: 'reminders-time',
-    routes: SETTINGS_ROUTES,
-    afterStart: ({ store }) => store.dispatch(enableReminder('isDailyReminderEnabled')),
-    steps: [{ press: 'reminder-time' }, { scrollTo: 'reminder-settings' }],
-  },
-  {
-    name: 'reminders-refused',
-    routes: SETTINGS_ROUTES,
-    beforeStart: ({ notificationScheduler }) => notificationScheduler.setPermissionResult(false),
-    steps: [{ press: 'daily-reminder-switch' }, { scrollTo: 'notifications-blocked' }],
-  },
-];
-
-export const statsScenarios = [...statsTabScenarios, ...achievementScenarios, ...reminderScenarios];

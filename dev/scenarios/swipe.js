@@ -1,10 +1,11 @@
 import { ALL_SONGS_SOURCE } from '../../src/domain/library/songSources';
 import { selectLibrary } from '../../src/store/library/librarySelectors';
 import { startSwipeSession } from '../../src/store/swipeSession/startSwipeSession';
-import { removeArtwork } from './home';
-import { playSteps, spendActions, swipeLatestMonth } from './sortingSetUp';
+import { applySteps, spendActions, swipeLatestMonth } from './sortingSetUp';
+import { disconnectNetwork, removeArtwork } from './support/deviceSetUp';
+import { createStackRoutes } from './support/routes';
 
-const SWIPE_ROUTES = [{ name: 'Tabs' }, { name: 'Swipe' }];
+const SWIPE_ROUTES = createStackRoutes('Swipe');
 
 /** Starts a session of `songCount` songs whose first passes `isFirstSong`. */
 function swipeFrom({ store }, isFirstSong, songCount = 12) {
@@ -39,14 +40,14 @@ export const swipeScenarios = [
     name: 'swipe-offline',
     async afterStart(context) {
       await swipeLatestMonth(context);
-      context.services.networkMonitor.setConnected(false);
+      disconnectNetwork(context.services);
     },
   },
   {
     name: 'swipe-skipped-songs',
     async afterStart(context) {
       await swipeFrom(context, () => true, 1);
-      playSteps(context.store, ['skip']);
+      applySteps(context.store, ['skip']);
     },
   },
   {

@@ -61,3 +61,25 @@ test('erases stored data when Reset is pressed', async () => {
 
   assert.equal(await page.getByLabel('Permission').inputValue(), 'notDetermined');
 });
+
+test('disables the watch buttons while the watch app is not installed', async () => {
+  const page = await openPreview({ scenario: 'home-pro' }, { viewport: WIDE_VIEWPORT });
+
+  assert.equal(await page.getByRole('button', { name: 'Play/Pause' }).isDisabled(), true);
+});
+
+test('disables the Mac buttons while no Mac is paired', async () => {
+  const page = await openPreview({ scenario: 'home-pro' }, { viewport: WIDE_VIEWPORT });
+
+  await page.getByLabel('Playing on the Mac').selectOption({ index: 1 });
+
+  assert.equal(await page.getByRole('button', { name: 'Keep' }).isDisabled(), true);
+});
+
+test('enables the Mac buttons once a Mac is paired', async () => {
+  const page = await openPreview({ scenario: 'companions-ready' }, { viewport: WIDE_VIEWPORT });
+
+  await page.getByLabel('Playing on the Mac').selectOption({ index: 1 });
+
+  await page.getByRole('button', { name: 'Keep', disabled: false }).waitFor();
+});

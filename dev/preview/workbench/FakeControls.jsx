@@ -1,9 +1,9 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { useSyncExternalStore } from 'react';
 import { setProEntitlement } from '../../scenarios/runner/scenarioServices';
 import { ButtonField, FieldGroup, SelectField, SwitchField } from './Fields';
 
 const SLOW_LATENCY_MS = 1500;
-const DAY_MS = 24 * 60 * 60 * 1000;
 const REFUSED_SONG_INTERVAL = 3;
 
 const ACCESS_RESULTS = { granted: 'Granted', denied: 'Denied', blocked: 'Blocked' };
@@ -114,7 +114,7 @@ export function FakeControls({ services, library, callLog }) {
         <ButtonField
           label={new Date(clock.getCurrentTime()).toDateString()}
           buttonLabel="Next day"
-          onClick={applyInBackground(() => clock.advanceTime(DAY_MS))}
+          onClick={applyInBackground(() => clock.advanceTime(millisecondsInDay))}
         />
       </FieldGroup>
     </>

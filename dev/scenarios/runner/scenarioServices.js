@@ -1,9 +1,10 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { createDemoLibrary } from '../../demo/createDemoLibrary';
 import { resolveArtworkUrl, resolvePreviewUrl } from '../../demo/demoMedia';
 import { createFakeServices, dropSubscriptions } from '../../fakes/createFakeServices';
 import { createRunningClock } from './createRunningClock';
 
-const PRO_DURATION_MS = 365 * 24 * 60 * 60 * 1000;
+const PRO_DURATION_MS = 365 * millisecondsInDay;
 
 export function setProEntitlement({ billing, clock }, isPro) {
   const expiresAt = isPro ? clock.getCurrentTime() + PRO_DURATION_MS : null;

@@ -30,3 +30,25 @@ test('does not replay a call that failed', async () => {
 
   expect(restarted.musicLibrary.getPlaylists()).toEqual([]);
 });
+
+describe('pairing', () => {
+  const DEVICE = { id: 'mac', name: 'Studio Mac', key: 'ab'.repeat(32) };
+
+  test('does not store the key', async () => {
+    const storage = createFakeKeyValueStorage();
+    const { remoteChannel } = await startFakes(storage);
+
+    await remoteChannel.pairDevice(DEVICE);
+
+    expect(storage.getItem('callLog')).not.toContain(DEVICE.key);
+  });
+
+  test('restores the device after a restart', async () => {
+    const storage = createFakeKeyValueStorage();
+    await (await startFakes(storage)).remoteChannel.pairDevice(DEVICE);
+
+    const { remoteChannel } = await startFakes(storage);
+
+    expect((await remoteChannel.getStatus()).pairedDevices).toMatchObject([{ id: 'mac' }]);
+  });
+});
