@@ -9,15 +9,15 @@ const isControl = element =>
 const getTestId = element => element.props.testID ?? element.type;
 
 /** Follows the phones' rule: an element's label, else the text of its visible descendants. */
-function getAccessibleName(node) {
+function getAccessibleName(node, isHidden) {
   if (typeof node === 'string') {
     return node;
   }
-  if (isHostElement(node) && isHiddenFromAccessibility(node)) {
+  if (isHostElement(node) && isHidden(node)) {
     return '';
   }
   const label = isHostElement(node) && (node.props['aria-label'] ?? node.props.accessibilityLabel);
-  return label || node.children.map(getAccessibleName).join('');
+  return label || node.children.map(child => getAccessibleName(child, isHidden)).join('');
 }
 
 // A screen reader treats an `accessible` view as one element, and cannot reach a control inside it.
@@ -30,12 +30,13 @@ function hasAccessibleAncestor({ parent }) {
 
 /** Returns a description of each control on screen that a screen reader cannot name or reach. */
 export function listAccessibilityProblems() {
-  const controls = screen.root
-    .findAll(isControl)
-    .filter(control => !isHiddenFromAccessibility(control));
+  // Without the cache, every element inspects all of its ancestors and their siblings again.
+  const cache = new WeakMap();
+  const isHidden = element => isHiddenFromAccessibility(element, { cache });
+  const controls = screen.root.findAll(isControl).filter(control => !isHidden(control));
   return [
     ...controls
-      .filter(control => getAccessibleName(control).trim() === '')
+      .filter(control => getAccessibleName(control, isHidden).trim() === '')
       .map(control => `No accessible name: testID=${getTestId(control)}`),
     ...controls
       .filter(hasAccessibleAncestor)

@@ -1,0 +1,3 @@
+import { testScenarioShard } from './testScenarioShard';
+
+testScenarioShard(2);
