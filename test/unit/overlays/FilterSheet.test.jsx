@@ -1,5 +1,6 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { EMPTY_FILTER } from '../../../src/domain/filters/songFilter';
+import { ALL_SONGS_SOURCE } from '../../../src/domain/library/songSources';
 import { createSong } from '../../support/createSong';
 import { pressElement } from '../../support/renderApp';
 import { expectListedSongIds, renderSongList } from '../../support/renderSongList';
@@ -65,6 +66,20 @@ test('leaves the list when the sheet that a Home chip opened is dismissed', asyn
   await waitFor(() =>
     expect(screen.queryByTestId('song-list-screen', { includeHiddenElements: true })).toBeNull(),
   );
+});
+
+test('pops only the list when Back precedes the dismissal of its entry sheet', async () => {
+  const list = { name: 'SongList', params: { source: ALL_SONGS_SOURCE, openFacet: 'all' } };
+  await renderSongList({ routes: [{ name: 'Tabs' }, { name: 'Terms' }, list] });
+  const sheet = await screen.findByTestId('filter-sheet');
+  const backButton = screen.getAllByTestId('back-button', { includeHiddenElements: true }).at(-1);
+
+  await act(async () => {
+    fireEvent.press(backButton);
+    fireEvent(sheet, 'accessibilityEscape');
+  });
+
+  expect(await screen.findByTestId('terms')).toBeOnTheScreen();
 });
 
 test('puts the facet that openFacet names first', async () => {
