@@ -26,13 +26,13 @@ export function StorageErrorScreen() {
   return (
     <StageLayout
       illustration="privacy"
-      title="Your data is locked"
-      message="After a restart, it stays protected until you unlock your phone. Nothing is lost."
+      title="Tunesift couldn’t start"
+      message="Nothing is lost. If your phone has just restarted, unlock it first."
       footer={
         <RetryActions
           label="Try again"
           onRetry={() => dispatch(resumeApp())}
-          failureMessage="Still no luck. Check that your phone has free space, or restart it."
+          failureMessage="That didn’t work. Check that your phone has free space, or restart it."
         />
       }
       testID="storage-unavailable"

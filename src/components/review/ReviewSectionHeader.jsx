@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { formatSize } from '../../domain/formatting/formatNumbers';
 import { DECISION_LABELS } from '../../domain/formatting/songLabels';
-import { layout, spacing } from '../../theme';
+import { layout, spacing, useIsNarrowWidth } from '../../theme';
 import { Button, Chip, SectionHeader } from '../ui';
 
 const TITLES = { ...DECISION_LABELS, failed: 'Couldn’t be moved', queued: 'Queued' };
@@ -9,7 +9,9 @@ const TITLES = { ...DECISION_LABELS, failed: 'Couldn’t be moved', queued: 'Que
 /** `warningFilter` is `{ count, isSelected, onPress }`, for the sort-outs that carry a warning. */
 export function ReviewSectionHeader({ section, warningFilter, onRetry }) {
   const { name, sizeBytes, isSizeEstimated } = section;
-  const showsSize = (name === 'sortOut' || name === 'queued') && sizeBytes > 0;
+  const showsFilter = name === 'sortOut' && warningFilter.count > 0;
+  const hasRoomForSize = !useIsNarrowWidth() || !showsFilter;
+  const showsSize = (name === 'sortOut' || name === 'queued') && sizeBytes > 0 && hasRoomForSize;
   return (
     <SectionHeader
       variant="block"
@@ -17,7 +19,7 @@ export function ReviewSectionHeader({ section, warningFilter, onRetry }) {
       detail={showsSize && `${isSizeEstimated ? 'About ' : ''}${formatSize(sizeBytes)}`}
       style={styles.header}
     >
-      {name === 'sortOut' && warningFilter.count > 0 && (
+      {showsFilter && (
         <Chip {...warningFilter} icon="heart" label="Check" testID="warning-filter" />
       )}
       {name === 'failed' && (
@@ -31,6 +33,7 @@ const styles = StyleSheet.create({
   // The height leaves room for the chip, so the rows do not move when the warnings arrive.
   header: {
     minHeight: layout.minTouchTarget,
+    alignContent: 'center',
     marginTop: spacing.sm,
     paddingHorizontal: spacing.screen,
   },

@@ -11,12 +11,12 @@ import { selectRemainingActionCount } from '../../store/usage/usageSelectors';
 import { spacing, useIsCompactHeight } from '../../theme';
 import { IconButton, ProgressBar, ScreenHeader } from '../ui';
 
-function getPositionLabel({ card, songCount, swipeableCount, isCompact }) {
+function getPositionLabel({ card, songCount, isCompact }) {
   if (!card) {
     return 'Done';
   }
   return card.isSecondPass
-    ? `${formatInteger(Math.max(1, swipeableCount))} skipped`
+    ? 'Skipped'
     : [card.position + 1, songCount].map(formatInteger).join(isCompact ? '/' : ' of ');
 }
 
@@ -44,7 +44,7 @@ export function SwipeHeader({ session, cards: [card, nextCard], onShuffle }) {
         onBack={navigation.goBack}
         title={title}
         subtitle={joinLabels(
-          getPositionLabel({ card, songCount: order.length, swipeableCount, isCompact }),
+          getPositionLabel({ card, songCount: order.length, isCompact }),
           remainingActionCount !== Infinity && `${remainingActionCount} left today`,
         )}
       >
