@@ -11,8 +11,12 @@ export function createBracketResolver(today) {
   );
   return song => {
     const { lastPlayedAt } = song;
+    // A song with no plays can still have a `lastPlayedAt`. The Never played source includes it.
+    if (isNeverPlayed(song)) {
+      return 'never';
+    }
     if (lastPlayedAt === null) {
-      return isNeverPlayed(song) ? 'never' : 'unknown';
+      return 'unknown';
     }
     if (lastPlayedAt >= oneMonthAgo) {
       return 'pastMonth';

@@ -58,7 +58,7 @@ describe('against a brute-force count', () => {
 
   function isMatch({ genres, releaseYear, playCount, daysAgo }, filter) {
     const keys = genres.map(name => KEY_BY_SPELLING[name]).filter(Boolean);
-    const bracket = BRACKET_BY_DAYS_AGO[daysAgo] ?? (playCount === 0 ? 'never' : null);
+    const bracket = playCount === 0 ? 'never' : BRACKET_BY_DAYS_AGO[daysAgo];
     const { genreKeys, decades, minPlayCount, maxPlayCount, lastPlayed } = filter;
     const hasGenre = key => (key === '' ? keys.length === 0 : keys.includes(key));
     const isInRange = playCount >= minPlayCount && playCount <= (maxPlayCount ?? Infinity);
@@ -117,6 +117,12 @@ test('does not treat an unknown play count as 0', async () => {
   const songs = [{ playCount: null }, { playCount: 0 }];
 
   expect((await filterSongs(songs, { maxPlayCount: 0 })).songIndexes).toEqual([1]);
+});
+
+test('puts a song with 0 plays and a lastPlayedAt in the never bracket', async () => {
+  const songs = [{ playCount: 0, lastPlayedAt: TODAY.getTime() }];
+
+  expect((await filterSongs(songs, { lastPlayed: 'never' })).songIndexes).toEqual([0]);
 });
 
 test('keeps the given order of songIndexes', async () => {
