@@ -12,13 +12,15 @@ import { MAX_DECISIONS_PER_CHANGE, saveChange } from '../persistence/persistence
 import { selectRemainingActionCount } from '../usage/usageSelectors';
 import { selectLedger } from './decisionSelectors';
 
-function saveDecisions(songs, firstIndex, fields) {
+function saveDecisions(songs, fields) {
   return (dispatch, getState) => {
     const ledger = selectLedger(getState());
     const { type, source, batchId, createdAt, isConfirmed, date, swipeMove } = fields;
+    // Not the `batchId`, which several changes can share.
+    const idPrefix = nanoid();
     const savedDecisions = songs.map((song, index) =>
       createPlannedDecision({
-        id: `${batchId}-${firstIndex + index}`,
+        id: `${idPrefix}-${index}`,
         song,
         type,
         source,
@@ -71,7 +73,7 @@ export function recordDecisions({
     const fields = { type, source, batchId, isConfirmed, date, swipeMove };
     fields.createdAt = createdAt ?? clock.getCurrentTime();
     for (const part of chunk(plannedSongs.slice(0, allowedCount), MAX_DECISIONS_PER_CHANGE)) {
-      if (!dispatch(saveDecisions(part, result.songIds.length, fields))) {
+      if (!dispatch(saveDecisions(part, fields))) {
         return { ...result, status: 'saveFailed' };
       }
       part.forEach(song => result.songIds.push(song.id));

@@ -11,6 +11,15 @@ import { selectActionsUsedToday } from '../../../src/store/usage/usageSelectors'
 import { createTestApp } from '../../support/createTestApp';
 
 describe('recordDecisions', () => {
+  test('gives distinct ids to the decisions of two calls with one batchId', async () => {
+    const app = await createTestApp();
+
+    app.decideSongs(['a'], 'keep', { batchId: 'batch' });
+    app.decideSongs(['b'], 'sortOut', { batchId: 'batch' });
+
+    expect(app.getDecision('a').id).not.toBe(app.getDecision('b').id);
+  });
+
   test.each([
     ['sortOut', 1],
     ['keep', 1],
