@@ -1,4 +1,10 @@
+export const DECISION_TYPES = ['sortOut', 'keep', 'bookmark'];
+
 export const NOT_IN_LIBRARY = 'not_in_library';
+
+export function createDecisionCounts() {
+  return { sortOut: 0, keep: 0, bookmark: 0 };
+}
 
 function createSongSnapshot(song) {
   return {
@@ -87,6 +93,11 @@ export function isUnconfirmed(decision) {
 
 export function isCommittedSortOut(decision) {
   return decision.state === 'committed' && decision.type === 'sortOut';
+}
+
+/** True for a decision on a song outside the library. History lists it, and nothing counts it. */
+export function isCatalogOnly(decision) {
+  return decision.state === 'committed' && decision.error === NOT_IN_LIBRARY;
 }
 
 /** True for a committed sort-out that counts toward the GB counter; a catalog-only song does not. */

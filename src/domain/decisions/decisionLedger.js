@@ -8,7 +8,13 @@ import {
 } from '../shardedMap';
 import { getSongSizeBytes, isSizeEstimated } from '../songSize';
 import { forEachInSlices } from '../timeSlicing';
-import { isInSortOutPlaylist, isQueued, updateDecision } from './decision';
+import {
+  createDecisionCounts,
+  isCatalogOnly,
+  isInSortOutPlaylist,
+  isQueued,
+  updateDecision,
+} from './decision';
 
 /**
  * The active decision of each song, with running totals. `open` holds pending and failed decisions.
@@ -18,8 +24,9 @@ export const EMPTY_LEDGER = Object.freeze({
   open: EMPTY_SHARDED_MAP,
   committed: EMPTY_SHARDED_MAP,
   totals: {
-    openCounts: { sortOut: 0, keep: 0, bookmark: 0 },
-    committedCounts: { sortOut: 0, keep: 0, bookmark: 0 },
+    openCounts: createDecisionCounts(),
+    committedCounts: createDecisionCounts(),
+    catalogOnlyCount: 0,
     queuedCount: 0,
     failedCount: 0,
     freedBytes: 0,
@@ -32,7 +39,8 @@ export function getDecision(ledger, songId) {
 }
 
 export function countDecisions({ totals }) {
-  return sum([...Object.values(totals.openCounts), ...Object.values(totals.committedCounts)]);
+  const { openCounts, committedCounts, catalogOnlyCount } = totals;
+  return sum([...Object.values(openCounts), ...Object.values(committedCounts), catalogOnlyCount]);
 }
 
 export function listDecisions(ledger) {
@@ -46,6 +54,10 @@ export async function forEachDecisionInSlices(ledger, visitDecision) {
 
 /** `sign` is 1 to count `decision` and -1 to stop counting it. */
 function adjustTotals(totals, decision, sign) {
+  if (isCatalogOnly(decision)) {
+    totals.catalogOnlyCount += sign;
+    return;
+  }
   const counts = decision.state === 'committed' ? totals.committedCounts : totals.openCounts;
   counts[decision.type] += sign;
   if (isInSortOutPlaylist(decision)) {

@@ -1,4 +1,5 @@
 import { range } from 'lodash-es';
+import { createDecisionCounts, isCatalogOnly } from '../decisions/decision';
 import { searchSongs } from '../songList/searchSongs';
 import { forEachInSlices } from '../timeSlicing';
 
@@ -20,10 +21,10 @@ export async function listHistoryRows({ entries, snapshots }, { query, type }) {
       return;
     }
     if (dayRow?.dayNumber !== dayNumber) {
-      dayRow = { dayNumber, counts: { sortOut: 0, keep: 0, bookmark: 0 } };
+      dayRow = { dayNumber, counts: createDecisionCounts() };
       rows.push(dayRow);
     }
-    dayRow.counts[decision.type] += 1;
+    dayRow.counts[decision.type] += isCatalogOnly(decision) ? 0 : 1;
     rows.push(entries[entryIndex]);
   });
   return rows;

@@ -1,4 +1,5 @@
 import { groupBy, maxBy, orderBy, sumBy, uniqBy } from 'lodash-es';
+import { isCatalogOnly } from '../decisions/decision';
 import { getDecade } from '../filters/decades';
 import { getGenreKey, UNKNOWN_GENRE_KEY } from '../filters/genres';
 import { createActivityCounter } from './createActivityCounter';
@@ -74,7 +75,7 @@ export async function buildDetailedStats(ledger, pageOptions) {
   });
   await forEachValueInSlices(ledger.committed, decision => {
     const { type } = decision;
-    if (type === 'bookmark') {
+    if (type === 'bookmark' || isCatalogOnly(decision)) {
       return;
     }
     // A restored decision's `createdAt` is when it was found, not when it was made.

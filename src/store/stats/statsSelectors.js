@@ -13,13 +13,18 @@ import { selectActiveDates } from '../usage/usageSelectors';
 
 export const selectTodayNumber = state => getDayNumber(selectToday(state));
 
-export const selectCommittedCount = state =>
+const selectCommittedLibrarySongCount = state =>
   sum(Object.values(selectDecisionTotals(state).committedCounts));
 
-/** Counts from the decisions rather than the library, so deleting a sorted-out song changes nothing. */
-export const selectReviewedCount = state => selectCommittedCount(state) + selectOpenCount(state);
+/** Counts the decisions that History lists, so it includes those on catalog-only songs. */
+export const selectCommittedCount = state =>
+  selectCommittedLibrarySongCount(state) + selectDecisionTotals(state).catalogOnlyCount;
 
-/** 0 to 1. */
+/** Counts from the decisions rather than the library, so deleting a sorted-out song changes nothing. */
+export const selectReviewedCount = state =>
+  selectCommittedLibrarySongCount(state) + selectOpenCount(state);
+
+/** Returns the reviewed fraction, 0 to 1. */
 export function selectReviewedShare(state) {
   const reviewedCount = selectReviewedCount(state);
   return reviewedCount === 0 ? 0 : reviewedCount / (reviewedCount + selectUnreviewedCount(state));

@@ -1,4 +1,4 @@
-import { sumBy } from 'lodash-es';
+import { partition, sumBy } from 'lodash-es';
 import { selectDecisionTotals } from '../../../src/store/decisions/decisionSelectors';
 import { selectResolvedDuplicateCount } from '../../../src/store/duplicates/duplicateSelectors';
 import {
@@ -20,8 +20,14 @@ const ESTIMATED_BYTES_PER_MS = 256 / 8;
 const countItems = (items, isCounted) => items.filter(isCounted).length;
 
 function recountTotals(decisions) {
+  const [catalogOnlyDecisions, libraryDecisions] = partition(decisions, {
+    state: 'committed',
+    error: 'not_in_library',
+  });
   const countByType = isCommitted => {
-    const selected = decisions.filter(({ state }) => (state === 'committed') === isCommitted);
+    const selected = libraryDecisions.filter(
+      ({ state }) => (state === 'committed') === isCommitted,
+    );
     const countType = type => countItems(selected, decision => decision.type === type);
     return {
       sortOut: countType('sortOut'),
@@ -33,6 +39,7 @@ function recountTotals(decisions) {
   return {
     openCounts: countByType(false),
     committedCounts: countByType(true),
+    catalogOnlyCount: catalogOnlyDecisions.length,
     queuedCount: countItems(decisions, d => d.state === 'pending' && d.confirmedAt !== null),
     failedCount: countItems(decisions, d => d.state === 'failed'),
     freedBytes: sumBy(movedSongs, s => s.fileSizeBytes ?? s.durationMs * ESTIMATED_BYTES_PER_MS),

@@ -1,14 +1,18 @@
 import { getBytesStillInLibrary } from '../../../src/domain/stats/getBytesStillInLibrary';
+import { selectAchievementMetrics } from '../../../src/store/achievements/achievementSelectors';
 import { commitDecisions } from '../../../src/store/commit/commitDecisions';
 import { selectDecisionTotals, selectLedger } from '../../../src/store/decisions/decisionSelectors';
 import { undoDecisions } from '../../../src/store/decisions/editDecisions';
+import { recordDecisions } from '../../../src/store/decisions/recordDecisions';
 import { selectLibrary } from '../../../src/store/library/librarySelectors';
 import { refreshLibrary } from '../../../src/store/library/refreshLibrary';
 import {
   selectCalendarDays,
+  selectCommittedCount,
   selectDetailedStatsLedger,
   selectReviewedShare,
 } from '../../../src/store/stats/statsSelectors';
+import { createSong } from '../../support/createSong';
 import { createTestApp } from '../../support/createTestApp';
 
 const SONG_SIZE_BYTES = 8000000;
@@ -76,4 +80,40 @@ test.each([
   const app = await createAppWithCommit();
 
   expect(app.select(selector)).toBeNull();
+});
+
+describe('a catalog-only sort-out', () => {
+  async function createAppWithCatalogOnlySortOut() {
+    const app = await createAppWithCommit();
+    const songs = [createSong('x', { inLibrary: false })];
+    app.dispatch(recordDecisions({ songs, type: 'sortOut', source: 'voice' }));
+    return app;
+  }
+
+  test('counts in catalogOnlyCount and not in committedCounts', async () => {
+    const app = await createAppWithCatalogOnlySortOut();
+
+    expect(app.select(selectDecisionTotals)).toMatchObject({
+      committedCounts: { sortOut: 2 },
+      catalogOnlyCount: 1,
+    });
+  });
+
+  test('does not change the reviewed share', async () => {
+    const app = await createAppWithCatalogOnlySortOut();
+
+    expect(app.select(selectReviewedShare)).toBe(3 / 5);
+  });
+
+  test('does not count toward achievements', async () => {
+    const app = await createAppWithCatalogOnlySortOut();
+
+    expect(app.select(selectAchievementMetrics).reviewedCount).toBe(3);
+  });
+
+  test('counts among the decisions that History lists', async () => {
+    const app = await createAppWithCatalogOnlySortOut();
+
+    expect(app.select(selectCommittedCount)).toBe(4);
+  });
 });

@@ -1,3 +1,4 @@
+import { NOT_IN_LIBRARY } from '../../../../src/domain/decisions/decision';
 import { buildLedger } from '../../../../src/domain/decisions/decisionLedger';
 import { buildHistory } from '../../../../src/domain/history/buildHistory';
 import { listHistoryRows } from '../../../../src/domain/history/listHistoryRows';
@@ -58,4 +59,13 @@ test('omits the days that have no decision of the type', async () => {
     null,
     'restored',
   ]);
+});
+
+test('lists a catalog-only decision without counting it in its day', async () => {
+  const decision = createCommittedDecision('x', { type: 'sortOut', error: NOT_IN_LIBRARY });
+  const history = await buildHistory((await buildLedger([decision])).committed);
+
+  const rows = await listHistoryRows(history, { query: '', type: null });
+
+  expect(rows).toMatchObject([{ counts: { sortOut: 0 } }, { decision }]);
 });

@@ -1,5 +1,6 @@
 /** @jest-environment ./test/support/timeZoneEnvironment.js */
 /* global setTimeZone */
+import { NOT_IN_LIBRARY } from '../../../../src/domain/decisions/decision';
 import { buildLedger } from '../../../../src/domain/decisions/decisionLedger';
 import { buildDetailedStats } from '../../../../src/domain/stats/buildDetailedStats';
 import { getDayNumber } from '../../../../src/domain/stats/dayNumbers';
@@ -140,4 +141,10 @@ describe('breakdowns', () => {
   test('omits a pending decision', async () => {
     expect((await buildStats([{ state: 'pending' }])).genres).toEqual([]);
   });
+});
+
+test('leaves a catalog-only decision out of every chart', async () => {
+  const stats = await buildStats([{ type: 'sortOut', error: NOT_IN_LIBRARY }]);
+
+  expect(stats).toEqual(await buildStats([]));
 });
