@@ -1,4 +1,4 @@
-import { createCodedError } from './createCodedError';
+import { createFakeError } from './createFakeError';
 
 /** Adds latency, suspension and injected failures to the asynchronous methods of a fake. */
 export function createCallSimulator() {
@@ -22,11 +22,11 @@ export function createCallSimulator() {
     }
     const errorCode = nextErrorCodeByMethodName.get(methodName);
     if (nextErrorCodeByMethodName.delete(methodName)) {
-      throw createCodedError(errorCode);
+      throw createFakeError(errorCode);
     }
     const result = await performCall();
     if (lostReplyMethodNames.delete(methodName)) {
-      throw createCodedError('unreachable');
+      throw createFakeError('unreachable');
     }
     return result;
   }

@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { createEmitter } from '../../src/domain/createEmitter';
 import { createCallSimulator } from './createCallSimulator';
-import { createCodedError } from './createCodedError';
+import { createFakeError } from './createFakeError';
 
 const DURATION_MS_BY_PERIOD = { month: 30 * millisecondsInDay, year: 365 * millisecondsInDay };
 
@@ -24,7 +24,7 @@ export function createFakeBilling({
 
   function requireStore({ needsNetwork }) {
     if (!isReachable || (needsNetwork && !networkMonitor.isConnected())) {
-      throw createCodedError('unreachable');
+      throw createFakeError('unreachable');
     }
   }
 
@@ -47,7 +47,7 @@ export function createFakeBilling({
       requireStore({ needsNetwork: true });
       const offer = OFFERS.find(({ id }) => id === offerId);
       if (!offer || purchaseOutcome === 'refused') {
-        throw createCodedError('refused');
+        throw createFakeError('refused');
       }
       if (purchaseOutcome === 'purchased') {
         grantOffer(offer);

@@ -1,4 +1,4 @@
-import { createCodedError } from './createCodedError';
+import { createFakeError } from './createFakeError';
 
 export function createFakeKeyValueStorage() {
   const textByKey = new Map();
@@ -6,7 +6,7 @@ export function createFakeKeyValueStorage() {
 
   function requireAvailability() {
     if (failureCode !== null && failureCode !== 'storage_full') {
-      throw createCodedError(failureCode);
+      throw createFakeError(failureCode);
     }
   }
 
@@ -17,7 +17,7 @@ export function createFakeKeyValueStorage() {
     },
     setItem(key, text) {
       if (failureCode !== null) {
-        throw createCodedError(failureCode);
+        throw createFakeError(failureCode);
       }
       textByKey.set(key, text);
     },

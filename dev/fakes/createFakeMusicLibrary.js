@@ -1,7 +1,7 @@
 import { createEmitter } from '../../src/domain/createEmitter';
 import { yieldIfSliceElapsed } from '../../src/domain/timeSlicing';
 import { createCallSimulator } from './createCallSimulator';
-import { createCodedError } from './createCodedError';
+import { createFakeError } from './createFakeError';
 import { createLibraryContent, EXTERNAL_ID_PREFIX, isInLibrary } from './createLibraryContent';
 import { LIBRARY_PLATFORMS } from './libraryPlatforms';
 
@@ -32,13 +32,13 @@ export function createFakeMusicLibrary({
 
   function requirePermission() {
     if (state.authorizationStatus !== 'granted') {
-      throw createCodedError('permission_denied');
+      throw createFakeError('permission_denied');
     }
   }
 
   function requireNetwork() {
     if (hasCatalog && !(state.isReachable && networkMonitor.isConnected())) {
-      throw createCodedError('unreachable');
+      throw createFakeError('unreachable');
     }
   }
 
@@ -46,7 +46,7 @@ export function createFakeMusicLibrary({
     requirePermission();
     requireNetwork();
     if (hasCatalog && !state.isSyncEnabled) {
-      throw createCodedError('sync_disabled');
+      throw createFakeError('sync_disabled');
     }
   }
 
@@ -98,11 +98,11 @@ export function createFakeMusicLibrary({
     requireNetwork();
     const code = getWriteErrorCode(songId);
     if (code) {
-      throw createCodedError(code);
+      throw createFakeError(code);
     }
     const song = content.findSong(songId);
     if (hasCatalog && !song.catalogId) {
-      throw createCodedError('not_in_catalog');
+      throw createFakeError('not_in_catalog');
     }
     content.updateSong(song, { inLibrary: true, loved: true });
   }

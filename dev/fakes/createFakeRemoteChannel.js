@@ -1,6 +1,6 @@
 import { createEmitter } from '../../src/domain/createEmitter';
 import { createCallSimulator } from './createCallSimulator';
-import { createCodedError } from './createCodedError';
+import { createFakeError } from './createFakeError';
 
 const PAIRING_KEY_PATTERN = /^[0-9a-f]{64}$/i;
 
@@ -25,7 +25,7 @@ export function createFakeRemoteChannel({ platform = 'ios' } = {}) {
 
   function requirePlatform(requiredPlatform) {
     if (platform !== requiredPlatform) {
-      throw createCodedError('unsupported');
+      throw createFakeError('unsupported');
     }
   }
 
@@ -52,7 +52,7 @@ export function createFakeRemoteChannel({ platform = 'ios' } = {}) {
     pairDevice({ id, name, key }) {
       requirePlatform('ios');
       if (!PAIRING_KEY_PATTERN.test(key)) {
-        throw createCodedError('invalid_key');
+        throw createFakeError('invalid_key');
       }
       unpairDevice(id);
       setStatus({ pairedDevices: [...status.pairedDevices, { id, name, isConnected: false }] });

@@ -1,4 +1,4 @@
-import { createCodedError } from './createCodedError';
+import { createFakeError } from './createFakeError';
 
 export const EXTERNAL_ID_PREFIX = 'external:';
 
@@ -23,7 +23,7 @@ export function createLibraryContent({ songs, playlists }) {
 
   function getPlaylist(playlistId) {
     if (!playlistById.has(playlistId)) {
-      throw createCodedError('playlist_not_found');
+      throw createFakeError('playlist_not_found');
     }
     return playlistById.get(playlistId);
   }

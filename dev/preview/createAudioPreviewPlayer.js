@@ -1,6 +1,5 @@
+import { MAX_PREVIEW_DURATION_MS } from '../../src/domain/preview';
 import { createFakePreviewPlayer } from '../fakes/createFakePreviewPlayer';
-
-const MAXIMUM_DURATION_MS = 30_000;
 
 /** The fake preview player, with its playback events coming from an audio element. */
 export function createAudioPreviewPlayer() {
@@ -14,14 +13,14 @@ export function createAudioPreviewPlayer() {
 
   function reportStatus(audio, status) {
     if (audio === currentAudio) {
-      const durationMs = Math.min(MAXIMUM_DURATION_MS, audio.duration * 1000 || Infinity);
+      const durationMs = Math.min(MAX_PREVIEW_DURATION_MS, audio.duration * 1000 || Infinity);
       const positionMs = Math.min(durationMs, audio.currentTime * 1000);
       player.emitPlayback({ status, positionMs, durationMs });
     }
   }
 
   function reportProgress(audio) {
-    if (audio.ended || audio.currentTime * 1000 >= MAXIMUM_DURATION_MS) {
+    if (audio.ended || audio.currentTime * 1000 >= MAX_PREVIEW_DURATION_MS) {
       audio.pause();
       reportStatus(audio, 'ended');
     } else if (!audio.paused) {

@@ -3,6 +3,10 @@ import { forEachInSlices } from './timeSlicing';
 
 const SEED_RANGE = 2 ** 31;
 
+export function createShuffleSeed() {
+  return Math.floor(Math.random() * SEED_RANGE);
+}
+
 /** Returns a Fisher–Yates permutation of `items` that depends only on `shuffleSeed`. */
 export async function shuffleWithSeed(items, shuffleSeed) {
   const generator = xoroshiro128plus(shuffleSeed);
@@ -17,7 +21,7 @@ export async function shuffleWithSeed(items, shuffleSeed) {
 
 /** Shuffles distinct `items` with a new seed. With two or more, the first item always changes. */
 export async function createShuffledOrder(items) {
-  const shuffleSeed = Math.floor(Math.random() * SEED_RANGE);
+  const shuffleSeed = createShuffleSeed();
   const order = await shuffleWithSeed(items, shuffleSeed);
   const looksUnchanged = items.length > 1 && order[0] === items[0];
   return looksUnchanged ? createShuffledOrder(items) : { order, shuffleSeed };

@@ -1,9 +1,4 @@
-import { millisecondsInDay } from 'date-fns/constants';
-
-// A date without a time parses as UTC, where every day has 24 hours.
-function getDayNumber(date) {
-  return Date.parse(date) / millisecondsInDay;
-}
+import { getDayNumber } from './stats/dayNumbers';
 
 /** Derives the streak from `activeDates` (YYYY-MM-DD, oldest first). */
 export function getStreak(activeDates, today) {

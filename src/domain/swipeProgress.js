@@ -68,7 +68,9 @@ export function findCardPositions(context, count) {
     position += 1;
   }
   // Stopping after `swipeableCount` hits avoids a scan of the whole order behind the last cards.
-  const pinnedSwipeableCount = positions.filter(p => isSwipeable(context, getSongId(p))).length;
+  const pinnedSwipeableCount = positions.filter(pinnedPosition =>
+    isSwipeable(context, getSongId(pinnedPosition)),
+  ).length;
   let unseenCount = reviewIndex.swipeableCount - pinnedSwipeableCount;
   for (; position < endPosition && positions.length < count && unseenCount > 0; position += 1) {
     if (isSwipeable(context, getSongId(position))) {

@@ -1,9 +1,8 @@
 import TrackPlayer, { Event, State } from 'react-native-track-player';
 import { createEmitter } from '../domain/createEmitter';
+import { isPreviewActive, MAX_PREVIEW_DURATION_MS } from '../domain/preview';
 import { createPlatformCaller } from './serviceErrors';
 import { setUpTrackPlayer } from './trackPlayerSetup';
-
-const MAX_PREVIEW_DURATION_MS = 30000;
 
 const STATUS_BY_PLAYER_STATE = {
   [State.Playing]: 'playing',
@@ -169,8 +168,7 @@ export function createPreviewPlayer() {
   });
 
   TrackPlayer.addEventListener(Event.RemotePlayPause, () => {
-    const isAudible = playback?.status === 'playing' || playback?.status === 'loading';
-    remoteControls.emit(isAudible ? 'pause' : 'play');
+    remoteControls.emit(isPreviewActive(playback?.status) ? 'pause' : 'play');
   });
 
   return {

@@ -1,9 +1,11 @@
+import { createCodedError } from '../domain/createCodedError';
+
 /** `parameters` appear in the message, so they hold ids and counts, never song data or keys. */
 export function createServiceError(methodName, parameters, code) {
   const details = Object.entries({ ...parameters, code })
     .map(([name, value]) => `${name}=${value}`)
     .join(', ');
-  return Object.assign(new Error(`${methodName} failed: ${details}`), { code });
+  return createCodedError(`${methodName} failed: ${details}`, code);
 }
 
 /**

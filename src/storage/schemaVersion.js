@@ -1,3 +1,4 @@
+import { createCodedError } from '../domain/createCodedError';
 import { SCHEMA_VERSION_KEY } from './storageKeys';
 
 export const SCHEMA_VERSION = 1;
@@ -7,7 +8,7 @@ export function ensureSchemaVersion(keyValueStorage) {
   const storedVersion = Number(keyValueStorage.getItem(SCHEMA_VERSION_KEY));
   if (storedVersion > SCHEMA_VERSION) {
     const message = `Stored data is too new: schemaVersion=${storedVersion}, supported=${SCHEMA_VERSION}`;
-    throw Object.assign(new Error(message), { code: 'newer_schema' });
+    throw createCodedError(message, 'newer_schema');
   }
   if (storedVersion !== SCHEMA_VERSION) {
     keyValueStorage.setItem(SCHEMA_VERSION_KEY, String(SCHEMA_VERSION));

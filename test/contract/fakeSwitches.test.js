@@ -1,5 +1,5 @@
 import { createFakeServices, dropSubscriptions } from '../../dev/fakes/createFakeServices';
-import { flushPromises } from './implementations';
+import { flushPromises } from '../support/waiting';
 
 let services;
 let musicLibrary;

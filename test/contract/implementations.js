@@ -29,7 +29,3 @@ export function listErrorCases(rows) {
     codes.map(code => ({ methodName, parameters, code })),
   );
 }
-
-export function flushPromises() {
-  return new Promise(resolve => setImmediate(resolve));
-}

@@ -36,7 +36,8 @@ const SONG = {
   ...DETAILS,
 };
 
-const createSongs = count => Array.from({ length: count }, (_, index) => ({ id: `s${index}` }));
+const createNativeSongs = count =>
+  Array.from({ length: count }, (_, index) => ({ id: `s${index}` }));
 
 describe.each(MUSIC_LIBRARY_IMPLEMENTATIONS)('musicLibrary songs (%s)', (_name, setUp) => {
   test('lists a song without its artwork and details on iOS', async () => {
@@ -97,14 +98,14 @@ describe.each(MUSIC_LIBRARY_IMPLEMENTATIONS)('musicLibrary songs (%s)', (_name, 
   });
 
   test('lists every song in order when the last page is partial', async () => {
-    const songs = createSongs(2001);
+    const songs = createNativeSongs(2001);
     const { service } = setUp({ songs });
 
     expect((await service.listSongs()).map(({ id }) => ({ id }))).toEqual(songs);
   });
 
   test('reports progress before the first page and after each', async () => {
-    const { service } = setUp({ songs: createSongs(1500) });
+    const { service } = setUp({ songs: createNativeSongs(1500) });
     const onProgress = jest.fn();
 
     await service.listSongs({ onProgress });

@@ -1,6 +1,7 @@
 import { createFakeRemoteChannel } from '../../dev/fakes/createFakeRemoteChannel';
 import { createRemoteChannel } from '../../src/services/createRemoteChannel';
-import { flushPromises, listImplementations } from './implementations';
+import { flushPromises } from '../support/waiting';
+import { listImplementations } from './implementations';
 import { installNativeRemoteChannel } from './nativeModules';
 
 const DEVICE = { id: 'mac-1', name: 'Studio Mac', key: 'ab'.repeat(32) };

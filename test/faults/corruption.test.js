@@ -25,7 +25,7 @@ beforeAll(async () => {
 
 const selectListing = state => pick(selectLibrary(state), ['songs', 'months', 'playlists']);
 
-async function reconnect(app) {
+async function reconnectNetwork(app) {
   app.networkMonitor.setConnected(true);
   await app.dispatch(resumeApp());
   await app.waitUntilIdle();
@@ -65,11 +65,16 @@ test('covers every kind of key', () => {
 });
 
 describe.each(Object.entries(CORRUPTIONS))('%s', (corruptionName, listDamagedTexts) => {
-  test('in the song cache is rebuilt with no loss and no report', () =>
+  test('in the song cache is rebuilt with no loss', () =>
     forEachDamagedLaunch(/^(library\/|schemaVersion)/, listDamagedTexts, async app => {
       expect(getDurableState(app.store.getState())).toEqual(getDurableState(expectedState));
-      await reconnect(app);
+      await reconnectNetwork(app);
       expect(app.select(selectListing)).toEqual(selectListing(expectedState));
+    }));
+
+  test('in the song cache is not reported', () =>
+    forEachDamagedLaunch(/^(library\/|schemaVersion)/, listDamagedTexts, async app => {
+      await reconnectNetwork(app);
       expect(app.select(selectHasUnreadableData)).toBe(false);
     }));
 
@@ -79,10 +84,12 @@ describe.each(Object.entries(CORRUPTIONS))('%s', (corruptionName, listDamagedTex
       expect(omitRecord(app.store.getState())).toEqual(omitRecord(expectedState));
     }));
 
-  test('in the journal is set aside and reported, and writes no song to the playlist', () =>
-    forEachDamagedLaunch(/^journal\//, listDamagedTexts, async (app, key, text) => {
-      expectSetAside(app, key, text);
-      await reconnect(app);
+  test('in the journal is set aside and reported', () =>
+    forEachDamagedLaunch(/^journal\//, listDamagedTexts, expectSetAside));
+
+  test('in the journal writes no song to the playlist', () =>
+    forEachDamagedLaunch(/^journal\//, listDamagedTexts, async app => {
+      await reconnectNetwork(app);
       expect(app.musicLibrary.getPlaylists()).toEqual(device.playlists);
     }));
 });

@@ -1,5 +1,5 @@
 import { sumBy } from 'lodash-es';
-import { createCodedError } from '../../dev/fakes/createCodedError';
+import { createFakeError } from '../../dev/fakes/createFakeError';
 import { createRemoteSender } from '../../dev/fakes/createRemoteSender';
 import { SCHEMA_VERSION } from '../../src/storage/schemaVersion';
 import {
@@ -34,7 +34,7 @@ function limitFreeSpace(app, freeLength) {
   const maxLength = getLength(readItems(app)) + freeLength;
   keyValueStorage.setItem = (key, text) => {
     if (getLength({ ...readItems(app), [key]: text }) > maxLength) {
-      throw createCodedError('storage_full');
+      throw createFakeError('storage_full');
     }
     setItem(key, text);
   };

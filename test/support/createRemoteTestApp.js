@@ -1,26 +1,14 @@
 import { createRemoteSender } from '../../dev/fakes/createRemoteSender';
+import { REMOTE_UNDO_WINDOW_MS } from '../../src/domain/remote/commandTiming';
 import { createRemoteSong } from '../../src/domain/remote/parseCommand';
-import { yieldToEventLoop } from '../../src/domain/timeSlicing';
 import { selectActionsUsedToday } from '../../src/store/usage/usageSelectors';
 import { createSong } from './createSong';
 import { createTestApp } from './createTestApp';
 
-const MAX_EVENT_LOOP_TURNS = 200;
-
-export const CATALOG_ONLY_SONG = createSong('x', { inLibrary: false });
+const CATALOG_ONLY_SONG = createSong('x', { inLibrary: false });
 
 export const createWatchSong = (songId, fields) => createRemoteSong(createSong(songId, fields));
 export const createMacSong = (songId, fields) => ({ ...createWatchSong(songId, fields), id: null });
-
-/** For tests that suspend a call, during which the store never becomes idle. */
-export async function waitUntil(isMet) {
-  for (let turnCount = 0; !isMet(); turnCount += 1) {
-    if (turnCount === MAX_EVENT_LOOP_TURNS) {
-      throw new Error(`waitUntil timed out: turnCount=${turnCount}`);
-    }
-    await yieldToEventLoop();
-  }
-}
 
 function addRemoteMethods(app) {
   const sender = createRemoteSender(app.services);
@@ -35,7 +23,7 @@ function addRemoteMethods(app) {
     (await deliverCommands(origin, [sender.createCommand(type, fields)]))[0];
 
   /** A command that its sender held through the undo window, so that it applies on arrival. */
-  const createLateCommand = (type, song, ageMs = 7000) =>
+  const createLateCommand = (type, song, ageMs = REMOTE_UNDO_WINDOW_MS) =>
     sender.createCommand(type, { song, issuedAt: app.clock.getCurrentTime() - ageMs });
 
   return {
@@ -53,7 +41,6 @@ function addRemoteMethods(app) {
       app.musicLibrary.setCurrentSong(songId);
       return sendCommand('voice', 'sortOut');
     },
-    getPlaylistSongIds: () => app.musicLibrary.getPlaylistSongIdsByName('Sorted Out'),
     getActionsUsed: () => app.select(selectActionsUsedToday),
     restartApp: async () => addRemoteMethods(await app.restartApp()),
   };

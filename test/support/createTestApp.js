@@ -4,6 +4,7 @@ import { createAppStore } from '../../src/store/createAppStore';
 import { selectDecision } from '../../src/store/decisions/decisionSelectors';
 import { recordDecisions } from '../../src/store/decisions/recordDecisions';
 import { selectSongById } from '../../src/store/library/librarySelectors';
+import { refreshLibrary } from '../../src/store/library/refreshLibrary';
 import { createSong } from './createSong';
 
 export const MARCH_SOURCE = { type: 'month', key: '2026-03' };
@@ -22,6 +23,11 @@ async function launchApp(services) {
     select,
     waitUntilIdle,
     getDecision: songId => select(selectDecision, songId),
+    getPlaylistSongIds: () => services.musicLibrary.getPlaylistSongIdsByName('Sorted Out'),
+    replaceSongsAndRefresh(songs) {
+      services.musicLibrary.setSongs(songs);
+      return store.dispatch(refreshLibrary());
+    },
     decideSongs(songIds, type, options) {
       const songs = songIds.map(songId => select(selectSongById, songId));
       return store.dispatch(recordDecisions({ songs, type, source: 'batch', ...options }));

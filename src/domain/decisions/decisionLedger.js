@@ -4,10 +4,8 @@ import {
   EMPTY_SHARDED_MAP,
   forEachValueInSlices,
   getValue,
-  listValues,
 } from '../shardedMap';
 import { getSongSizeBytes, isSizeEstimated } from '../songSize';
-import { forEachInSlices } from '../timeSlicing';
 import {
   createDecisionCounts,
   isCatalogOnly,
@@ -41,10 +39,6 @@ export function getDecision(ledger, songId) {
 export function countDecisions({ totals }) {
   const { openCounts, committedCounts, catalogOnlyCount } = totals;
   return sum([...Object.values(openCounts), ...Object.values(committedCounts), catalogOnlyCount]);
-}
-
-export function listDecisions(ledger) {
-  return listValues(ledger.open).concat(listValues(ledger.committed));
 }
 
 export async function forEachDecisionInSlices(ledger, visitDecision) {
@@ -114,13 +108,6 @@ export function createLedgerDraft(ledger) {
     },
     finish: () => Object.freeze({ open: open.finish(), committed: committed.finish(), totals }),
   };
-}
-
-/** `decisions` holds at most one decision per song. */
-export async function buildLedger(decisions) {
-  const draft = createLedgerDraft(EMPTY_LEDGER);
-  await forEachInSlices(decisions, decision => draft.applyChange({ savedDecisions: [decision] }));
-  return draft.finish();
 }
 
 export function applyChangeToLedger(ledger, change) {

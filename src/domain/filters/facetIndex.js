@@ -2,10 +2,8 @@ import { memoize, orderBy, uniq } from 'lodash-es';
 import { getCachedValue } from '../songList/getCachedValue';
 import { forEachInSlices } from '../timeSlicing';
 import { getDecade } from './decades';
-import { getGenreKey, UNKNOWN_GENRE_KEY } from './genres';
+import { GENRE_SEPARATOR, getGenreKey, UNKNOWN_GENRE_KEY } from './genres';
 import { createBracketResolver } from './lastPlayed';
-
-const GENRE_SEPARATOR = '\u0000';
 
 /**
  * Dictionary-encodes `getValue(song)`: `values` holds each distinct value once, and

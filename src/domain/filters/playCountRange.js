@@ -1,5 +1,5 @@
 /** The slider positions. Most songs have few plays, so the low end is finer. */
-export const PLAY_COUNT_STEPS = [0, 1, 2, 3, 4, 5, 10, 15, 20, 25, 50, 75, 100];
+const PLAY_COUNT_STEPS = [0, 1, 2, 3, 4, 5, 10, 15, 20, 25, 50, 75, 100];
 
 export const LAST_STEP_INDEX = PLAY_COUNT_STEPS.length - 1;
 

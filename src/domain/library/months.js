@@ -1,8 +1,8 @@
 import { secondsInMonth } from 'date-fns/constants';
+import { EPOCH_YEAR } from '../stats/dayNumbers';
 
 export const UNKNOWN_MONTH_KEY = 'unknown';
 
-const EPOCH_YEAR = 1970;
 const AVERAGE_MONTH_MS = secondsInMonth * 1000;
 
 /**

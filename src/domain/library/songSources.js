@@ -11,6 +11,10 @@ export function isSameSource(left, right) {
   return left.type === right.type && left.key === right.key;
 }
 
+export function isSongGroupSource(source) {
+  return source.type === 'month' || source.type === 'playlist';
+}
+
 export function requiresPro(source) {
   return source.type === 'smart';
 }
@@ -46,7 +50,7 @@ function listMatchingSongIndexes(songs, isMatch) {
 
 /** Returns the indexes of every song of `source`, whatever its review status. */
 export function listSourceSongIndexes(library, source, forgottenBefore) {
-  if (source.type === 'month' || source.type === 'playlist') {
+  if (isSongGroupSource(source)) {
     return findSongGroup(library, source)?.songIndexes ?? [];
   }
   if (isSameSource(source, NEVER_PLAYED_SOURCE)) {

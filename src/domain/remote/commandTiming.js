@@ -1,5 +1,5 @@
 export const REMOTE_UNDO_WINDOW_MS = 7000;
-export const PLAYBACK_COMMAND_LIFETIME_MS = 10000;
+const PLAYBACK_COMMAND_LIFETIME_MS = 10000;
 
 /** The time of the tap on the phone's clock; the sender's clock may be ahead. */
 export function getTapTime(command, arrivedAt) {

@@ -1,3 +1,4 @@
+import { getCachedValue } from '../songList/getCachedValue';
 import { foldText } from '../text/foldText';
 import { forEachInSlices } from '../timeSlicing';
 
@@ -31,15 +32,13 @@ async function buildMatchIndex(songs) {
   return { songsByCatalogId, songsByTitle };
 }
 
-// The Mac asks about every song that it plays, and sends its whole outbox at once.
-const matchIndexBySongs = new WeakMap();
-
 /** Resolves to the `songs` that `remoteSong` can be: by catalogId, else by title, artist and duration. */
 export async function findMatchingSongs(songs, remoteSong) {
-  if (!matchIndexBySongs.has(songs)) {
-    matchIndexBySongs.set(songs, buildMatchIndex(songs));
-  }
-  const { songsByCatalogId, songsByTitle } = await matchIndexBySongs.get(songs);
+  // The Mac asks about every song that it plays, and sends its whole outbox at once.
+  const matchIndex = getCachedValue({ owner: songs, name: 'matchIndex' }, () =>
+    buildMatchIndex(songs),
+  );
+  const { songsByCatalogId, songsByTitle } = await matchIndex;
   if (songsByCatalogId.has(remoteSong.catalogId)) {
     return songsByCatalogId.get(remoteSong.catalogId);
   }

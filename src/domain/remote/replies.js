@@ -1,6 +1,7 @@
 import { truncate } from 'lodash-es';
 import { DAILY_ACTION_LIMIT } from '../dailyLimit';
 import { DECIDED_LABELS, getTitleLabel } from '../formatting/songLabels';
+import { isAppleMusic } from '../providers';
 import { PROTOCOL_VERSION } from './parseCommand';
 
 const MAX_TITLE_LENGTH = 100;
@@ -69,7 +70,7 @@ export function getReplyTitle(song) {
 export function createReply({ outcome, type, title, provider, ...fields }) {
   const { commandId, isPro, fireAt, nowPlaying } = fields;
   const [status, getMessage] = REPLY_BY_OUTCOME[outcome];
-  const service = provider === 'appleMusic' ? 'Apple Music' : 'Tunesift';
+  const service = isAppleMusic({ provider }) ? 'Apple Music' : 'Tunesift';
   const message = getMessage({ type, service, song: title ? `“${title}”` : null });
   return { version: PROTOCOL_VERSION, commandId, status, message, isPro, fireAt, nowPlaying };
 }

@@ -2,7 +2,7 @@ import { getDecision } from '../decisions/decisionLedger';
 import { applyFilter } from '../filters/applyFilter';
 import { countActiveValues } from '../filters/songFilter';
 import { getSwipeableStatus, REVIEW_STATUS } from '../library/reviewIndex';
-import { BOOKMARKS_SOURCE, listSourceSongIndexes } from '../library/songSources';
+import { BOOKMARKS_SOURCE, isSongGroupSource, listSourceSongIndexes } from '../library/songSources';
 import { filterInSlices } from './filterInSlices';
 import { getCachedValue } from './getCachedValue';
 import { searchSongs } from './searchSongs';
@@ -12,7 +12,7 @@ const NO_GENRE_NAMES = new Map();
 
 /** Returns the same array for the same source, which lets its sorted orders stay cached. */
 function getSourceIndexes(library, source, forgottenBefore) {
-  const isStoredInLibrary = source.type === 'month' || source.type === 'playlist';
+  const isStoredInLibrary = isSongGroupSource(source);
   const listIndexes = () => listSourceSongIndexes(library, source, forgottenBefore);
   const cacheKey = { owner: library.songs, name: `source-${source.key}`, version: forgottenBefore };
   return isStoredInLibrary ? listIndexes() : getCachedValue(cacheKey, listIndexes);

@@ -1,14 +1,11 @@
-import { random } from 'lodash-es';
 import { isNeverPlayed } from '../library/songSources';
-import { shuffleWithSeed } from '../shuffle';
+import { createShuffleSeed, shuffleWithSeed } from '../shuffle';
 import { getSongSizeBytes } from '../songSize';
 import { sortInSlices } from '../sortInSlices';
 import { foldText } from '../text/foldText';
 import { forEachInSlices } from '../timeSlicing';
 import { filterInSlices } from './filterInSlices';
 import { getCachedValue } from './getCachedValue';
-
-const MAX_SHUFFLE_SEED = 2 ** 31 - 1;
 
 // An order is `SOURCE_ORDER`, `{ key: 'random', shuffleSeed }` or `{ key, direction }`, where the
 // key is one of `SORT_VALUE_GETTERS` and the direction is `asc` or `desc`.
@@ -25,7 +22,7 @@ const SORT_VALUE_GETTERS = {
 };
 
 export function createRandomOrder() {
-  return { key: 'random', shuffleSeed: random(MAX_SHUFFLE_SEED) };
+  return { key: 'random', shuffleSeed: createShuffleSeed() };
 }
 
 /** Sorts by `getValue(songIndex)`, with null values last and ties in their given order. */

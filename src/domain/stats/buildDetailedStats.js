@@ -1,12 +1,9 @@
 import { groupBy, maxBy, orderBy, sumBy, uniqBy } from 'lodash-es';
 import { isCatalogOnly } from '../decisions/decision';
 import { getDecade } from '../filters/decades';
-import { getGenreKey, UNKNOWN_GENRE_KEY } from '../filters/genres';
+import { GENRE_SEPARATOR, getGenreKey, UNKNOWN_GENRE_KEY } from '../filters/genres';
 import { createActivityCounter } from './createActivityCounter';
 import { forEachValueInSlices } from '../shardedMap';
-
-// A control character that no genre name contains.
-const GENRE_SEPARATOR = '\u001f';
 
 function getCounts(countsByKey, key) {
   let counts = countsByKey.get(key);

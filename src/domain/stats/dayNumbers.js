@@ -3,8 +3,8 @@ import { millisecondsInDay } from 'date-fns/constants';
 // A day number counts calendar days from 1 January 1970, so no time zone affects its arithmetic.
 
 export const DAYS_PER_WEEK = 7;
+export const EPOCH_YEAR = 1970;
 
-const EPOCH_YEAR = 1970;
 const FIRST_MONDAY = 4;
 
 /** `date` is YYYY-MM-DD, which parses as UTC. */

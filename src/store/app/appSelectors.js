@@ -9,7 +9,7 @@ export const selectHasUnreadableData = state => state.app.hasUnreadableData;
 
 /** True when the device is offline and the library is one that needs the network. */
 export const selectIsLibraryOffline = state =>
-  !state.app.isOnline && state.app.capabilities?.provider === 'appleMusic';
+  !state.app.isConnected && state.app.capabilities?.provider === 'appleMusic';
 
 /** Names the part of the app that the user can reach now. */
 export function selectAppStage(state) {

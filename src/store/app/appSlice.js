@@ -6,7 +6,7 @@ export const appSlice = createSlice({
     // loading, ready, storageUnavailable or newerSchema
     startupStatus: 'loading',
     today: null,
-    isOnline: true,
+    isConnected: true,
     capabilities: null,
     hasSaveFailed: false,
     hasUnreadableData: false,
@@ -18,8 +18,8 @@ export const appSlice = createSlice({
     setToday(state, action) {
       state.today = action.payload;
     },
-    setIsOnline(state, action) {
-      state.isOnline = action.payload;
+    setIsConnected(state, action) {
+      state.isConnected = action.payload;
     },
     setCapabilities(state, action) {
       state.capabilities = action.payload;
@@ -37,7 +37,7 @@ export const {
   setCapabilities,
   setHasSaveFailed,
   setHasUnreadableData,
-  setIsOnline,
+  setIsConnected,
   setStartupStatus,
   setToday,
 } = appSlice.actions;

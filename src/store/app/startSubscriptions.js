@@ -5,15 +5,15 @@ import { publishLibrary, selectForgottenBefore } from '../library/publishLibrary
 import { selectRefreshState } from '../library/librarySelectors';
 import { refreshLibrary } from '../library/refreshLibrary';
 import { updatePlayback } from '../preview/previewSlice';
-import { setIsOnline } from './appSlice';
+import { setIsConnected } from './appSlice';
 
 // The platform sends a burst of change events for one edit, and for each chunk of a commit.
 const LIBRARY_CHANGE_DEBOUNCE_MS = 2000;
 
-function handleConnectivityChange(isOnline) {
+function handleConnectivityChange(isConnected) {
   return (dispatch, getState) => {
-    dispatch(setIsOnline(isOnline));
-    if (!isOnline) {
+    dispatch(setIsConnected(isConnected));
+    if (!isConnected) {
       return;
     }
     dispatch(processCommitQueue());
@@ -27,8 +27,10 @@ function handleConnectivityChange(isOnline) {
 /** Connects the services' events to the store. Runs once, after stored data has loaded. */
 export function startSubscriptions() {
   return (dispatch, getState, { billing, musicLibrary, networkMonitor, previewPlayer, tasks }) => {
-    dispatch(setIsOnline(networkMonitor.isConnected()));
-    networkMonitor.subscribeToChanges(isOnline => dispatch(handleConnectivityChange(isOnline)));
+    dispatch(setIsConnected(networkMonitor.isConnected()));
+    networkMonitor.subscribeToChanges(isConnected =>
+      dispatch(handleConnectivityChange(isConnected)),
+    );
     billing.subscribeToChanges(() => dispatch(refreshEntitlement()));
     previewPlayer.subscribeToPlayback(playback => dispatch(updatePlayback(playback)));
     musicLibrary.subscribeToChanges(() =>

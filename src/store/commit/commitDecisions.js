@@ -1,4 +1,4 @@
-import { isUnconfirmed } from '../../domain/decisions/decision';
+import { DECISION_TYPES, isUnconfirmed } from '../../domain/decisions/decision';
 import { getDecision } from '../../domain/decisions/decisionLedger';
 import { getConfirmedFields } from '../../domain/decisions/planDecisions';
 import { listValues } from '../../domain/shardedMap';
@@ -13,13 +13,15 @@ export function confirmDecisions(decisions) {
     dispatch(
       saveChangesInSlices(decisions, (part, ledger) => {
         // A decision that changed since the user saw it waits for its own confirmation.
-        const unchanged = part.filter(d => getDecision(ledger, d.songId) === d);
-        const updates = ['sortOut', 'keep', 'bookmark']
-          .map(type => ({
-            songIds: unchanged.filter(d => d.type === type).map(d => d.songId),
-            fields: getConfirmedFields(type, clock.getCurrentTime()),
-          }))
-          .filter(update => update.songIds.length > 0);
+        const unchanged = part.filter(
+          decision => getDecision(ledger, decision.songId) === decision,
+        );
+        const updates = DECISION_TYPES.map(type => ({
+          songIds: unchanged
+            .filter(decision => decision.type === type)
+            .map(decision => decision.songId),
+          fields: getConfirmedFields(type, clock.getCurrentTime()),
+        })).filter(update => update.songIds.length > 0);
         return updates.length > 0 ? { updates } : null;
       }),
     );

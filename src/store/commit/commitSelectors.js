@@ -1,4 +1,5 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { sumBy } from 'lodash-es';
 import { isInSortOutPlaylist, isQueued } from '../../domain/decisions/decision';
 import { getDecision } from '../../domain/decisions/decisionLedger';
 import { getSongSizeBytes, isSizeEstimated } from '../../domain/songSize';
@@ -25,7 +26,7 @@ function summarizeConfirmation({ sortOutSongIds, keepCount, bookmarkCount, isSav
     movedDecisions,
     queuedCount: decisions.filter(isQueued).length,
     failedCount: decisions.filter(decision => decision.state === 'failed').length,
-    freedBytes: movedDecisions.reduce((sum, d) => sum + getSongSizeBytes(d.songSnapshot), 0),
+    freedBytes: sumBy(movedDecisions, decision => getSongSizeBytes(decision.songSnapshot)),
     isSizeEstimated: movedDecisions.some(decision => isSizeEstimated(decision.songSnapshot)),
   };
 }

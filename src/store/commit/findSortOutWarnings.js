@@ -24,7 +24,7 @@ function loadLovedFlags(songIds, reloads) {
   };
 }
 
-async function listOtherSortedOutSongIds(ledger) {
+async function listSortOutSongIds(ledger) {
   const songIds = [];
   await forEachValueInSlices(ledger.committed, decision => {
     if (isInSortOutPlaylist(decision)) {
@@ -67,7 +67,7 @@ export function findSortOutWarnings(songIds, { reloads = true } = {}) {
     }
     let isLovedChecked = await dispatch(loadLovedFlags(songIds, reloads));
     const state = getState();
-    const sortedOutSongIds = await listOtherSortedOutSongIds(selectLedger(state));
+    const sortedOutSongIds = await listSortOutSongIds(selectLedger(state));
     const lastCopySongIds = new Set(
       await findLastCopySongIds(selectLibrary(state).songs, songIds, sortedOutSongIds),
     );

@@ -1,3 +1,4 @@
+import { getRetryDelayMs } from '../../domain/retryDelay';
 import { selectAccessProblem } from '../access/accessSelectors';
 import { handleAccessError } from '../access/accessThunks';
 import { selectIsLibraryOffline } from '../app/appSelectors';
@@ -7,8 +8,6 @@ import { LIBRARY_LOCK } from '../locks';
 import { beginCommitRun, endCommitRun } from './commitSlice';
 import { writeQueuedSongs } from './writeQueuedSongs';
 
-const FIRST_RETRY_DELAY_MS = 5000;
-const MAX_RETRY_DELAY_MS = 5 * 60 * 1000;
 const RETRY_TIMER = 'commitRetry';
 
 export const selectCanWritePlaylist = state =>
@@ -16,10 +15,8 @@ export const selectCanWritePlaylist = state =>
 
 function scheduleRetry() {
   return (dispatch, getState, { tasks }) => {
-    const backoffMs = FIRST_RETRY_DELAY_MS * 2 ** (getState().commit.failedRunCount - 1);
-    tasks.startTimer(RETRY_TIMER, Math.min(backoffMs, MAX_RETRY_DELAY_MS), () =>
-      dispatch(processCommitQueue()),
-    );
+    const delayMs = getRetryDelayMs(getState().commit.failedRunCount);
+    tasks.startTimer(RETRY_TIMER, delayMs, () => dispatch(processCommitQueue()));
   };
 }
 

@@ -119,7 +119,8 @@ export function writeQueuedSongs() {
   return async (dispatch, getState, { musicLibrary }) => {
     const library = selectLibrary(getState());
     const queuedDecisions = listValues(selectLedger(getState()).open).filter(isQueued);
-    const queuedSongIds = (await sortDecisions(queuedDecisions, library)).map(d => d.songId);
+    const sortedDecisions = await sortDecisions(queuedDecisions, library);
+    const queuedSongIds = sortedDecisions.map(decision => decision.songId);
     const { playlists, playlistIdBySongId } = await readSortOutPlaylists(musicLibrary);
 
     let playlistId = null;

@@ -1,8 +1,8 @@
 import { chunk } from 'lodash-es';
 import { forEachInSlices, yieldIfSliceElapsed } from '../../domain/timeSlicing';
+import { DETAILS_PER_REQUEST } from '../songDetails/songDetailsThunks';
 
 // The iOS module refreshes `loved` only in requests of up to 200 songs; the catalog accepts 300.
-const COPIES_PER_REQUEST = 200;
 const ISRCS_PER_REQUEST = 300;
 
 /**
@@ -37,7 +37,7 @@ export function createCatalogLoader({ musicLibrary, isCurrent, earlierDetails })
   /** Resolves to a new Map with the details of `songIds`, a Set. */
   async function loadCopyDetails(songIds) {
     const songIdList = Array.from(songIds);
-    for (const part of chunk(songIdList, COPIES_PER_REQUEST)) {
+    for (const part of chunk(songIdList, DETAILS_PER_REQUEST)) {
       const details = await requestDetails(part.filter(isUnloaded));
       details.forEach(({ id, isrc, bitrateKbps, isLossless, loved }) => {
         detailsBySongId.set(id, { isrc, bitrateKbps, isLossless, loved });

@@ -2,19 +2,20 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { isEqual } from 'lodash-es';
 import { compareCopies } from '../../domain/duplicates/compareCopies';
 import { createCopyLookup } from '../../domain/duplicates/copyLookup';
+import { isAppleMusic } from '../../domain/providers';
 import { selectCapabilities } from '../app/appSelectors';
 import { selectLibrary, selectReviewIndex } from '../library/librarySelectors';
 import { selectIsLoved } from '../songDetails/songDetailsSlice';
 
 export const selectScan = state => state.duplicates.scan;
-export const selectResult = state => state.duplicates.result;
+export const selectScanResult = state => state.duplicates.result;
 export const selectPendingResult = state => state.duplicates.pendingResult;
 export const selectOpenGroups = state => state.duplicates.openGroups;
 export const selectKeptGroups = state => state.duplicates.keptGroups;
 export const selectCopyDetails = state => state.duplicates.copyDetails.bySongId;
 
 /** True where ISRCs, quality and loved come from the catalog rather than with the listing. */
-export const selectUsesCatalog = state => selectCapabilities(state).provider === 'appleMusic';
+export const selectUsesCatalog = state => isAppleMusic(selectCapabilities(state));
 
 /** Counts the copies that resolutions have sorted out and that have not been undone since. */
 export const selectResolvedDuplicateCount = state => state.duplicates.resolvedCopies.count;

@@ -32,7 +32,7 @@ export const duplicatesSlice = createSlice({
     updateScan(state, action) {
       Object.assign(state.scan, action.payload);
     },
-    setResult(state, action) {
+    setScanResult(state, action) {
       state.result = action.payload;
       state.pendingResult = null;
     },
@@ -66,6 +66,6 @@ export const {
   setKeptGroups,
   setOpenGroups,
   setPendingResult,
-  setResult,
+  setScanResult,
   updateScan,
 } = duplicatesSlice.actions;

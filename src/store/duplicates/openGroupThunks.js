@@ -2,7 +2,7 @@ import { addListener, isAnyOf } from '@reduxjs/toolkit';
 import { listOpenGroups } from '../../domain/duplicates/listOpenGroups';
 import { setLibrary } from '../library/librarySlice';
 import { applyChange } from '../persistence/persistenceActions';
-import { selectCopyLookup, selectKeptGroups, selectResult } from './duplicateSelectors';
+import { selectCopyLookup, selectKeptGroups, selectScanResult } from './duplicateSelectors';
 import { setKeptGroups, setOpenGroups } from './duplicatesSlice';
 
 const OPEN_GROUPS_TASK = 'openDuplicateGroups';
@@ -14,20 +14,20 @@ export function refreshOpenGroups() {
   return (dispatch, getState, { tasks }) =>
     tasks.runCoalesced(OPEN_GROUPS_TASK, async () => {
       const state = getState();
-      const result = selectResult(state);
+      const result = selectScanResult(state);
       if (!result) {
         return;
       }
       const lookup = selectCopyLookup(state);
       const openGroups = await listOpenGroups(result.groups, lookup, selectKeptGroups(state));
-      if (selectResult(getState()) === result) {
+      if (selectScanResult(getState()) === result) {
         dispatch(setOpenGroups(openGroups));
       }
     });
 }
 
 function canChangeOpenGroups(action, state) {
-  const result = selectResult(state);
+  const result = selectScanResult(state);
   if (!result) {
     return false;
   }

@@ -1,5 +1,9 @@
-import { selectDuplicateGroupCount, selectPendingResult, selectResult } from './duplicateSelectors';
-import { setPendingResult, setResult } from './duplicatesSlice';
+import {
+  selectDuplicateGroupCount,
+  selectPendingResult,
+  selectScanResult,
+} from './duplicateSelectors';
+import { setPendingResult, setScanResult } from './duplicatesSlice';
 import { refreshOpenGroups } from './openGroupThunks';
 
 function haveSameGroups(left, right) {
@@ -11,16 +15,16 @@ function haveSameGroups(left, right) {
 
 function showResult(result) {
   return dispatch => {
-    dispatch(setResult(result));
+    dispatch(setScanResult(result));
     return dispatch(refreshOpenGroups());
   };
 }
 
 /** Shows `result` if no group is listed. Otherwise it waits for `showPendingResult`. */
-export function offerResult(result) {
+export function showOrDeferResult(result) {
   return async (dispatch, getState) => {
     if (selectDuplicateGroupCount(getState()) > 0) {
-      const isUnchanged = haveSameGroups(selectResult(getState()), result);
+      const isUnchanged = haveSameGroups(selectScanResult(getState()), result);
       dispatch(setPendingResult(isUnchanged ? null : result));
     } else {
       await dispatch(showResult(result));

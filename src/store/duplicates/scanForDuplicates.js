@@ -14,7 +14,7 @@ import {
 } from './duplicateSelectors';
 import { setCopyDetails, updateScan } from './duplicatesSlice';
 import { trackOpenGroups } from './openGroupThunks';
-import { offerResult, showPendingResult } from './resultThunks';
+import { showOrDeferResult, showPendingResult } from './resultThunks';
 
 /** Title matches wait this long for the ISRCs, so that a quick scan shows a single list. */
 export const TITLE_RESULT_DELAY_MS = 800;
@@ -75,7 +75,7 @@ function scanWithCatalog({ songs, isCurrent, dispatchIfCurrent, trackProgress, f
       return null;
     }
     tasks.startTimer(TITLE_RESULT_TIMER, TITLE_RESULT_DELAY_MS, () =>
-      dispatchIfCurrent(offerResult(titleResult)),
+      dispatchIfCurrent(showOrDeferResult(titleResult)),
     );
     await loadCopyDetails(titleResult);
     await loader.loadIsrcs(songs, trackProgress(ISRC_PHASE));
@@ -112,14 +112,14 @@ export function scanForDuplicates() {
       return { status: 'stopped' };
     }
     tasks.cancelTimer(TITLE_RESULT_TIMER);
-    await dispatch(offerResult(outcome.result));
+    await dispatch(showOrDeferResult(outcome.result));
     const status = outcome.isComplete ? 'complete' : 'incomplete';
     steps.dispatchIfCurrent(updateScan({ status }));
     return { status };
   };
 }
 
-/** Ends the requests of a running scan. With the list out of sight, a held result can apply. */
+/** Stops the scan's requests and applies `pendingResult`. */
 export function stopScan() {
   return dispatch => {
     dispatch(updateScan({ id: null, status: 'idle' }));

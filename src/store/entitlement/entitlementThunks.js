@@ -25,6 +25,7 @@ export function storeEntitlement({ isPro, expiresAt }) {
 
 export function loadCachedEntitlement() {
   return async (dispatch, getState, { clock, entitlementStorage }) => {
+    // An unreadable cache counts as absent.
     const cachedEntitlement = await entitlementStorage.loadEntitlement().catch(noop);
     if (cachedEntitlement) {
       dispatch(applyEntitlement(getOfflineEntitlement(cachedEntitlement, clock.getCurrentTime())));

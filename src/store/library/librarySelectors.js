@@ -15,9 +15,6 @@ export const selectSongById = (state, songId) => getSongById(selectLibrary(state
 export const selectUnreviewedCount = state =>
   selectReviewIndex(state).songCountByStatus[REVIEW_STATUS.unreviewed];
 
-export const selectBookmarkCount = state =>
-  selectReviewIndex(state).songCountByStatus[REVIEW_STATUS.bookmark];
-
 export const selectNeverPlayedCount = state => selectReviewIndex(state).neverPlayedCount;
 export const selectForgottenCount = state => selectReviewIndex(state).forgottenCount;
 

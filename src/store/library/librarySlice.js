@@ -8,14 +8,14 @@ import {
 import { applyChange } from '../persistence/persistenceActions';
 import { openSwipeSession } from '../swipeSession/swipeSessionSlice';
 
-const IDLE_REFRESH = { isRunning: false, loadedCount: 0, totalCount: null, error: null };
+const INITIAL_REFRESH = { loadedCount: 0, totalCount: null, error: null };
 
 export const librarySlice = createSlice({
   name: 'library',
   initialState: {
     content: EMPTY_LIBRARY,
     reviewIndex: EMPTY_REVIEW_INDEX,
-    refresh: IDLE_REFRESH,
+    refresh: INITIAL_REFRESH,
     launchSummary: null,
   },
   reducers: {
@@ -27,14 +27,13 @@ export const librarySlice = createSlice({
       state.launchSummary = action.payload;
     },
     beginRefresh(state) {
-      state.refresh = { ...IDLE_REFRESH, isRunning: true };
+      state.refresh = INITIAL_REFRESH;
     },
     setRefreshProgress(state, action) {
       Object.assign(state.refresh, action.payload);
     },
     /** Payload: an error code, or null. */
     endRefresh(state, action) {
-      state.refresh.isRunning = false;
       state.refresh.error = action.payload;
     },
   },

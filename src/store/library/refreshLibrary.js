@@ -1,4 +1,5 @@
 import { noop, partition } from 'lodash-es';
+import { createCodedError } from '../../domain/createCodedError';
 import { buildLibrary, MAX_SONG_COUNT } from '../../domain/library/buildLibrary';
 import { mergeListing } from '../../domain/library/mergeListing';
 import { isStorageError } from '../../storage/createStorage';
@@ -17,7 +18,7 @@ import {
 } from './reconcileDecisions';
 
 function createRefreshError(code, details) {
-  return Object.assign(new Error(`refreshLibrary failed: ${details}, code=${code}`), { code });
+  return createCodedError(`refreshLibrary failed: ${details}, code=${code}`, code);
 }
 
 function listSongs() {

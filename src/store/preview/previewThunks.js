@@ -61,6 +61,7 @@ export function stopPreview() {
   return async (dispatch, getState, { previewPlayer }) => {
     if (selectPreview(getState()).songId !== null) {
       dispatch(resetPreview());
+      // After a failure, the next `playPreview` reloads the player.
       await previewPlayer.stopPreview().catch(noop);
     }
   };

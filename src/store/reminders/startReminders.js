@@ -15,16 +15,16 @@ const PLAN_INPUT_SELECTORS = [
 
 export function startReminders() {
   return (dispatch, getState, { appLifecycle }) => {
-    const schedule = () => dispatch(scheduleReminders());
+    const rescheduleReminders = () => dispatch(scheduleReminders());
     dispatch(
       addListener({
         predicate: (action, state, previousState) =>
           PLAN_INPUT_SELECTORS.some(select => select(state) !== select(previousState)),
-        effect: schedule,
+        effect: rescheduleReminders,
       }),
     );
     // The time zone may have changed since the app was last opened or closed.
-    appLifecycle.subscribeToChanges(schedule);
-    schedule();
+    appLifecycle.subscribeToChanges(rescheduleReminders);
+    rescheduleReminders();
   };
 }

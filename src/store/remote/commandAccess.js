@@ -17,8 +17,8 @@ export function handleServiceError(error) {
   };
 }
 
-/** Resolves to whether the plan covers `origin`. Billing is asked before any refusal. */
-export function checkPlan(origin) {
+/** Resolves to whether the entitlement covers `origin`. Billing is asked before any refusal. */
+export function checkEntitlement(origin) {
   return async (dispatch, getState) => {
     if (origin === 'voice' || selectIsPro(getState())) {
       return true;

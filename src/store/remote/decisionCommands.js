@@ -4,7 +4,7 @@ import { getReplyTitle } from '../../domain/remote/replies';
 import { refreshEntitlement } from '../entitlement/entitlementThunks';
 import { flushRemoteRecord } from '../persistence/persistenceThunks';
 import { selectRemainingActionCount } from '../usage/usageSelectors';
-import { checkPlan } from './commandAccess';
+import { checkEntitlement } from './commandAccess';
 import { settlePendingRemote, settleWithOutcome } from './remoteRecordThunks';
 import {
   addPendingRemote,
@@ -29,7 +29,7 @@ function prepareDecision(command) {
       // It may have woken the app, whose cached entitlement is as old as its last use.
       await dispatch(refreshEntitlement());
     }
-    const isCovered = await dispatch(checkPlan(command.origin));
+    const isCovered = await dispatch(checkEntitlement(command.origin));
     if (!isCovered && !wasHeldBySender) {
       return { refusal: 'proRequired' };
     }

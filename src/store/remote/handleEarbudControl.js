@@ -1,3 +1,4 @@
+import { isPreviewActive } from '../../domain/preview';
 import { selectSongById } from '../library/librarySelectors';
 import { selectPreview } from '../preview/previewSlice';
 import { togglePreview } from '../preview/previewThunks';
@@ -29,8 +30,7 @@ export function handleEarbudControl(control) {
       return;
     }
     if (control === 'play' || control === 'pause') {
-      const isActive = status === 'playing' || status === 'loading';
-      if (isActive === (control === 'pause')) {
+      if (isPreviewActive(status) === (control === 'pause')) {
         dispatch(togglePreview(song));
       }
     } else if (selectCurrentSong(getState())?.id === songId) {

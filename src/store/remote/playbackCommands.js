@@ -5,13 +5,13 @@ import { selectDecision } from '../decisions/decisionSelectors';
 import { togglePreview } from '../preview/previewThunks';
 import { selectIsLoved } from '../songDetails/songDetailsSlice';
 import { loadSongDetails, loveSong } from '../songDetails/songDetailsThunks';
-import { checkPlan, handleServiceError } from './commandAccess';
+import { checkEntitlement, handleServiceError } from './commandAccess';
 import { saveRemoteRecord, settleWithOutcome } from './remoteRecordThunks';
 import { findCurrentSong, resolveSong } from './resolveSong';
 
-function resolveSongWithinPlan(command) {
+function resolveSongIfEntitled(command) {
   return async dispatch =>
-    (await dispatch(checkPlan(command.origin)))
+    (await dispatch(checkEntitlement(command.origin)))
       ? dispatch(resolveSong(command))
       : { refusal: 'proRequired' };
 }
@@ -19,7 +19,7 @@ function resolveSongWithinPlan(command) {
 /** Resolves to the fields of the reply to a `nowPlaying` command. */
 export function describeNowPlaying(command) {
   return async (dispatch, getState) => {
-    const { song, isPlaying, refusal } = await dispatch(resolveSongWithinPlan(command));
+    const { song, isPlaying, refusal } = await dispatch(resolveSongIfEntitled(command));
     if (refusal) {
       return { outcome: refusal, title: getReplyTitle(command.song) };
     }
@@ -41,7 +41,7 @@ export function describeNowPlaying(command) {
 
 export function handleLove(command) {
   return async dispatch => {
-    const { song, refusal } = await dispatch(resolveSongWithinPlan(command));
+    const { song, refusal } = await dispatch(resolveSongIfEntitled(command));
     if (refusal) {
       dispatch(settleWithOutcome(command, refusal));
       return;
@@ -54,7 +54,7 @@ export function handleLove(command) {
 
 export function handleTogglePlayback(command) {
   return async (dispatch, getState, { clock, musicLibrary }) => {
-    if (!(await dispatch(checkPlan(command.origin)))) {
+    if (!(await dispatch(checkEntitlement(command.origin)))) {
       dispatch(settleWithOutcome(command, 'proRequired'));
       return;
     }

@@ -4,7 +4,7 @@ import { resetLocalData } from '../persistence/persistenceActions';
 export const REMOTE_RECORD = 'remote';
 
 // A sender repeats a command only until it has a reply, so old ids are not needed.
-export const MAX_HANDLED_COMMAND_COUNT = 500;
+const MAX_HANDLED_COMMAND_COUNT = 500;
 
 const initialState = {
   pendingRemotes: [],

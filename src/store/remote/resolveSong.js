@@ -1,3 +1,4 @@
+import { isPreviewActive } from '../../domain/preview';
 import { findMatchingSongs } from '../../domain/remote/findMatchingSongs';
 import { selectLibrary, selectRefreshState, selectSongById } from '../library/librarySelectors';
 import { refreshLibrary } from '../library/refreshLibrary';
@@ -28,7 +29,7 @@ function findPreview(origin) {
   return (dispatch, getState, { clock }) => {
     const { songId, status } = selectPreview(getState());
     const song = selectSongById(getState(), songId);
-    const isPlaying = status === 'playing' || status === 'loading';
+    const isPlaying = isPreviewActive(status);
     const stoppedForMs = clock.getCurrentTime() - getState().remote.previewStoppedAt;
     const isStale = !isPlaying && origin === 'voice' && stoppedForMs > VOICE_INTERRUPTION_MS;
     return song && status !== 'unavailable' && !isStale
@@ -47,6 +48,7 @@ export function findCurrentSong(origin) {
     if (preview.isPlaying) {
       return preview;
     }
+    // The paused preview is the fallback.
     const musicAppSong = await musicLibrary.getCurrentSong().catch(() => null);
     return musicAppSong?.isPlaying ? musicAppSong : preview;
   };

@@ -2,12 +2,10 @@ import { addListener } from '@reduxjs/toolkit';
 import { min, partition } from 'lodash-es';
 import { getRemainingDelayMs } from '../../domain/remote/commandTiming';
 import { parseCommand } from '../../domain/remote/parseCommand';
+import { getRetryDelayMs } from '../../domain/retryDelay';
 import { applyDueRemotes, settleAppliedRemotes } from './applyPendingRemotes';
 import { handleCommand } from './handleCommand';
 import { selectHandledCommand, selectPendingRemote, selectPendingRemotes } from './remoteSlice';
-
-const FIRST_RETRY_DELAY_MS = 5000;
-const MAX_RETRY_DELAY_MS = 5 * 60 * 1000;
 
 const OVERRULING_TYPES = ['sortOut', 'keep', 'bookmark', 'undo'];
 
@@ -30,7 +28,7 @@ export function startDeliveryQueue() {
   return (dispatch, getState, { appLifecycle, clock, remoteChannel, tasks }) => {
     // Each entry is `{ command, stage }`, with the stage new, running, waiting or acknowledged.
     let entryByDeliveryId = null;
-    let retryDelayMs = FIRST_RETRY_DELAY_MS;
+    let retryCount = 0;
 
     const listEntries = () => Array.from(entryByDeliveryId.values());
     const listUnblockedRemotes = () => selectUnblockedRemotes(getState(), listEntries());
@@ -40,8 +38,8 @@ export function startDeliveryQueue() {
     }
 
     function scheduleRetry() {
-      tasks.startTimer('remoteRetry', retryDelayMs, () => {
-        retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+      tasks.startTimer('remoteRetry', getRetryDelayMs(retryCount + 1), () => {
+        retryCount += 1;
         processQueue();
       });
     }
@@ -94,7 +92,7 @@ export function startDeliveryQueue() {
       tasks.runCoalesced('applyDueRemotes', async () => {
         try {
           await dispatch(applyDueRemotes(listUnblockedRemotes()));
-          retryDelayMs = FIRST_RETRY_DELAY_MS;
+          retryCount = 0;
           startFireTimer();
         } catch {
           scheduleRetry();

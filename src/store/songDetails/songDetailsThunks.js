@@ -4,7 +4,7 @@ import { handleAccessError } from '../access/accessThunks';
 import { mergeSongDetails, selectSongDetails } from './songDetailsSlice';
 
 // The iOS module refreshes `loved` only in requests of up to this size.
-const SONGS_PER_REQUEST = 200;
+export const DETAILS_PER_REQUEST = 200;
 
 /**
  * Loads the details of the `songIds` that lack them, or of all of them with `reloads`.
@@ -13,7 +13,7 @@ const SONGS_PER_REQUEST = 200;
 export function loadSongDetails(songIds, { reloads = false } = {}) {
   return async (dispatch, getState, { musicLibrary }) => {
     try {
-      for (const [index, part] of chunk(songIds, SONGS_PER_REQUEST).entries()) {
+      for (const [index, part] of chunk(songIds, DETAILS_PER_REQUEST).entries()) {
         if (index > 0) {
           await yieldIfSliceElapsed();
         }

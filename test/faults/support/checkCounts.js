@@ -1,11 +1,12 @@
 import { partition, sumBy } from 'lodash-es';
+import { REVIEW_STATUS } from '../../../src/domain/library/reviewIndex';
 import { selectDecisionTotals } from '../../../src/store/decisions/decisionSelectors';
 import { selectResolvedDuplicateCount } from '../../../src/store/duplicates/duplicateSelectors';
 import {
-  selectBookmarkCount,
   selectForgottenCount,
   selectLibrary,
   selectNeverPlayedCount,
+  selectReviewIndex,
   selectSourceUnreviewedCount,
   selectUnreviewedCount,
 } from '../../../src/store/library/librarySelectors';
@@ -35,14 +36,22 @@ function recountTotals(decisions) {
       bookmark: countType('bookmark'),
     };
   };
-  const movedSongs = decisions.filter(d => d.playlistId !== null).map(d => d.songSnapshot);
+  const movedSongs = decisions
+    .filter(decision => decision.playlistId !== null)
+    .map(decision => decision.songSnapshot);
   return {
     openCounts: countByType(false),
     committedCounts: countByType(true),
     catalogOnlyCount: catalogOnlyDecisions.length,
-    queuedCount: countItems(decisions, d => d.state === 'pending' && d.confirmedAt !== null),
-    failedCount: countItems(decisions, d => d.state === 'failed'),
-    freedBytes: sumBy(movedSongs, s => s.fileSizeBytes ?? s.durationMs * ESTIMATED_BYTES_PER_MS),
+    queuedCount: countItems(
+      decisions,
+      decision => decision.state === 'pending' && decision.confirmedAt !== null,
+    ),
+    failedCount: countItems(decisions, decision => decision.state === 'failed'),
+    freedBytes: sumBy(
+      movedSongs,
+      song => song.fileSizeBytes ?? song.durationMs * ESTIMATED_BYTES_PER_MS,
+    ),
     estimatedSizeCount: countItems(movedSongs, song => song.fileSizeBytes === null),
   };
 }
@@ -67,7 +76,7 @@ export function checkCounts(state) {
   expect({
     totals: selectDecisionTotals(state),
     unreviewed: selectUnreviewedCount(state),
-    bookmarks: selectBookmarkCount(state),
+    bookmarks: selectReviewIndex(state).songCountByStatus[REVIEW_STATUS.bookmark],
     neverPlayed: selectNeverPlayedCount(state),
     forgotten: selectForgottenCount(state),
     groups: groups.map(source => selectSourceUnreviewedCount(state, source)),
@@ -78,8 +87,13 @@ export function checkCounts(state) {
     unreviewed: unreviewedSongs.length,
     bookmarks: listSongsOfType('bookmark').length,
     neverPlayed: countItems(unreviewedSongs, song => song.playCount === 0),
-    forgotten: countItems(unreviewedSongs, s => s.lastPlayedAt && s.lastPlayedAt < forgottenBefore),
-    groups: groups.map(group => countItems(group.songIndexes, i => !typeBySongId.has(songs[i].id))),
+    forgotten: countItems(
+      unreviewedSongs,
+      song => song.lastPlayedAt && song.lastPlayedAt < forgottenBefore,
+    ),
+    groups: groups.map(group =>
+      countItems(group.songIndexes, index => !typeBySongId.has(songs[index].id)),
+    ),
     swipeable: countItems(swipeableSongs, song => session?.order.includes(song.id)),
     resolvedDuplicates: countItems(
       decisions,

@@ -1,5 +1,5 @@
 import { mapValues } from 'lodash-es';
-import { createCodedError } from '../../../dev/fakes/createCodedError';
+import { createFakeError } from '../../../dev/fakes/createFakeError';
 
 const ASYNCHRONOUS_SERVICE_NAMES = [
   'musicLibrary',
@@ -43,7 +43,7 @@ export function createProcess({ device, eventLoop, faults, onCall, onKill }) {
       }
       try {
         if (faults.failedWriteCountdown-- === 0) {
-          throw createCodedError('storage_full');
+          throw createFakeError('storage_full');
         }
         write(...parameters);
       } catch (error) {

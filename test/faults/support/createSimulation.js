@@ -1,4 +1,5 @@
 import { addListener } from '@reduxjs/toolkit';
+import { millisecondsInHour } from 'date-fns/constants';
 import { dropSubscriptions } from '../../../dev/fakes/createFakeServices';
 import { selectStartupStatus } from '../../../src/store/app/appSelectors';
 import { startApp } from '../../../src/store/app/appThunks';
@@ -14,7 +15,6 @@ import { clearData, EMPTY_MODEL } from './model';
 import { getDurableState, observeState } from './observeState';
 
 const MAX_TURN_COUNT = 2000;
-const HOUR_MS = 60 * 60 * 1000;
 
 /** Runs the real store on a fake device, and compares it with the model after every change. */
 export function createSimulation({ platform = 'ios', songCount = 32, isPro = false } = {}) {
@@ -49,7 +49,9 @@ export function createSimulation({ platform = 'ios', songCount = 32, isPro = fal
     isUnlisted: key => simulation.hasResynced || !simulation.select(selectSongById, key),
     getContext() {
       const tapTime = device.clock.getCurrentTime();
-      const date = new Date(tapTime + utcOffsetHours * HOUR_MS).toISOString().slice(0, 10);
+      const date = new Date(tapTime + utcOffsetHours * millisecondsInHour)
+        .toISOString()
+        .slice(0, 10);
       return { date, tapTime, isPro: simulation.getState().entitlement.isPro };
     },
     setUtcOffset(hours) {

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import fc from 'fast-check';
 import { times } from 'lodash-es';
 import { MIN_COMPACTED_LINE_COUNT } from '../../../src/store/persistence/compactJournal';
@@ -5,8 +6,6 @@ import { writeToStorage } from '../../../src/store/persistence/persistenceThunks
 import { getSongKey } from './createDevice';
 import { NO_FAULTS } from './createProcess';
 import { isHealthy, pickItem, playlistName, songIndex } from './parameters';
-
-const HOUR_MS = 60 * 60 * 1000;
 
 export function returnToForeground({ device: { appLifecycle } }) {
   appLifecycle.setForeground(false);
@@ -131,7 +130,16 @@ export const DEVICE_ACTIONS = {
   ),
   advanceTime: defineAction(
     9,
-    { durationMs: fc.constantFrom(3000, 8000, 8000, 8000, 13 * HOUR_MS, 8 * 24 * HOUR_MS) },
+    {
+      durationMs: fc.constantFrom(
+        3000,
+        8000,
+        8000,
+        8000,
+        13 * millisecondsInHour,
+        8 * 24 * millisecondsInHour,
+      ),
+    },
     ({ device }, { durationMs }) => device.clock.advanceTime(durationMs),
   ),
   travel: defineAction(2, { utcOffsetHours: fc.constantFrom(-11, 0, 14) }, travel),

@@ -7,7 +7,7 @@
  */
 export const EMPTY_MODEL = { decisions: {}, usage: {} };
 
-export const FREE_ACTION_LIMIT = 25;
+const FREE_ACTION_LIMIT = 25;
 
 export const isCommittedSortOut = decision =>
   decision?.type === 'sortOut' && decision.stage === 'committed';
@@ -82,7 +82,7 @@ export function changeType(model, { key, type }, context) {
   }));
 }
 
-export function confirmSongs(model, keys) {
+function confirmSongs(model, keys) {
   return updateDecisions(model, keys, decision =>
     decision.type === 'sortOut'
       ? { ...decision, stage: 'queued' }

@@ -1,7 +1,7 @@
 import { pick } from 'lodash-es';
 import { getActionsUsed, listActiveDates } from '../../../src/domain/dailyUsage';
-import { listDecisions } from '../../../src/domain/decisions/decisionLedger';
 import { selectLedger } from '../../../src/store/decisions/decisionSelectors';
+import { listDecisions } from '../../support/ledger';
 import { getSongKey } from './createDevice';
 
 function getStage({ state, confirmedAt, writeStartedAt }) {
@@ -24,7 +24,7 @@ export function listStoredDecisions(state) {
   return decisionsByLedger.get(ledger);
 }
 
-export function observeUsage({ usage }) {
+function observeUsage({ usage }) {
   return Object.fromEntries(
     listActiveDates(usage).map(date => [date, getActionsUsed(usage, date)]),
   );

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { createRemoteSender } from '../../../dev/fakes/createRemoteSender';
 import { listOpenSteps } from '../../../src/domain/swipeProgress';
 import { commitDecisions } from '../../../src/store/commit/commitDecisions';
@@ -12,8 +13,6 @@ import { decideCard, skipCard, undoLastStep } from '../../../src/store/swipeSess
 import { createWatchSong } from '../../support/createRemoteTestApp';
 import { createSong, createSongs } from '../../support/createSong';
 import { createTestApp, MARCH_SOURCE } from '../../support/createTestApp';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export function readItems({ keyValueStorage }) {
   return Object.fromEntries(
@@ -87,7 +86,7 @@ export async function createUsedDevice() {
   await app.waitUntilIdle();
   app.keyValueStorage.setItem('unreadable/0/record/settings', '{"sett');
   await commitFirstDay(app, songs);
-  await app.advanceTime(DAY_MS);
+  await app.advanceTime(millisecondsInDay);
   await swipeSecondDay(app);
   const playlists = app.musicLibrary.getPlaylists();
   return { currentTime: app.clock.getCurrentTime(), songs, playlists, items: readItems(app) };

@@ -186,7 +186,7 @@ const createConfirmation = (createThunk, stage) => simulation =>
 const createNeutralAction = createThunk => (simulation, parameters) =>
   performAction(simulation, createThunk(parameters));
 
-function defineAction(weight, run, parameters) {
+function defineUserAction(weight, run, parameters) {
   return {
     weight,
     parameters,
@@ -200,36 +200,36 @@ function defineAction(weight, run, parameters) {
 }
 
 export const USER_ACTIONS = {
-  startSession: defineAction(3, startSession, { source: fc.constantFrom(...SOURCES) }),
-  swipeCard: defineAction(12, swipeCard, { type: decisionType }),
-  skipCard: defineAction(2, createNeutralAction(swipeThunks.skipCard)),
-  shuffleCards: defineAction(2, createNeutralAction(swipeThunks.shuffleRemainingCards)),
-  toggleBookmark: defineAction(2, toggleBookmark),
-  loveCard: defineAction(1, loveCard),
-  undoSwipe: defineAction(4, undoSwipe),
-  decideBatch: defineAction(10, decideBatch, {
+  startSession: defineUserAction(3, startSession, { source: fc.constantFrom(...SOURCES) }),
+  swipeCard: defineUserAction(12, swipeCard, { type: decisionType }),
+  skipCard: defineUserAction(2, createNeutralAction(swipeThunks.skipCard)),
+  shuffleCards: defineUserAction(2, createNeutralAction(swipeThunks.shuffleRemainingCards)),
+  toggleBookmark: defineUserAction(2, toggleBookmark),
+  loveCard: defineUserAction(1, loveCard),
+  undoSwipe: defineUserAction(4, undoSwipe),
+  decideBatch: defineUserAction(10, decideBatch, {
     index: songIndex,
     songCount: fc.constantFrom(1, 2, 3, 3, 12, 26),
     type: anyDecisionType,
     allowsPartial: fc.boolean(),
   }),
-  undoBatch: defineAction(3, undoBatch),
-  undoInReview: defineAction(4, undoInReview, { index: songIndex }),
-  restoreInReview: defineAction(2, restoreInReview),
-  changeInReview: defineAction(4, changeInReview, { index: songIndex }),
-  removeBookmark: defineAction(1, removeBookmark, { index: songIndex }),
-  reopenFromHistory: defineAction(3, reopenFromHistory, { index: songIndex }),
-  resolveDuplicates: defineAction(3, resolveDuplicates, {
+  undoBatch: defineUserAction(3, undoBatch),
+  undoInReview: defineUserAction(4, undoInReview, { index: songIndex }),
+  restoreInReview: defineUserAction(2, restoreInReview),
+  changeInReview: defineUserAction(4, changeInReview, { index: songIndex }),
+  removeBookmark: defineUserAction(1, removeBookmark, { index: songIndex }),
+  reopenFromHistory: defineUserAction(3, reopenFromHistory, { index: songIndex }),
+  resolveDuplicates: defineUserAction(3, resolveDuplicates, {
     index: fc.nat(1),
     keepsFirst: fc.boolean(),
   }),
-  commitDecisions: defineAction(10, createConfirmation(commitDecisions, 'unconfirmed')),
-  retryFailed: defineAction(2, createConfirmation(retryFailedDecisions, 'failed')),
-  pullToRefresh: defineAction(2, createNeutralAction(synchronizeLibrary)),
-  renameInSettings: defineAction(
+  commitDecisions: defineUserAction(10, createConfirmation(commitDecisions, 'unconfirmed')),
+  retryFailed: defineUserAction(2, createConfirmation(retryFailedDecisions, 'failed')),
+  pullToRefresh: defineUserAction(2, createNeutralAction(synchronizeLibrary)),
+  renameInSettings: defineUserAction(
     1,
     createNeutralAction(({ name }) => renameSortOutPlaylist(name)),
     { name: playlistName },
   ),
-  clearData: defineAction(1, clearData),
+  clearData: defineUserAction(1, clearData),
 };

@@ -30,7 +30,9 @@ test('visits each value once', async () => {
   const values = range(5000);
   const visitedValues = [];
 
-  await forEachValueInSlices(addValues(EMPTY_SHARDED_MAP, values), v => visitedValues.push(v));
+  await forEachValueInSlices(addValues(EMPTY_SHARDED_MAP, values), value =>
+    visitedValues.push(value),
+  );
 
   expect(visitedValues.sort((left, right) => left - right)).toEqual(values);
 });

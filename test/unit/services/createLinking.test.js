@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
 import { createLinking } from '../../../src/services/createLinking';
-import { flushPromises } from '../../contract/implementations';
+import { flushPromises } from '../../support/waiting';
 
 const PAIRING_URL = 'tunesift://pair?id=1';
 

@@ -2,7 +2,7 @@ import { createFakeMusicLibrary } from '../../../dev/fakes/createFakeMusicLibrar
 import { createMusicLibrary } from '../../../src/services/createMusicLibrary';
 import { installNativeMusicLibrary } from '../../contract/nativeModules';
 
-function setUp({ pages = [], totalCount = pages.flat().length } = {}) {
+function setUpAdapter({ pages = [], totalCount = pages.flat().length } = {}) {
   const nativeModule = installNativeMusicLibrary(createFakeMusicLibrary());
   nativeModule.beginSongListing.mockResolvedValue({ listingId: 'listing', totalCount });
   nativeModule.readSongPage.mockResolvedValue([]);
@@ -12,7 +12,7 @@ function setUp({ pages = [], totalCount = pages.flat().length } = {}) {
 
 describe('listSongs', () => {
   test('continues after a partial page from the first unread offset', async () => {
-    const { musicLibrary, nativeModule } = setUp({ pages: [[{ id: 'a' }], [{ id: 'b' }]] });
+    const { musicLibrary, nativeModule } = setUpAdapter({ pages: [[{ id: 'a' }], [{ id: 'b' }]] });
 
     await musicLibrary.listSongs();
 
@@ -23,7 +23,7 @@ describe('listSongs', () => {
   });
 
   test('rejects with incomplete_listing when a page is empty before totalCount', async () => {
-    const { musicLibrary } = setUp({ pages: [[{ id: 'a' }]], totalCount: 2 });
+    const { musicLibrary } = setUpAdapter({ pages: [[{ id: 'a' }]], totalCount: 2 });
 
     await expect(musicLibrary.listSongs()).rejects.toMatchObject({
       code: 'incomplete_listing',
@@ -32,7 +32,7 @@ describe('listSongs', () => {
   });
 
   test('keeps the first of two songs with the same id', async () => {
-    const { musicLibrary } = setUp({
+    const { musicLibrary } = setUpAdapter({
       pages: [[{ id: 'a', title: 'First' }], [{ id: 'a', title: 'Second' }]],
     });
 
@@ -52,7 +52,7 @@ describe('listSongs', () => {
     ['genres', [''], []],
     ['playCount', 0, 0],
   ])('normalizes %s %p to %p', async (fieldName, nativeValue, expectedValue) => {
-    const { musicLibrary } = setUp({ pages: [[{ id: 'a', [fieldName]: nativeValue }]] });
+    const { musicLibrary } = setUpAdapter({ pages: [[{ id: 'a', [fieldName]: nativeValue }]] });
 
     const [song] = await musicLibrary.listSongs();
 
@@ -60,7 +60,7 @@ describe('listSongs', () => {
   });
 
   test('ends the listing after the last page', async () => {
-    const { musicLibrary, nativeModule } = setUp({ pages: [[{ id: 'a' }]] });
+    const { musicLibrary, nativeModule } = setUpAdapter({ pages: [[{ id: 'a' }]] });
 
     await musicLibrary.listSongs();
 
@@ -68,7 +68,7 @@ describe('listSongs', () => {
   });
 
   test('ends the listing when a page fails', async () => {
-    const { musicLibrary, nativeModule } = setUp({ totalCount: 1 });
+    const { musicLibrary, nativeModule } = setUpAdapter({ totalCount: 1 });
     nativeModule.readSongPage.mockRejectedValue({ code: 'permission_denied' });
 
     await expect(musicLibrary.listSongs()).rejects.toMatchObject({ code: 'permission_denied' });
@@ -76,7 +76,7 @@ describe('listSongs', () => {
   });
 
   test('ends the listing when onProgress throws', async () => {
-    const { musicLibrary, nativeModule } = setUp({ totalCount: 1 });
+    const { musicLibrary, nativeModule } = setUpAdapter({ totalCount: 1 });
     const onProgress = () => {
       throw new Error('aborted');
     };
@@ -86,7 +86,7 @@ describe('listSongs', () => {
   });
 
   test('returns the songs when endSongListing fails', async () => {
-    const { musicLibrary, nativeModule } = setUp({ pages: [[{ id: 'a' }]] });
+    const { musicLibrary, nativeModule } = setUpAdapter({ pages: [[{ id: 'a' }]] });
     nativeModule.endSongListing.mockRejectedValue(new Error('unknown listingId'));
 
     expect(await musicLibrary.listSongs()).toHaveLength(1);
@@ -95,7 +95,7 @@ describe('listSongs', () => {
 
 describe('addToPlaylist', () => {
   test('names the parameters and the code in the error message', async () => {
-    const { musicLibrary, nativeModule } = setUp();
+    const { musicLibrary, nativeModule } = setUpAdapter();
     nativeModule.addToPlaylist.mockRejectedValue({ code: 'unreachable' });
 
     await expect(musicLibrary.addToPlaylist('p1', ['a', 'b'])).rejects.toThrow(
@@ -104,14 +104,14 @@ describe('addToPlaylist', () => {
   });
 
   test.each(['EUNSPECIFIED', undefined])('maps the error code %s to unknown', async code => {
-    const { musicLibrary, nativeModule } = setUp();
+    const { musicLibrary, nativeModule } = setUpAdapter();
     nativeModule.addToPlaylist.mockRejectedValue({ code });
 
     await expect(musicLibrary.addToPlaylist('p1', [])).rejects.toMatchObject({ code: 'unknown' });
   });
 
   test('names an unlisted code in the message and drops the native message', async () => {
-    const { musicLibrary, nativeModule } = setUp();
+    const { musicLibrary, nativeModule } = setUpAdapter();
     nativeModule.addToPlaylist.mockRejectedValue({ code: 'E5', message: 'Cannot add Low Tide' });
 
     await expect(musicLibrary.addToPlaylist('p1', ['a'])).rejects.toThrow(
@@ -123,7 +123,7 @@ describe('addToPlaylist', () => {
     ['has an unlisted failure code', [{ songId: 'a', code: 'MPErrorDomain' }]],
     ['is missing from the result', []],
   ])('reports a song as refused when it %s', async (_description, failures) => {
-    const { musicLibrary, nativeModule } = setUp();
+    const { musicLibrary, nativeModule } = setUpAdapter();
     nativeModule.addToPlaylist.mockResolvedValue({ addedSongIds: [], failures });
 
     const result = await musicLibrary.addToPlaylist('p1', ['a']);

@@ -1,7 +1,7 @@
 import { getAudibleUrl, nativePlayer, resetNativePlayer } from '../../contract/nativeTrackPlayer';
 import { DeviceEventEmitter } from 'react-native';
 import { createPreviewPlayer } from '../../../src/services/createPreviewPlayer';
-import { flushPromises } from '../../contract/implementations';
+import { flushPromises } from '../../support/waiting';
 
 let player;
 let playbackListener;

@@ -71,7 +71,7 @@ describe.each([
   });
 
   test('leaves the playlist unchanged', () => {
-    expect(app.musicLibrary.getPlaylistSongIdsByName('Sorted Out')).toEqual(['a']);
+    expect(app.getPlaylistSongIds()).toEqual(['a']);
   });
 
   test('finds the committed sort-out again in the playlist', () => {

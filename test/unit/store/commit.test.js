@@ -8,11 +8,9 @@ import {
 import { undoDecisions } from '../../../src/store/decisions/editDecisions';
 import { refreshLibrary } from '../../../src/store/library/refreshLibrary';
 import { renameSortOutPlaylist } from '../../../src/store/settings/settingsThunks';
-import { waitUntil } from '../../support/createRemoteTestApp';
 import { createSong, createSongs } from '../../support/createSong';
 import { createTestApp } from '../../support/createTestApp';
-
-const getSortedOutIds = app => app.musicLibrary.getPlaylistSongIdsByName('Sorted Out');
+import { waitUntil } from '../../support/waiting';
 
 async function createOfflineCommit() {
   const app = await createTestApp({ sortOutSongIds: ['a', 'b'] });
@@ -36,7 +34,7 @@ describe('playlist', () => {
 
     await app.dispatch(commitDecisions());
 
-    expect(getSortedOutIds(app)).toEqual(['a', 'c']);
+    expect(app.getPlaylistSongIds()).toEqual(['a', 'c']);
   });
 
   test('is not created when there is no song to add', async () => {
@@ -76,7 +74,7 @@ describe('playlist', () => {
 
     await app.dispatch(commitDecisions());
 
-    expect(getSortedOutIds(app)).toEqual(['b']);
+    expect(app.getPlaylistSongIds()).toEqual(['b']);
   });
 
   test('is a new one after the name changes in Settings', async () => {
@@ -97,7 +95,7 @@ describe('idempotence', () => {
 
     await Promise.all([app.dispatch(commitDecisions()), app.dispatch(commitDecisions())]);
 
-    expect(getSortedOutIds(app)).toEqual(['a', 'b']);
+    expect(app.getPlaylistSongIds()).toEqual(['a', 'b']);
   });
 
   test('writes each song once after a lost addToPlaylist reply', async () => {
@@ -107,7 +105,7 @@ describe('idempotence', () => {
     await app.dispatch(commitDecisions());
     await app.advanceTime(5000);
 
-    expect(getSortedOutIds(app)).toEqual(['a', 'b']);
+    expect(app.getPlaylistSongIds()).toEqual(['a', 'b']);
   });
 
   test('creates one playlist after a lost createPlaylist reply', async () => {
@@ -125,7 +123,7 @@ describe('idempotence', () => {
 
     const [restartedApp] = await Promise.all([app.restartApp(), app.resumeCalls()]);
 
-    expect(getSortedOutIds(restartedApp)).toEqual(['a']);
+    expect(restartedApp.getPlaylistSongIds()).toEqual(['a']);
   });
 
   test('writes a commit of several chunks in order', async () => {
@@ -135,7 +133,7 @@ describe('idempotence', () => {
 
     await app.dispatch(commitDecisions());
 
-    expect(getSortedOutIds(app)).toEqual(sortOutSongIds);
+    expect(app.getPlaylistSongIds()).toEqual(sortOutSongIds);
   });
 });
 
@@ -146,7 +144,7 @@ describe('queue', () => {
     app.networkMonitor.setConnected(true);
     await app.waitUntilIdle();
 
-    expect(getSortedOutIds(app)).toEqual(['a', 'b']);
+    expect(app.getPlaylistSongIds()).toEqual(['a', 'b']);
   });
 
   test('leaves a later swipe pending on reconnect', async () => {
@@ -166,7 +164,7 @@ describe('queue', () => {
     app.networkMonitor.setConnected(true);
     await app.waitUntilIdle();
 
-    expect(getSortedOutIds(app)).toEqual(['b']);
+    expect(app.getPlaylistSongIds()).toEqual(['b']);
   });
 
   test('refuses Undo once the write has started', async () => {
@@ -218,7 +216,7 @@ describe('failures', () => {
 
     await app.dispatch(commitDecisions());
 
-    expect(getSortedOutIds(app)).toEqual(['a', 'c']);
+    expect(app.getPlaylistSongIds()).toEqual(['a', 'c']);
   });
 
   test('commits a failed song on retry', async () => {
@@ -229,7 +227,7 @@ describe('failures', () => {
 
     await app.dispatch(retryFailedDecisions());
 
-    expect(getSortedOutIds(app)).toEqual(['a']);
+    expect(app.getPlaylistSongIds()).toEqual(['a']);
   });
 
   test('fails a song that has left the library with that reason', async () => {

@@ -129,6 +129,6 @@ describe('losing Pro', () => {
 
     await app.dispatch(commitDecisions());
 
-    expect(app.musicLibrary.getPlaylistSongIdsByName('Sorted Out')).toHaveLength(30);
+    expect(app.getPlaylistSongIds()).toHaveLength(30);
   });
 });

@@ -10,11 +10,6 @@ import { refreshLibrary } from '../../../src/store/library/refreshLibrary';
 import { createSong, createSongs } from '../../support/createSong';
 import { createTestApp } from '../../support/createTestApp';
 
-async function relist(app, songs) {
-  app.musicLibrary.setSongs(songs);
-  await app.dispatch(refreshLibrary());
-}
-
 function restartOffline(app) {
   app.networkMonitor.setConnected(false);
   return app.restartApp();
@@ -30,7 +25,11 @@ describe('cache', () => {
   test('opens offline with the additions, changes and removals of the last refresh', async () => {
     const songs = createSongs(40);
     const app = await createTestApp({ songs });
-    await relist(app, [createSong('s1', { playCount: 9 }), ...songs.slice(2), createSong('new')]);
+    await app.replaceSongsAndRefresh([
+      createSong('s1', { playCount: 9 }),
+      ...songs.slice(2),
+      createSong('new'),
+    ]);
 
     const restartedApp = await restartOffline(app);
 
@@ -42,7 +41,7 @@ describe('cache', () => {
     const app = await createTestApp({ songs });
     const setItem = jest.spyOn(app.keyValueStorage, 'setItem');
 
-    await relist(app, [createSong('s0', { playCount: 9 }), ...songs.slice(1)]);
+    await app.replaceSongsAndRefresh([createSong('s0', { playCount: 9 }), ...songs.slice(1)]);
 
     const writtenText = setItem.mock.calls.map(([, text]) => text).join();
     expect(writtenText.match(/Title s\d+/g)).toEqual(['Title s0']);
@@ -57,7 +56,7 @@ describe('cache', () => {
     const app = await createTestApp();
     configureLibrary(app.musicLibrary);
 
-    await relist(app, [createSong('a')]);
+    await app.replaceSongsAndRefresh([createSong('a')]);
 
     expect(app.select(selectSongCount)).toBe(5);
   });
@@ -113,7 +112,7 @@ describe('changed song ids', () => {
   test('moves a decision by catalogId', async () => {
     const app = await createTestApp({ songs: [original], sortOutSongIds: ['old'] });
 
-    await relist(app, [{ ...original, id: 'new', title: 'Retitled' }]);
+    await app.replaceSongsAndRefresh([{ ...original, id: 'new', title: 'Retitled' }]);
 
     expect(app.getDecision('new').type).toBe('sortOut');
   });
@@ -122,7 +121,7 @@ describe('changed song ids', () => {
     const upload = { ...original, catalogId: null };
     const app = await createTestApp({ songs: [upload], sortOutSongIds: ['old'] });
 
-    await relist(app, [{ ...upload, id: 'new' }]);
+    await app.replaceSongsAndRefresh([{ ...upload, id: 'new' }]);
 
     expect(app.getDecision('new').type).toBe('sortOut');
   });
@@ -131,7 +130,7 @@ describe('changed song ids', () => {
     const copy = { ...original, id: 'copy' };
     const app = await createTestApp({ songs: [original, copy], sortOutSongIds: ['old'] });
 
-    await relist(app, [copy, createSong('unrelated')]);
+    await app.replaceSongsAndRefresh([copy, createSong('unrelated')]);
 
     expect(app.getDecision('copy')).toBeUndefined();
   });
@@ -139,18 +138,20 @@ describe('changed song ids', () => {
   test('does not move a decision onto that copy when its id changes later', async () => {
     const copy = { ...original, id: 'copy' };
     const app = await createTestApp({ songs: [original, copy], sortOutSongIds: ['old'] });
-    await relist(app, [copy]);
+    await app.replaceSongsAndRefresh([copy]);
 
-    await relist(app, [{ ...copy, id: 'resynced-copy' }]);
+    await app.replaceSongsAndRefresh([{ ...copy, id: 'resynced-copy' }]);
 
     expect(app.getDecision('resynced-copy')).toBeUndefined();
   });
 
   test('does not move a decision onto a song that the user added again', async () => {
     const app = await createTestApp({ songs: [original], sortOutSongIds: ['old'] });
-    await relist(app, []);
+    await app.replaceSongsAndRefresh([]);
 
-    await relist(app, [{ ...original, id: 'new', dateAddedAt: app.clock.getCurrentTime() + 1 }]);
+    await app.replaceSongsAndRefresh([
+      { ...original, id: 'new', dateAddedAt: app.clock.getCurrentTime() + 1 },
+    ]);
 
     expect(app.getDecision('new')).toBeUndefined();
   });
@@ -158,7 +159,7 @@ describe('changed song ids', () => {
   test('keeps the decision of a song without a match', async () => {
     const app = await createTestApp({ songs: [original], sortOutSongIds: ['old'] });
 
-    await relist(app, [createSong('unrelated')]);
+    await app.replaceSongsAndRefresh([createSong('unrelated')]);
 
     expect(app.getDecision('old').type).toBe('sortOut');
   });

@@ -12,11 +12,6 @@ import { createTestApp } from '../../support/createTestApp';
 
 const getNewId = songId => `new-${songId}`;
 
-async function relist(app, songs) {
-  app.musicLibrary.setSongs(songs);
-  await app.dispatch(refreshLibrary());
-}
-
 /** Resyncs, and runs `decide` after the decisions have moved, while the old ids are still shown. */
 async function decideDuringResync(app, decide) {
   app.musicLibrary.replaceSongIds(getNewId);
@@ -72,19 +67,20 @@ test('returns a sort-out that failed under its old id to Review', async () => {
 test('keeps a deleted song’s sort-out off its copy when the library empties and refills', async () => {
   const copy = createSong('a', { id: 'copy' });
   const app = await createTestApp({ songs: [createSong('a'), copy], sortOutSongIds: ['a'] });
-  await relist(app, [copy]);
-  await relist(app, []);
+  await app.replaceSongsAndRefresh([copy]);
+  await app.replaceSongsAndRefresh([]);
 
-  await relist(await app.restartApp(), [copy]);
+  const restartedApp = await app.restartApp();
+  await restartedApp.replaceSongsAndRefresh([copy]);
 
   expect((await app.restartApp()).getDecision('copy')).toBeUndefined();
 });
 
 test('moves a decision when the library empties and refills with new ids', async () => {
   const app = await createTestApp({ songs: [createSong('a')], sortOutSongIds: ['a'] });
-  await relist(app, []);
+  await app.replaceSongsAndRefresh([]);
 
-  await relist(app, [createSong('a', { id: 'new-a' })]);
+  await app.replaceSongsAndRefresh([createSong('a', { id: 'new-a' })]);
 
   expect(app.getDecision('new-a')?.type).toBe('sortOut');
 });

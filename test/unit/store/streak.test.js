@@ -23,7 +23,7 @@ async function createAppWithActions(times) {
   return app;
 }
 
-function travelTo(app, timeZone) {
+function changeTimeZone(app, timeZone) {
   setTimeZone(timeZone);
   app.dispatch(updateToday());
 }
@@ -151,7 +151,7 @@ describe('travel', () => {
     setTimeZone('Asia/Tokyo');
     const app = await createAppWithActions(['2026-06-15T09:00', '2026-06-16T09:00']);
 
-    travelTo(app, 'America/Los_Angeles');
+    changeTimeZone(app, 'America/Los_Angeles');
     app.decideSongs(['s9'], 'keep');
 
     expect(app.select(selectStreak)).toMatchObject({ current: 2, longest: 2 });
@@ -165,7 +165,7 @@ describe('travel', () => {
       '2026-06-16T09:00',
     ]);
 
-    travelTo(app, 'America/Los_Angeles');
+    changeTimeZone(app, 'America/Los_Angeles');
 
     expect(app.select(selectActionsUsedToday)).toBe(2);
   });
@@ -174,7 +174,7 @@ describe('travel', () => {
     setTimeZone('America/Los_Angeles');
     const app = await createAppWithActions(['2026-06-15T18:00']);
 
-    travelTo(app, 'Asia/Tokyo');
+    changeTimeZone(app, 'Asia/Tokyo');
     app.decideSongs(['s9'], 'keep');
 
     expect(app.select(selectStreak)).toMatchObject({ current: 2, lastActiveDate: '2026-06-16' });

@@ -1,3 +1,4 @@
+import { applySteps } from '../../../dev/scenarios/sortingSetUp';
 import { BOOKMARKS_SOURCE, RANDOM_SOURCE } from '../../../src/domain/library/songSources';
 import { shuffleWithSeed } from '../../../src/domain/shuffle';
 import { commitDecisions } from '../../../src/store/commit/commitDecisions';
@@ -12,7 +13,6 @@ import {
 import {
   decideCard,
   shuffleRemainingCards,
-  skipCard,
   toggleCardBookmark,
   undoLastStep,
 } from '../../../src/store/swipeSession/swipeThunks';
@@ -21,16 +21,10 @@ import { createTestApp, MARCH_SOURCE } from '../../support/createTestApp';
 const listSongs = app => app.select(selectLibrary).songs;
 const getCardId = app => app.select(selectCurrentSong)?.id;
 
-function playSteps(app, steps) {
-  steps.forEach(step =>
-    app.dispatch(step === 'skip' ? skipCard() : decideCard(getCardId(app), step)),
-  );
-}
-
 async function createSwipingApp(steps = [], options) {
   const app = await createTestApp(options);
   await app.dispatch(startSwipeSession({ source: MARCH_SOURCE }));
-  playSteps(app, steps);
+  applySteps(app.store, steps);
   return app;
 }
 
@@ -162,7 +156,7 @@ describe('bookmarking', () => {
     const app = await createSwipingApp();
     app.dispatch(toggleCardBookmark());
 
-    playSteps(app, ['skip', 'keep', 'keep', 'keep', 'keep']);
+    applySteps(app.store, ['skip', 'keep', 'keep', 'keep', 'keep']);
 
     expect(getCardId(app)).toBeUndefined();
   });
@@ -185,7 +179,7 @@ describe('undoLastStep', () => {
   test('returns the card of a song whose bookmark it restores', async () => {
     const app = await createSwipingApp();
     app.dispatch(toggleCardBookmark());
-    playSteps(app, ['keep']);
+    applySteps(app.store, ['keep']);
 
     app.dispatch(undoLastStep());
 

@@ -1,9 +1,9 @@
 import { NOT_IN_LIBRARY } from '../../../../src/domain/decisions/decision';
-import { buildLedger } from '../../../../src/domain/decisions/decisionLedger';
 import { buildHistory } from '../../../../src/domain/history/buildHistory';
 import { listHistoryRows } from '../../../../src/domain/history/listHistoryRows';
 import { getDayNumber } from '../../../../src/domain/stats/dayNumbers';
 import { createCommittedDecision } from '../../../support/createCommittedDecision';
+import { buildLedger } from '../../../support/ledger';
 
 const SUNDAY = getDayNumber('2026-06-14');
 const MONDAY = getDayNumber('2026-06-15');
@@ -24,7 +24,7 @@ const DECISIONS = [
 ];
 
 async function listRows(filter) {
-  const history = await buildHistory((await buildLedger(DECISIONS)).committed);
+  const history = await buildHistory(buildLedger(DECISIONS).committed);
   return listHistoryRows(history, { query: '', type: null, ...filter });
 }
 
@@ -63,7 +63,7 @@ test('omits the days that have no decision of the type', async () => {
 
 test('lists a catalog-only decision without counting it in its day', async () => {
   const decision = createCommittedDecision('x', { type: 'sortOut', error: NOT_IN_LIBRARY });
-  const history = await buildHistory((await buildLedger([decision])).committed);
+  const history = await buildHistory(buildLedger([decision]).committed);
 
   const rows = await listHistoryRows(history, { query: '', type: null });
 

@@ -10,7 +10,7 @@ const SONGS = [
 
 const SONG_INDEXES = [0, 1, 2, 3];
 
-const search = query => searchSongs({ songs: SONGS, songIndexes: SONG_INDEXES, query });
+const runSearch = query => searchSongs({ songs: SONGS, songIndexes: SONG_INDEXES, query });
 
 test.each([
   ['a title without its accents', 'DEJA', [0]],
@@ -24,11 +24,11 @@ test.each([
   ['every song for a blank query', '  ', [0, 1, 2, 3]],
   ['nothing when one word is missing', 'deja green', []],
 ])('finds %s', async (description, query, expectedIndexes) => {
-  expect(await search(query)).toEqual(expectedIndexes);
+  expect(await runSearch(query)).toEqual(expectedIndexes);
 });
 
 test('widens the result again when a character is deleted', async () => {
-  await search('do');
+  await runSearch('do');
 
-  expect(await search('d')).toEqual([0, 1]);
+  expect(await runSearch('d')).toEqual([0, 1]);
 });

@@ -1,10 +1,10 @@
 /** @jest-environment ./test/support/timeZoneEnvironment.js */
 /* global setTimeZone */
 import { NOT_IN_LIBRARY } from '../../../../src/domain/decisions/decision';
-import { buildLedger } from '../../../../src/domain/decisions/decisionLedger';
 import { buildDetailedStats } from '../../../../src/domain/stats/buildDetailedStats';
 import { getDayNumber } from '../../../../src/domain/stats/dayNumbers';
 import { createCommittedDecision } from '../../../support/createCommittedDecision';
+import { buildLedger } from '../../../support/ledger';
 
 /** The default `today` is a Monday. */
 async function buildStats(
@@ -14,7 +14,7 @@ async function buildStats(
   const decisions = decisionFieldsList.map((fields, index) =>
     createCommittedDecision(`s${index}`, fields),
   );
-  return buildDetailedStats(await buildLedger(decisions), {
+  return buildDetailedStats(buildLedger(decisions), {
     todayNumber: getDayNumber(today),
     period,
     pageIndex,

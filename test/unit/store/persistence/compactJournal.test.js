@@ -1,7 +1,7 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { sortBy, times } from 'lodash-es';
-import { createCodedError } from '../../../../dev/fakes/createCodedError';
+import { createFakeError } from '../../../../dev/fakes/createFakeError';
 import { getActionsUsedByDate } from '../../../../src/domain/dailyUsage';
-import { listDecisions } from '../../../../src/domain/decisions/decisionLedger';
 import { JOURNAL_PREFIX, listKeysWithPrefix } from '../../../../src/storage/storageKeys';
 import { selectHasSaveFailed } from '../../../../src/store/app/appSelectors';
 import { commitDecisions } from '../../../../src/store/commit/commitDecisions';
@@ -18,8 +18,7 @@ import {
 } from '../../../../src/store/swipeSession/swipeSessionSelectors';
 import { decideCard, undoLastStep } from '../../../../src/store/swipeSession/swipeThunks';
 import { createTestApp, MARCH_SOURCE } from '../../../support/createTestApp';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { listDecisions } from '../../../support/ledger';
 
 const swipeCard = (app, type) => app.dispatch(decideCard(app.select(selectCurrentSong).id, type));
 const listPageKeys = app => listKeysWithPrefix(app.keyValueStorage, JOURNAL_PREFIX);
@@ -30,7 +29,7 @@ async function createAppWithLongJournal() {
   await app.dispatch(startSwipeSession({ source: MARCH_SOURCE }));
   swipeCard(app, 'sortOut');
   await app.dispatch(commitDecisions());
-  await app.advanceTime(DAY_MS);
+  await app.advanceTime(millisecondsInDay);
   swipeCard(app, 'keep');
   swipeCard(app, 'sortOut');
   times(MIN_COMPACTED_LINE_COUNT / 2, () => {
@@ -131,7 +130,7 @@ test('removes a partial snapshot without a dialog when the disk fills', async ()
   const pageKeys = listPageKeys(app);
   interceptWrites(app, (writeIndex, methodName) => {
     if (writeIndex > 0 && methodName === 'setItem') {
-      throw createCodedError('storage_full');
+      throw createFakeError('storage_full');
     }
   });
 

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { dropSubscriptions } from '../../../../dev/fakes/createFakeServices';
 import { undoDecisions } from '../../../../src/store/decisions/editDecisions';
 import invalidCommands from '../../../fixtures/remote/invalidCommands.json';
@@ -105,7 +106,7 @@ describe('a kill', () => {
     const app = await createRemoteTestApp();
     const sortOut = await app.tapWatch('sortOut', 'a');
     dropSubscriptions(app.services);
-    app.clock.advanceTime(3600000);
+    app.clock.advanceTime(millisecondsInHour);
 
     await app.restartApp();
 
@@ -118,7 +119,7 @@ describe('a kill', () => {
     const { command } = await app.tapWatch('sortOut', 'a');
     dropSubscriptions(app.services);
     app.sender.sendCommand('watch', 'undo', { targetCommandId: command.commandId });
-    app.clock.advanceTime(3600000);
+    app.clock.advanceTime(millisecondsInHour);
 
     expect((await app.restartApp()).getDecision('a')).toBeUndefined();
   });

@@ -6,7 +6,7 @@ import { selectCurrentSong } from '../../../../src/store/swipeSession/swipeSessi
 import { createTestApp, MARCH_SOURCE } from '../../../support/createTestApp';
 
 /** The first card's preview plays while the screen is locked. */
-async function createSwipingApp(settings) {
+async function createPreviewingApp(settings) {
   const app = await createTestApp();
   app.dispatch(updateSettings(settings));
   await app.dispatch(startSwipeSession({ source: MARCH_SOURCE }));
@@ -16,7 +16,7 @@ async function createSwipingApp(settings) {
   return { ...app, getCardSongId, firstSongId: getCardSongId() };
 }
 
-const createSortingApp = () => createSwipingApp({ isEarbudSortingEnabled: true });
+const createSortingApp = () => createPreviewingApp({ isEarbudSortingEnabled: true });
 
 test.each([
   [['pause'], 'paused'],
@@ -24,7 +24,7 @@ test.each([
   [['pause', 'play'], 'playing'],
   [['play'], 'playing'],
 ])('after %j the preview is %s', async (controls, expectedStatus) => {
-  const { previewPlayer } = await createSwipingApp();
+  const { previewPlayer } = await createPreviewingApp();
 
   controls.forEach(control => previewPlayer.emitRemoteControl(control));
 
@@ -32,7 +32,7 @@ test.each([
 });
 
 test('next skips the card by default', async () => {
-  const app = await createSwipingApp();
+  const app = await createPreviewingApp();
 
   app.previewPlayer.emitRemoteControl('next');
 
@@ -41,7 +41,7 @@ test('next skips the card by default', async () => {
 });
 
 test('previous does nothing by default', async () => {
-  const app = await createSwipingApp();
+  const app = await createPreviewingApp();
 
   app.previewPlayer.emitRemoteControl('previous');
 

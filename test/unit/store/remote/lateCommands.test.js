@@ -1,10 +1,11 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { commitDecisions } from '../../../../src/store/commit/commitDecisions';
 import {
   createMacSong,
   createRemoteTestApp,
-  waitUntil,
 } from '../../../support/createRemoteTestApp';
 import { createSong } from '../../../support/createSong';
+import { waitUntil } from '../../../support/waiting';
 
 const sendFromMac = (app, type, songId, ageMs) =>
   app.sendLateCommand('desktop', type, createMacSong(songId), ageMs);
@@ -22,7 +23,7 @@ async function createAppWithDecision(type, { isCommitted = false } = {}) {
 test('applies a command whose fireAt has passed on arrival, with the time of its tap', async () => {
   const app = await createRemoteTestApp();
 
-  const { command, listReplies } = await sendFromMac(app, 'keep', 'a', 86400000);
+  const { command, listReplies } = await sendFromMac(app, 'keep', 'a', millisecondsInDay);
 
   expect(listReplies()).toMatchObject([{ status: 'done', message: 'Kept “Title a”.' }]);
   expect(app.getDecision('a')).toMatchObject({
@@ -92,14 +93,14 @@ describe('the later tap wins', () => {
 test('holds a sort-out until the next command from the same outbox has been matched', async () => {
   const app = await createRemoteTestApp();
   const resumeCalls = app.musicLibrary.suspendCalls('listSongs');
-  const send = (...parameters) =>
+  const sendCommand = (...parameters) =>
     app.sender.deliverCommands('desktop', [app.createLateCommand(...parameters)]);
-  send('sortOut', createMacSong('a'), 60000);
-  send('keep', createMacSong('x'), 50000);
+  sendCommand('sortOut', createMacSong('a'), 60000);
+  sendCommand('keep', createMacSong('x'), 50000);
   app.musicLibrary.setCurrentSong('b');
 
   await waitUntil(app.sender.sendCommand('voice', 'sortOut').getReply);
-  send('keep', createMacSong('a'), 40000);
+  sendCommand('keep', createMacSong('a'), 40000);
   resumeCalls();
   await app.waitUntilIdle();
 

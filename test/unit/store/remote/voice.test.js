@@ -4,8 +4,9 @@ import { refreshLibrary } from '../../../../src/store/library/refreshLibrary';
 import { playPreview } from '../../../../src/store/preview/previewThunks';
 import { VOICE_INTERRUPTION_MS } from '../../../../src/store/remote/resolveSong';
 import { WRITE_WAIT_TIMEOUT_MS } from '../../../../src/store/remote/writeSortOut';
-import { createRemoteTestApp, waitUntil } from '../../../support/createRemoteTestApp';
+import { createRemoteTestApp } from '../../../support/createRemoteTestApp';
 import { createSong, createSongs } from '../../../support/createSong';
+import { waitUntil } from '../../../support/waiting';
 
 const createFreeApp = options => createRemoteTestApp({ isPro: false, ...options });
 
@@ -32,7 +33,7 @@ async function createAppWithUnlistedSong() {
   return app;
 }
 
-test('sorts out the playing song at once for one action, and speaks its title', async () => {
+test('replies with the title of the song that it sorted out', async () => {
   const app = await createFreeApp();
 
   const sortOut = await app.sortOutByVoice('a');
@@ -40,6 +41,13 @@ test('sorts out the playing song at once for one action, and speaks its title', 
   expect(sortOut.listReplies()).toMatchObject([
     { status: 'done', message: 'Sorted out “Title a”.', isPro: false },
   ]);
+});
+
+test('sorts out the playing song at once for one action', async () => {
+  const app = await createFreeApp();
+
+  await app.sortOutByVoice('a');
+
   expect(app.getDecision('a')).toMatchObject({ state: 'committed', source: 'voice' });
   expect(app.getPlaylistSongIds()).toEqual(['a']);
   expect(app.getActionsUsed()).toBe(1);

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { yieldToEventLoop } from '../../../../src/domain/timeSlicing';
 import { selectSongById } from '../../../../src/store/library/librarySelectors';
 import { playPreview } from '../../../../src/store/preview/previewThunks';
@@ -5,8 +6,8 @@ import { undoPendingRemote } from '../../../../src/store/remote/decisionCommands
 import {
   createRemoteTestApp,
   createWatchSong,
-  waitUntil,
 } from '../../../support/createRemoteTestApp';
+import { waitUntil } from '../../../support/waiting';
 
 const listStatuses = delivery => delivery.listReplies().map(reply => reply.status);
 
@@ -70,7 +71,7 @@ describe('the countdown', () => {
     const app = await createRemoteTestApp();
     await app.tapWatch('sortOut', 'a');
 
-    app.clock.setCurrentTime(app.clock.getCurrentTime() - 3600000);
+    app.clock.setCurrentTime(app.clock.getCurrentTime() - millisecondsInHour);
     await app.advanceTime(7000);
 
     expect(app.getPlaylistSongIds()).toEqual(['a']);

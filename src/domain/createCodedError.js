@@ -1,0 +1,3 @@
+export function createCodedError(message, code) {
+  return Object.assign(new Error(message), { code });
+}
