@@ -1,6 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { planDecisions } from '../../domain/decisions/planDecisions';
 import { yieldIfSliceElapsed } from '../../domain/timeSlicing';
+import { selectIsPro } from '../entitlement/entitlementSlice';
 import { MAX_DECISIONS_PER_CHANGE } from '../persistence/persistenceThunks';
 import { selectLedger } from './decisionSelectors';
 import { recordDecisions } from './recordDecisions';
@@ -21,7 +22,6 @@ async function planInSlices(ledger, songs, type) {
   return plan;
 }
 
-/** A part has unchanged or locked songs only if they were decided after the batch was planned. */
 function addPartResult(result, { songIds, unchangedCount, lockedCount }) {
   result.songIds.push(...songIds);
   result.requestedCount -= unchangedCount + lockedCount;
@@ -40,8 +40,10 @@ export function recordBatch({ songs, batchId = nanoid(), createdAt, ...options }
       return dispatch(recordDecisions({ ...fields, songs }));
     }
 
-    const ledger = selectLedger(getState());
-    const { songs: plannedSongs, ...counts } = await planInSlices(ledger, songs, fields.type);
+    // The daily limit applies to the batch as a whole, so without Pro it is planned first.
+    const { songs: plannedSongs, ...counts } = selectIsPro(getState())
+      ? { songs, unchangedCount: 0, lockedCount: 0 }
+      : await planInSlices(selectLedger(getState()), songs, fields.type);
     const result = { batchId, songIds: [], requestedCount: plannedSongs.length, ...counts };
     for (let index = 0; index < plannedSongs.length; index += MAX_DECISIONS_PER_CHANGE) {
       await yieldIfSliceElapsed();

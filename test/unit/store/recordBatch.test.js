@@ -15,7 +15,7 @@ const SONGS = createSongs(2 * MAX_DECISIONS_PER_CHANGE + 10);
 const KEEP_ALL = { songs: SONGS, type: 'keep', source: 'batch', batchId: 'batch' };
 
 /** Song s1 is already kept, and s2 is locked. */
-async function createApp({ isPro }) {
+async function createAppWithDecisions({ isPro }) {
   const app = await createTestApp({ songs: SONGS, isPro });
   app.decideSongs(['s1'], 'keep');
   app.decideSongs(['s2'], 'sortOut');
@@ -41,14 +41,16 @@ test.each([
   ['a partial batch', false, { allowsPartial: true }],
 ])('resolves to the result of recordDecisions for %s', async (description, isPro, options) => {
   const parameters = { ...KEEP_ALL, ...options };
-  const expectedResult = (await createApp({ isPro })).dispatch(recordDecisions(parameters));
-  const app = await createApp({ isPro });
+  const expectedResult = (await createAppWithDecisions({ isPro })).dispatch(
+    recordDecisions(parameters),
+  );
+  const app = await createAppWithDecisions({ isPro });
 
   expect(await app.dispatch(recordBatch(parameters))).toEqual(expectedResult);
 });
 
 test('charges a partial batch only up to the daily limit', async () => {
-  const app = await createApp({ isPro: false });
+  const app = await createAppWithDecisions({ isPro: false });
 
   await app.dispatch(recordBatch({ ...KEEP_ALL, allowsPartial: true }));
 
@@ -56,7 +58,7 @@ test('charges a partial batch only up to the daily limit', async () => {
 });
 
 test('yields to the event loop between parts once a slice has elapsed', async () => {
-  const app = await createApp({ isPro: true });
+  const app = await createTestApp({ songs: SONGS, isPro: true });
   let currentTime = Date.now();
   jest.spyOn(Date, 'now').mockImplementation(() => (currentTime += 1000));
   let openCountAtYield;
@@ -68,7 +70,7 @@ test('yields to the event loop between parts once a slice has elapsed', async ()
 });
 
 test('is undone as one batch', async () => {
-  const app = await createApp({ isPro: true });
+  const app = await createTestApp({ songs: SONGS, isPro: true });
   const result = await app.dispatch(recordBatch({ ...KEEP_ALL, batchId: undefined }));
 
   await app.dispatch(undoDecisions(result));
@@ -77,7 +79,7 @@ test('is undone as one batch', async () => {
 });
 
 test('reports the songs saved before a failed save', async () => {
-  const app = await createApp({ isPro: true });
+  const app = await createTestApp({ songs: SONGS, isPro: true });
   runAfterFirstPart(app, () => app.keyValueStorage.setFailure('storage_full'));
 
   const { status, songIds } = await app.dispatch(recordBatch(KEEP_ALL));
@@ -86,7 +88,7 @@ test('reports the songs saved before a failed save', async () => {
 });
 
 test('ends as a partial batch when Pro lapses after the first part', async () => {
-  const app = await createApp({ isPro: true });
+  const app = await createTestApp({ songs: SONGS, isPro: true });
   runAfterFirstPart(app, () => app.dispatch(setEntitlement({ isPro: false, expiresAt: null })));
 
   const { status, songIds } = await app.dispatch(recordBatch(KEEP_ALL));
