@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { formatCount } from '../../domain/formatting/formatNumbers';
 import { describeBatch } from '../../domain/songList/describeBatch';
@@ -23,6 +23,7 @@ export function useListActions(songSource, selection) {
   const navigation = useNavigation();
   const { showSnackbar } = useSnackbar();
   const runUndo = useUndo();
+  const isDecidingRef = useRef(false);
   // A closed prompt keeps its content, which is still visible while the dialog fades out.
   const [prompt, setPrompt] = useState(null);
 
@@ -61,8 +62,14 @@ export function useListActions(songSource, selection) {
     }
   }
 
-  function decideSongs(songs, type, { allowsPartial = false } = {}) {
-    const result = dispatch(decideListedSongs({ songSource, songs, type, allowsPartial }));
+  async function decideSongs(songs, type, { allowsPartial = false } = {}) {
+    // A large batch yields, and a second one would interleave with it.
+    if (isDecidingRef.current) {
+      return;
+    }
+    isDecidingRef.current = true;
+    const result = await dispatch(decideListedSongs({ songSource, songs, type, allowsPartial }));
+    isDecidingRef.current = false;
     if (result.status === 'proRequired') {
       openPaywall(songSource.key);
     } else if (result.status !== 'limitReached') {

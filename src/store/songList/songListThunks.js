@@ -1,18 +1,18 @@
 import { getDecision } from '../../domain/decisions/decisionLedger';
 import { selectDecision } from '../decisions/decisionSelectors';
 import { removeBookmarks } from '../decisions/editDecisions';
-import { recordDecisions } from '../decisions/recordDecisions';
+import { recordBatch } from '../decisions/recordBatch';
 import { saveChangesInSlices } from '../persistence/saveChangesInSlices';
 import { selectIsSourceLocked } from './songListSelectors';
 
-/** Returns the result of `recordDecisions`, or the status `proRequired` for a locked `songSource`. */
+/** Resolves to the result of `recordBatch`, or the status `proRequired` for a locked `songSource`. */
 export function decideListedSongs({ songSource, songs, type, allowsPartial }) {
-  return (dispatch, getState) => {
+  return async (dispatch, getState) => {
     if (selectIsSourceLocked(getState(), songSource)) {
       return { status: 'proRequired' };
     }
     const source = songs.length > 1 ? 'batch' : 'phone';
-    return dispatch(recordDecisions({ songs, type, source, allowsPartial }));
+    return dispatch(recordBatch({ songs, type, source, allowsPartial }));
   };
 }
 

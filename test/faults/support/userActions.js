@@ -9,13 +9,13 @@ import {
   reopenDecision,
   undoDecisions,
 } from '../../../src/store/decisions/editDecisions';
+import { recordDecisions } from '../../../src/store/decisions/recordDecisions';
 import { restoreDecision } from '../../../src/store/decisions/restoreDecision';
 import { resolveGroup, undoResolution } from '../../../src/store/duplicates/resolveDuplicates';
 import { synchronizeLibrary } from '../../../src/store/library/synchronizeLibrary';
 import { clearLocalData } from '../../../src/store/persistence/clearLocalData';
 import { renameSortOutPlaylist } from '../../../src/store/settings/settingsThunks';
 import { loveSong } from '../../../src/store/songDetails/songDetailsThunks';
-import { decideListedSongs } from '../../../src/store/songList/songListThunks';
 import { startSwipeSession } from '../../../src/store/swipeSession/startSwipeSession';
 import * as swipeThunks from '../../../src/store/swipeSession/swipeThunks';
 import { COPY_KEY_PAIRS, getSongKey } from './createDevice';
@@ -73,7 +73,7 @@ function undoSwipe(simulation) {
 
 function decideBatch(simulation, { index, songCount, type, allowsPartial }) {
   const songs = listSongs(simulation).slice(index, index + songCount);
-  const thunk = decideListedSongs({ songSource: ALL_SONGS, songs, type, allowsPartial });
+  const thunk = recordDecisions({ songs, type, source: 'batch', allowsPartial });
   const batch = performAction(simulation, thunk, (model, context) =>
     rules.decideSongs(model, { keys: songs.map(getKey), type, allowsPartial }, context),
   );

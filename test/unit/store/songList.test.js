@@ -21,7 +21,7 @@ test('rejects a batch from a smart filter when isPro is false', async () => {
   const app = await createTestApp();
   const songs = getSongs(app, ['a']);
 
-  const result = app.dispatch(
+  const result = await app.dispatch(
     decideListedSongs({ songSource: NEVER_PLAYED_SOURCE, songs, type: 'keep' }),
   );
 
@@ -33,7 +33,7 @@ test('records several songs with the source batch', async () => {
   const app = await createTestApp();
   const songs = getSongs(app, ['a', 'b']);
 
-  app.dispatch(decideListedSongs({ songSource: ALL_SONGS_SOURCE, songs, type: 'keep' }));
+  await app.dispatch(decideListedSongs({ songSource: ALL_SONGS_SOURCE, songs, type: 'keep' }));
 
   expect(app.getDecision('b')).toMatchObject({ type: 'keep', source: 'batch' });
 });
