@@ -1,6 +1,9 @@
 import { getSongSizeBytes, isSizeEstimated } from '../songSize';
 import { forEachInSlices } from '../timeSlicing';
 import { appendToMap } from './collections';
+import { compareCopies } from './compareCopies';
+
+const GROUPS_PER_CHECK = 32;
 
 /**
  * Resolves to `isKeptTogether(members)`: whether one of `keptGroups` has a song of every member.
@@ -35,23 +38,29 @@ export async function listOpenGroups(groups, lookup, keptGroups) {
     keptGroupCount: 0,
   };
 
-  await forEachInSlices(groups, group => {
-    const members = group.members.filter(songIds => songIds.some(lookup.isRemaining));
-    if (members.length < 2) {
-      return;
-    }
-    if (isKeptTogether(members)) {
-      openGroups.keptGroupCount += 1;
-      return;
-    }
-    openGroups[group.matchKind].push(group);
-    if (group.matchKind === 'identical') {
-      members.slice(1).forEach(([songId]) => {
-        const song = lookup.getListedSong(songId);
-        openGroups.extraBytes += getSongSizeBytes(song);
-        openGroups.hasEstimatedSizes ||= isSizeEstimated(song);
-      });
-    }
-  });
+  await forEachInSlices(
+    groups,
+    group => {
+      const members = group.members.filter(songIds => songIds.some(lookup.isRemaining));
+      if (members.length < 2) {
+        return;
+      }
+      if (isKeptTogether(members)) {
+        openGroups.keptGroupCount += 1;
+        return;
+      }
+      openGroups[group.matchKind].push(group);
+      if (group.matchKind === 'identical') {
+        const { copies, bestSongId } = compareCopies(group, lookup);
+        copies
+          .filter(({ song }) => song.id !== bestSongId)
+          .forEach(({ song }) => {
+            openGroups.extraBytes += getSongSizeBytes(song);
+            openGroups.hasEstimatedSizes ||= isSizeEstimated(song);
+          });
+      }
+    },
+    GROUPS_PER_CHECK,
+  );
   return Object.freeze(openGroups);
 }

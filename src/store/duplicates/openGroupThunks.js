@@ -3,11 +3,11 @@ import { listOpenGroups } from '../../domain/duplicates/listOpenGroups';
 import { setLibrary } from '../library/librarySlice';
 import { applyChange } from '../persistence/persistenceActions';
 import { selectCopyLookup, selectKeptGroups, selectScanResult } from './duplicateSelectors';
-import { setKeptGroups, setOpenGroups } from './duplicatesSlice';
+import { setCopyDetails, setKeptGroups, setOpenGroups } from './duplicatesSlice';
 
 const OPEN_GROUPS_TASK = 'openDuplicateGroups';
 
-const affectsEveryGroup = isAnyOf(setLibrary, setKeptGroups);
+const affectsEveryGroup = isAnyOf(setCopyDetails, setLibrary, setKeptGroups);
 
 /** Filters the latest result by the current decisions. It visits the groups, not the library. */
 export function refreshOpenGroups() {

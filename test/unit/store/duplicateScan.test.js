@@ -2,6 +2,7 @@ import { selectAppStage } from '../../../src/store/app/appSelectors';
 import {
   selectCopyDetails,
   selectDuplicateGroupCount,
+  selectOpenGroups,
   selectPendingResult,
   selectScan,
 } from '../../../src/store/duplicates/duplicateSelectors';
@@ -55,6 +56,18 @@ describe('scanForDuplicates', () => {
 
     expect(await scanLibrary(app)).toEqual({ status: 'proRequired' });
     expect(app.select(selectDuplicateGroupCount)).toBeNull();
+  });
+
+  test('counts as extra the copy that is not the best once its quality has loaded', async () => {
+    const app = await createSuspendedScan([
+      createCopy('a', { playCount: 9, fileSizeBytes: 1000 }),
+      createCopy('b', { isLossless: true, fileSizeBytes: 5000 }),
+    ]);
+
+    await app.finishScan();
+    await app.waitUntilIdle();
+
+    expect(app.select(selectOpenGroups).extraBytes).toBe(1000);
   });
 
   test('shows title and ISRC matches together when the ISRCs arrive quickly', async () => {
