@@ -55,6 +55,7 @@ test('renders the card stack but nothing of Home on a swipe', async () => {
 
 for (const [scenario, testId] of [
   ['home', 'month-tile'],
+  ['list', 'song-row'],
   ['review-large', 'review-row'],
 ]) {
   test(`mounts a bounded number of ${testId} elements for 100,000 songs`, async () => {

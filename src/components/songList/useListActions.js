@@ -14,6 +14,8 @@ import {
 import { startSwipeSession } from '../../store/swipeSession/startSwipeSession';
 import { useSnackbar } from '../ui';
 
+const SLOW_BATCH_NOTICE_DELAY_MS = 400;
+
 /**
  * The actions of a list of `songSource`. Songs that need no further action leave `selection`, the
  * result of `useSongSelection`. `dialogProps` go to `BatchDialog`.
@@ -68,7 +70,10 @@ export function useListActions(songSource, selection) {
       return;
     }
     isDecidingRef.current = true;
+    const message = `Working through ${formatCount(songs.length, 'song')}…`;
+    const noticeTimeoutId = setTimeout(() => showSnackbar({ message }), SLOW_BATCH_NOTICE_DELAY_MS);
     const result = await dispatch(decideListedSongs({ songSource, songs, type, allowsPartial }));
+    clearTimeout(noticeTimeoutId);
     isDecidingRef.current = false;
     if (result.status === 'proRequired') {
       openPaywall(songSource.key);
