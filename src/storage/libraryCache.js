@@ -1,4 +1,5 @@
 import { chunk, difference, range } from 'lodash-es';
+import { createBucketedMap } from '../domain/bucketedMap';
 import { indexSongIds } from '../domain/library/buildLibrary';
 import { forEachInSlices, yieldIfSliceElapsed } from '../domain/timeSlicing';
 import { hasFields, isCount, isText, isTextList } from '../domain/typeChecks';
@@ -53,7 +54,7 @@ export function createLibraryCache(keyValueStorage) {
 
   async function readSongs({ firstPageNumber, endPageNumber }) {
     const songs = [];
-    const songIndexById = new Map();
+    const songIndexById = createBucketedMap();
     await yieldIfSliceElapsed();
     const readPage = pageNumber => {
       const page = readJson(getPageKey(pageNumber), isPage);
@@ -69,7 +70,7 @@ export function createLibraryCache(keyValueStorage) {
       });
     };
     await forEachInSlices(range(firstPageNumber, endPageNumber), readPage, 1);
-    if (songs.length === songIndexById.size) {
+    if (songs.length === songIndexById.countEntries()) {
       return { songs, songIndexById };
     }
     const remainingSongs = songs.filter(Boolean);

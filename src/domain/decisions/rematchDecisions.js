@@ -1,3 +1,4 @@
+import { createBucketedMap } from '../bucketedMap';
 import { forEachInSlices } from '../timeSlicing';
 
 // Tried in order. A null key never matches.
@@ -12,7 +13,7 @@ const MATCH_KEY_GETTERS = [
 const AMBIGUOUS = Symbol('ambiguous');
 
 async function indexByKey(items, getKey) {
-  const itemsByKey = new Map();
+  const itemsByKey = createBucketedMap();
   await forEachInSlices(items, item => {
     const key = getKey(item);
     if (key !== null) {

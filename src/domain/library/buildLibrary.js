@@ -1,4 +1,5 @@
 import { orderBy } from 'lodash-es';
+import { createBucketedMap } from '../bucketedMap';
 import { forEachInSlices, yieldIfSliceElapsed } from '../timeSlicing';
 import { indexPlaylists, NO_MEMBERSHIPS } from './indexPlaylists';
 import { createMonthNumberResolver, describeMonth } from './months';
@@ -11,7 +12,7 @@ export const MAX_SONG_COUNT = 250000;
  */
 export const EMPTY_LIBRARY = Object.freeze({
   songs: [],
-  songIndexById: new Map(),
+  songIndexById: createBucketedMap(),
   months: [],
   monthIndexBySongIndex: new Uint16Array(0),
   playlists: [],
@@ -56,7 +57,7 @@ async function indexMonths(songs) {
 }
 
 export async function indexSongIds(songs) {
-  const songIndexById = new Map();
+  const songIndexById = createBucketedMap();
   await forEachInSlices(songs, (song, songIndex) => songIndexById.set(song.id, songIndex));
   return songIndexById;
 }

@@ -26,6 +26,16 @@ function areSongsEqual(left, right) {
   );
 }
 
+/** Leaves each song at its index, so the index of ids needs no rebuild. */
+async function replaceSongs({ songs, songIndexById }, changedSongs) {
+  if (changedSongs.length === 0) {
+    return songs;
+  }
+  const nextSongs = songs.slice();
+  await forEachInSlices(changedSongs, song => (nextSongs[songIndexById.get(song.id)] = song));
+  return nextSongs;
+}
+
 /**
  * Compares `listedSongs` with `library`. Unchanged songs keep their identity, and so does the whole
  * `songs` array when nothing changed, so work that is cached by identity stays valid.
@@ -49,8 +59,9 @@ export async function mergeListing(library, listedSongs) {
 
   const removedSongs = [];
   const differences = { addedSongs, changedSongs, removedSongs };
-  if (addedSongs.length + changedSongs.length === 0 && songs.length === library.songs.length) {
-    return { songs: library.songs, songIndexById: library.songIndexById, ...differences };
+  if (addedSongs.length === 0 && songs.length === library.songs.length) {
+    const { songIndexById } = library;
+    return { songs: await replaceSongs(library, changedSongs), songIndexById, ...differences };
   }
   const songIndexById = await indexSongIds(songs);
   await forEachInSlices(library.songs, song => {
