@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 import { formatCount, formatInteger } from '../domain/formatting/formatNumbers';
 import { DECISION_LABELS } from '../domain/formatting/songLabels';
-import { selectSettings } from '../store/settings/settingsSlice';
+import { selectSortOutPlaylistName } from '../store/settings/settingsSlice';
 import { Dialog } from './Dialog';
 
 function AllowanceDialog({ prompt, onApplyPartially, onGoPro, onClose }) {
@@ -29,7 +29,7 @@ function AllowanceDialog({ prompt, onApplyPartially, onGoPro, onClose }) {
 function LockedSongsDialog({ prompt, onAcknowledge }) {
   const { isVisible, type, result } = prompt;
   const { lockedCount } = result;
-  const playlistName = useSelector(state => selectSettings(state).sortOutPlaylistName);
+  const playlistName = useSelector(selectSortOutPlaylistName);
   const [subject, object] = lockedCount === 1 ? ['It is', 'it'] : ['They are', 'them'];
   const verb = DECISION_LABELS[type].toLowerCase();
   return (

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { Banner } from '../components/ui';
 import { formatCount, formatInteger } from '../domain/formatting/formatNumbers';
 import { selectIsLibraryOffline } from '../store/app/appSelectors';
-import { selectSettings } from '../store/settings/settingsSlice';
+import { selectSortOutPlaylistName } from '../store/settings/settingsSlice';
 import { Dialog } from './Dialog';
 
 function describeCommit({ sortOutCount, playlistName, isOffline }) {
@@ -68,7 +68,7 @@ export function CommitDialog({
   onConfirm,
   onClose,
 }) {
-  const playlistName = useSelector(state => selectSettings(state).sortOutPlaylistName);
+  const playlistName = useSelector(selectSortOutPlaylistName);
   const isOffline = useSelector(selectIsLibraryOffline);
 
   return (

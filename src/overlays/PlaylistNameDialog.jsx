@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { TextField } from '../components/ui';
-import { selectSettings } from '../store/settings/settingsSlice';
+import { selectSortOutPlaylistName } from '../store/settings/settingsSlice';
 import { renameSortOutPlaylist } from '../store/settings/settingsThunks';
 import { Dialog } from './Dialog';
 
@@ -11,7 +11,7 @@ const MAX_NAME_LENGTH = 60;
 /** Only Cancel discards the draft. After a stray tap outside, it is still there on reopening. */
 export function PlaylistNameDialog({ isVisible, onClose }) {
   const dispatch = useDispatch();
-  const savedName = useSelector(state => selectSettings(state).sortOutPlaylistName);
+  const savedName = useSelector(selectSortOutPlaylistName);
   const [draftName, setDraftName] = useState(null);
   const [error, setError] = useState(null);
   const name = draftName ?? savedName;

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { useServices } from '../../hooks/useServices';
 import { selectCapabilities } from '../../store/app/appSelectors';
 import { selectIsPro } from '../../store/entitlement/entitlementSlice';
-import { selectSettings } from '../../store/settings/settingsSlice';
+import { selectSortOutPlaylistName } from '../../store/settings/settingsSlice';
 import { spacing } from '../../theme';
 import { AppText, Button, Card, ListGroup, ListItem, useSnackbar } from '../ui';
 import { CompanionSection } from './CompanionSection';
@@ -57,7 +57,7 @@ function NotificationAccessCard() {
 
 export function VoiceSection({ companionStatus }) {
   const content = CONTENT_BY_PROVIDER[useSelector(selectCapabilities).provider];
-  const playlistName = useSelector(state => selectSettings(state).sortOutPlaylistName);
+  const playlistName = useSelector(selectSortOutPlaylistName);
   const cost = useSelector(selectIsPro) ? '' : ' It counts towards your daily limit.';
   const status = describeVoiceStatus(companionStatus, content.needsNotificationAccess);
 

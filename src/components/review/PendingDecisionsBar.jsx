@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { formatCount } from '../../domain/formatting/formatNumbers';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
-import { selectOpenCount, selectQueuedCount } from '../../store/decisions/decisionSelectors';
+import { selectWaitingCount } from '../../store/decisions/decisionSelectors';
 import { FIXED_BAR_MAX_FONT_SCALE, pressScales, radii, spacing, useTheme } from '../../theme';
 import { AppText, BottomBar, FadeInView, Icon, PressableScale } from '../ui';
 
@@ -16,8 +16,6 @@ const TEXT_PROPS = {
   numberOfLines: 1,
   maxFontSizeMultiplier: FIXED_BAR_MAX_FONT_SCALE,
 };
-
-const selectWaitingCount = state => selectOpenCount(state) - selectQueuedCount(state);
 
 /** Floats `bottom` points above its parent's lower edge while decisions wait for the user. */
 export function PendingDecisionsBar({ bottom }) {

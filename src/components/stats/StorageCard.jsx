@@ -4,12 +4,12 @@ import { formatCount, formatGigabytesWithUnit } from '../../domain/formatting/fo
 import { useBytesStillInLibrary } from '../../hooks/useBytesStillInLibrary';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { selectDecisionTotals } from '../../store/decisions/decisionSelectors';
-import { selectSettings } from '../../store/settings/settingsSlice';
+import { selectSortOutPlaylistName } from '../../store/settings/settingsSlice';
 import { AppText, ProgressBar, Skeleton, StatTile } from '../ui';
 import { StatsCard } from './StatsCard';
 
 function StorageShares({ remainingBytes, freedBytes }) {
-  const playlistName = useSelector(state => selectSettings(state).sortOutPlaylistName);
+  const playlistName = useSelector(selectSortOutPlaylistName);
   // `remainingBytes` is the previous result for a moment after a song is reopened.
   const deletedBytes = Math.max(0, freedBytes - remainingBytes);
   return (

@@ -16,3 +16,6 @@ export function selectOpenCount(state) {
 
 export const selectUnconfirmedCount = state =>
   selectOpenCount(state) - selectQueuedCount(state) - selectFailedCount(state);
+
+/** Counts the decisions that wait for the user rather than for the playlist. */
+export const selectWaitingCount = state => selectOpenCount(state) - selectQueuedCount(state);

@@ -48,3 +48,4 @@ export const settingsSlice = createSlice({
 export const { setSettings } = settingsSlice.actions;
 
 export const selectSettings = state => state.settings;
+export const selectSortOutPlaylistName = state => state.settings.sortOutPlaylistName;
