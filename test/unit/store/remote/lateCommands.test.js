@@ -1,9 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { commitDecisions } from '../../../../src/store/commit/commitDecisions';
-import {
-  createMacSong,
-  createRemoteTestApp,
-} from '../../../support/createRemoteTestApp';
+import { createMacSong, createRemoteTestApp } from '../../../support/createRemoteTestApp';
 import { createSong } from '../../../support/createSong';
 import { waitUntil } from '../../../support/waiting';
 

@@ -3,10 +3,7 @@ import { yieldToEventLoop } from '../../../../src/domain/timeSlicing';
 import { selectSongById } from '../../../../src/store/library/librarySelectors';
 import { playPreview } from '../../../../src/store/preview/previewThunks';
 import { undoPendingRemote } from '../../../../src/store/remote/decisionCommands';
-import {
-  createRemoteTestApp,
-  createWatchSong,
-} from '../../../support/createRemoteTestApp';
+import { createRemoteTestApp, createWatchSong } from '../../../support/createRemoteTestApp';
 import { waitUntil } from '../../../support/waiting';
 
 const listStatuses = delivery => delivery.listReplies().map(reply => reply.status);
