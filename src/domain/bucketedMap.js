@@ -6,8 +6,9 @@ const BUCKET_COUNT = 16;
  */
 export function createBucketedMap() {
   const buckets = Array.from({ length: BUCKET_COUNT }, () => new Map());
-  // A missing or empty key goes to the first bucket.
-  const getBucket = key => buckets[key ? key.charCodeAt(key.length - 1) % BUCKET_COUNT : 0];
+  // Like a `Map`, it accepts any key. All but non-empty strings share the first bucket.
+  const getBucket = key =>
+    buckets[typeof key === 'string' && key ? key.charCodeAt(key.length - 1) % BUCKET_COUNT : 0];
   return {
     get: key => getBucket(key).get(key),
     has: key => getBucket(key).has(key),
