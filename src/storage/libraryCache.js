@@ -1,144 +1,125 @@
-import { chunk, difference, range } from 'lodash-es';
-import { createBucketedMap } from '../domain/bucketedMap';
-import { indexSongIds } from '../domain/library/buildLibrary';
+import { difference, max } from 'lodash-es';
 import { forEachInSlices, yieldIfSliceElapsed } from '../domain/timeSlicing';
-import { hasFields, isCount, isText, isTextList } from '../domain/typeChecks';
-import { decodeSong, encodeSong } from './songRows';
+import { hasFields, isCount, isListOf, isText } from '../domain/typeChecks';
+import { readSongPages, writeSongPages } from './songPages';
 import {
   LIBRARY_PREFIX,
   listKeysWithPrefix,
+  MANIFEST_KEY,
+  PAGE_PREFIX,
   removeKeysWithPrefix,
   SUMMARY_KEY,
 } from './storageKeys';
 
-const MANIFEST_KEY = `${LIBRARY_PREFIX}manifest`;
-const ROWS_PER_PAGE = 500;
+// Replaced and removed songs slow every launch, so past this share the songs are written afresh.
+const MAX_STALE_SONG_RATIO = 0.2;
 
-// Replaced rows slow every launch, so past this share the cache is written afresh.
-const MAX_STALE_ROW_RATIO = 0.2;
+const getPageKey = pageNumber => PAGE_PREFIX + pageNumber;
 
-const getPageKey = pageNumber => `${LIBRARY_PREFIX}page/${pageNumber}`;
-const getPlaylistKey = playlistId => `${LIBRARY_PREFIX}playlist/${playlistId}`;
-
-const listUsedKeys = ({ firstPageNumber, endPageNumber, playlistIds }) => [
+const listUsedKeys = ({ songPageNumbers, playlistPageNumbers }) => [
   MANIFEST_KEY,
   SUMMARY_KEY,
-  ...range(firstPageNumber, endPageNumber).map(getPageKey),
-  ...playlistIds.map(getPlaylistKey),
+  ...songPageNumbers.concat(playlistPageNumbers).map(getPageKey),
 ];
 
 const isManifest = hasFields({
-  firstPageNumber: isCount,
-  endPageNumber: isCount,
-  staleRowCount: isCount,
-  playlistIds: isTextList,
+  songPageNumbers: isListOf(isCount),
+  playlistPageNumbers: isListOf(isCount),
+  staleSongCount: isCount,
 });
-const isPage = hasFields({ removedSongIds: isTextList, rows: Array.isArray });
-const isPlaylist = hasFields({ name: isText, songIds: Array.isArray });
+
+const isPlaylist = hasFields({
+  id: isText,
+  name: isText,
+  songIndexes: Array.isArray,
+  missingSongCount: isCount,
+});
 
 /**
- * The last complete listing. A refresh appends pages with its differences, and the manifest is
- * written last, so an interrupted save leaves the previous listing intact.
+ * The last complete listing. A save only adds pages, and writes the manifest last, so an
+ * interrupted save leaves the previous listing intact.
  */
 export function createLibraryCache(keyValueStorage) {
-  // Null when the stored pages do not match the library in memory; the next save then writes it all.
-  let manifest = null;
+  // `{ manifest, songs, playlists }` as they are stored, or null when that is unknown.
+  let stored = null;
+  let nextPageNumber = 0;
 
-  function readJson(key, isValid) {
-    const value = JSON.parse(keyValueStorage.getItem(key));
-    if (!isValid(value)) {
-      throw new Error(`Invalid cache entry: key=${key}`);
-    }
-    return value;
+  const readJson = key => JSON.parse(keyValueStorage.getItem(key));
+  const readPage = pageNumber => readJson(getPageKey(pageNumber));
+
+  /** Returns the number of the new page. */
+  function addPage(text) {
+    keyValueStorage.setItem(getPageKey(nextPageNumber), text);
+    return nextPageNumber++;
   }
 
-  async function readSongs({ firstPageNumber, endPageNumber }) {
-    const songs = [];
-    const songIndexById = createBucketedMap();
+  function readPlaylist(pageNumber, songs) {
+    const playlist = readPage(pageNumber);
+    if (!isPlaylist(playlist) || !playlist.songIndexes.every(songIndex => songs[songIndex])) {
+      throw new Error(`Invalid playlist page: pageNumber=${pageNumber}`);
+    }
+    return playlist;
+  }
+
+  async function readListing() {
+    const manifest = readJson(MANIFEST_KEY);
+    if (!isManifest(manifest)) {
+      throw new Error(`Invalid manifest: key=${MANIFEST_KEY}`);
+    }
     await yieldIfSliceElapsed();
-    const readPage = pageNumber => {
-      const page = readJson(getPageKey(pageNumber), isPage);
-      page.removedSongIds.forEach(songId => {
-        songs[songIndexById.get(songId)] = null;
-        songIndexById.delete(songId);
-      });
-      page.rows.forEach(row => {
-        const song = decodeSong(row);
-        const songIndex = songIndexById.get(song.id) ?? songs.length;
-        songs[songIndex] = song;
-        songIndexById.set(song.id, songIndex);
-      });
-    };
-    await forEachInSlices(range(firstPageNumber, endPageNumber), readPage, 1);
-    if (songs.length === songIndexById.countEntries()) {
-      return { songs, songIndexById };
-    }
-    const remainingSongs = songs.filter(Boolean);
-    return { songs: remainingSongs, songIndexById: await indexSongIds(remainingSongs) };
-  }
-
-  async function readPlaylists({ playlistIds }) {
+    const { songs, songIndexById } = await readSongPages(manifest.songPageNumbers, readPage);
     const playlists = [];
+    const addPlaylist = pageNumber => playlists.push(readPlaylist(pageNumber, songs));
     await yieldIfSliceElapsed();
-    const readPlaylist = playlistId => {
-      const { name, songIds } = readJson(getPlaylistKey(playlistId), isPlaylist);
-      playlists.push({ id: playlistId, name, songIds });
-    };
-    await forEachInSlices(playlistIds, readPlaylist, 1);
-    return playlists;
+    await forEachInSlices(manifest.playlistPageNumbers, addPlaylist, 1);
+    stored = { manifest, songs, playlists };
+    return { songs, songIndexById, playlists };
   }
 
-  function writeIfChanged(key, value) {
-    const text = JSON.stringify(value);
-    if (keyValueStorage.getItem(key) !== text) {
-      keyValueStorage.setItem(key, text);
-    }
-  }
-
-  /** Resolves to the page number after the last one written. */
-  async function writePages(firstPageNumber, songs, removedSongs) {
-    const pages = [
-      ...chunk(removedSongs, ROWS_PER_PAGE).map(part => ({ saved: [], removed: part })),
-      ...chunk(songs, ROWS_PER_PAGE).map(part => ({ saved: part, removed: [] })),
-    ];
-    const writePage = ({ saved, removed }, index) => {
-      const page = { removedSongIds: removed.map(song => song.id), rows: saved.map(encodeSong) };
-      keyValueStorage.setItem(getPageKey(firstPageNumber + index), JSON.stringify(page));
-    };
-    await forEachInSlices(pages, writePage, 1);
-    return firstPageNumber + pages.length;
-  }
-
-  async function rewriteSongs(songs) {
-    const pageNumbers = listKeysWithPrefix(keyValueStorage, getPageKey('')).map(key =>
-      Number(key.slice(getPageKey('').length)),
+  /** Appends the differences if they apply to the stored songs, and else writes every song. */
+  async function writeSongs(listing) {
+    const { songs, previousSongs, changedSongs, removedSongs } = listing;
+    const staleSongCount =
+      stored?.songs === previousSongs
+        ? stored.manifest.staleSongCount + changedSongs.length + removedSongs.length
+        : Infinity;
+    const isAppended = staleSongCount <= songs.length * MAX_STALE_SONG_RATIO;
+    const songPageNumbers = isAppended ? stored.manifest.songPageNumbers.slice() : [];
+    await writeSongPages(isAppended ? listing : { addedSongs: songs }, page =>
+      songPageNumbers.push(addPage(JSON.stringify(page))),
     );
-    const firstPageNumber = Math.max(-1, ...pageNumbers) + 1;
-    const endPageNumber = await writePages(firstPageNumber, songs, []);
-    return { firstPageNumber, endPageNumber, staleRowCount: 0 };
+    return { songPageNumbers, staleSongCount: isAppended ? staleSongCount : 0 };
   }
 
-  async function writeSongs(previousManifest, { songs, addedSongs, changedSongs, removedSongs }) {
-    const staleRowCount =
-      (previousManifest?.staleRowCount ?? Infinity) + changedSongs.length + removedSongs.length;
-    if (staleRowCount > songs.length * MAX_STALE_ROW_RATIO) {
-      return rewriteSongs(songs);
+  /** Resolves to the page number of each playlist. An unchanged playlist keeps its page. */
+  async function writePlaylists(playlists) {
+    const storedPageNumberById = new Map(
+      stored?.playlists.map(({ id }, index) => [id, stored.manifest.playlistPageNumbers[index]]),
+    );
+    const pageNumbers = [];
+    const writePlaylist = playlist => {
+      const text = JSON.stringify(playlist);
+      const storedPageNumber = storedPageNumberById.get(playlist.id);
+      const isUnchanged =
+        storedPageNumber !== undefined &&
+        keyValueStorage.getItem(getPageKey(storedPageNumber)) === text;
+      pageNumbers.push(isUnchanged ? storedPageNumber : addPage(text));
+    };
+    await forEachInSlices(playlists, writePlaylist, 1);
+    return pageNumbers;
+  }
+
+  async function writeListing(listing) {
+    const { songs, playlists } = listing;
+    const pageKeys = listKeysWithPrefix(keyValueStorage, PAGE_PREFIX);
+    nextPageNumber = (max(pageKeys.map(key => Number(key.slice(PAGE_PREFIX.length)))) ?? -1) + 1;
+    const songPages = await writeSongs(listing);
+    const manifest = { ...songPages, playlistPageNumbers: await writePlaylists(playlists) };
+    const manifestText = JSON.stringify(manifest);
+    if (keyValueStorage.getItem(MANIFEST_KEY) !== manifestText) {
+      keyValueStorage.setItem(MANIFEST_KEY, manifestText);
     }
-    const { firstPageNumber, endPageNumber: nextPageNumber } = previousManifest;
-    const savedSongs = changedSongs.concat(addedSongs);
-    const endPageNumber = await writePages(nextPageNumber, savedSongs, removedSongs);
-    return { firstPageNumber, endPageNumber, staleRowCount };
-  }
-
-  /** Resolves to the new manifest. */
-  async function writeListing(previousManifest, listing) {
-    const songPages = await writeSongs(previousManifest, listing);
-    const writePlaylist = ({ id, name, songIds }) =>
-      writeIfChanged(getPlaylistKey(id), { name, songIds });
-    await forEachInSlices(listing.playlists, writePlaylist, 1);
-    const nextManifest = { ...songPages, playlistIds: listing.playlists.map(({ id }) => id) };
-    writeIfChanged(MANIFEST_KEY, nextManifest);
-    return nextManifest;
+    stored = { manifest, songs, playlists };
   }
 
   function removeKeysExcept(retainedKeys) {
@@ -149,35 +130,23 @@ export function createLibraryCache(keyValueStorage) {
 
   return {
     /** Resolves to `{ songs, songIndexById, playlists }`, or null without a readable cache. */
-    async loadListing() {
-      try {
-        const storedManifest = readJson(MANIFEST_KEY, isManifest);
-        const playlists = await readPlaylists(storedManifest);
-        const listing = { ...(await readSongs(storedManifest)), playlists };
-        manifest = storedManifest;
-        return listing;
-      } catch {
-        return null;
-      }
-    },
+    loadListing: () => readListing().catch(() => null),
 
-    /** `listing` is the result of `mergeListing` with `playlists` added. */
+    /** `listing` is the result of `mergeListing`. */
     async saveListing(listing) {
-      const previousManifest = manifest;
-      manifest = null;
       const previousKeys = listKeysWithPrefix(keyValueStorage, LIBRARY_PREFIX);
       try {
-        manifest = await writeListing(previousManifest, listing);
+        await writeListing(listing);
       } catch (error) {
         // On a full disk, half a listing would take the space that the next swipe needs.
         removeKeysExcept(previousKeys);
         throw error;
       }
-      removeKeysExcept(listUsedKeys(manifest));
+      removeKeysExcept(listUsedKeys(stored.manifest));
     },
 
     clearListing() {
-      manifest = null;
+      stored = null;
       removeKeysWithPrefix(keyValueStorage, LIBRARY_PREFIX);
     },
   };

@@ -3,6 +3,8 @@ export const SCHEMA_VERSION_KEY = 'schemaVersion';
 export const RECORD_PREFIX = 'record/';
 export const JOURNAL_PREFIX = 'journal/';
 export const LIBRARY_PREFIX = 'library/';
+export const MANIFEST_KEY = `${LIBRARY_PREFIX}manifest`;
+export const PAGE_PREFIX = `${LIBRARY_PREFIX}page/`;
 export const SUMMARY_KEY = `${LIBRARY_PREFIX}summary`;
 export const UNREADABLE_PREFIX = 'unreadable/';
 

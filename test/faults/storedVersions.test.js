@@ -1,4 +1,4 @@
-import { mapValues, range } from 'lodash-es';
+import { mapValues, pick, range } from 'lodash-es';
 import { SCHEMA_VERSION } from '../../src/storage/schemaVersion';
 import { selectAchievementsRecord } from '../../src/store/achievements/achievementsSlice';
 import { selectHasUnreadableData } from '../../src/store/app/appSelectors';
@@ -110,5 +110,25 @@ describe.each(range(1, SCHEMA_VERSION + 1))('data of schemaVersion %i', schemaVe
     await app.waitUntilIdle();
 
     expect(app.musicLibrary.getPlaylistSongIdsByName('Sorted Out')).toEqual(['s0', 's4']);
+  });
+});
+
+describe('the migration from schemaVersion 1', () => {
+  const device = require('../fixtures/storage/version1.json');
+  const selectListing = state => pick(selectLibrary(state), ['songs', 'playlists']);
+
+  test('gives the library of a fresh listing', async () => {
+    const migratedApp = await launchOnDevice({ ...device, songs: [] });
+    const listedApp = await launchOnDevice({ ...device, items: {} });
+
+    expect(migratedApp.select(selectListing)).toEqual(listedApp.select(selectListing));
+  });
+
+  test('keeps the decisions when the cache is unreadable', async () => {
+    const items = { ...device.items, 'library/manifest': '{"first' };
+
+    const app = await launchOnDevice({ ...device, items });
+
+    expect(app.getDecision('s2').type).toBe('keep');
   });
 });

@@ -1,8 +1,8 @@
 import { orderBy } from 'lodash-es';
 import { createBucketedMap } from '../bucketedMap';
 import { forEachInSlices, yieldIfSliceElapsed } from '../timeSlicing';
-import { indexPlaylists, NO_MEMBERSHIPS } from './indexPlaylists';
 import { createMonthNumberResolver, describeMonth } from './months';
+import { indexMemberships, NO_MEMBERSHIPS } from './playlistMemberships';
 
 export const MAX_SONG_COUNT = 250000;
 
@@ -62,12 +62,13 @@ export async function indexSongIds(songs) {
   return songIndexById;
 }
 
-/** `playlists` are `{ id, name, songIds }`; `songIndexById` comes from `indexSongIds(songs)`. */
+/** `songIndexById` comes from `indexSongIds`, and `playlists` from `resolvePlaylists`. */
 export async function buildLibrary({ songs, songIndexById, playlists }) {
   return Object.freeze({
     songs,
     songIndexById,
     ...(await indexMonths(songs)),
-    ...(await indexPlaylists(playlists, songs.length, songIndexById)),
+    playlists,
+    playlistIndexesBySongIndex: await indexMemberships(playlists, songs.length),
   });
 }

@@ -1,5 +1,6 @@
 import { forEachInSlices } from '../timeSlicing';
-import { getSongById, indexSongIds } from './buildLibrary';
+import { indexSongIds } from './buildLibrary';
+import { resolvePlaylists } from './resolvePlaylists';
 
 // Compared field by field: lodash's isEqual takes over a second for 100,000 songs on Hermes.
 function areSongsEqual(left, right) {
@@ -26,48 +27,50 @@ function areSongsEqual(left, right) {
   );
 }
 
-/** Leaves each song at its index, so the index of ids needs no rebuild. */
-async function replaceSongs({ songs, songIndexById }, changedSongs) {
-  if (changedSongs.length === 0) {
-    return songs;
-  }
-  const nextSongs = songs.slice();
-  await forEachInSlices(changedSongs, song => (nextSongs[songIndexById.get(song.id)] = song));
-  return nextSongs;
-}
-
-/**
- * Compares `listedSongs` with `library`. Unchanged songs keep their identity, and so does the whole
- * `songs` array when nothing changed, so work that is cached by identity stays valid.
- */
-export async function mergeListing(library, listedSongs) {
-  const songs = [];
-  const addedSongs = [];
-  const changedSongs = [];
+/** Resolves to the differences, and to the listed version of each known song, or null if it has none. */
+async function compareSongs({ songs, songIndexById }, listedSongs) {
+  const latestSongs = new Array(songs.length).fill(null);
+  const differences = { addedSongs: [], changedSongs: [], removedSongs: [] };
   await forEachInSlices(listedSongs, listedSong => {
     if (!listedSong.inLibrary) {
       return;
     }
-    const knownSong = getSongById(library, listedSong.id);
-    if (knownSong && areSongsEqual(knownSong, listedSong)) {
-      songs.push(knownSong);
+    const songIndex = songIndexById.get(listedSong.id);
+    if (songIndex === undefined) {
+      differences.addedSongs.push(listedSong);
+    } else if (areSongsEqual(songs[songIndex], listedSong)) {
+      latestSongs[songIndex] = songs[songIndex];
     } else {
-      songs.push(listedSong);
-      (knownSong ? changedSongs : addedSongs).push(listedSong);
+      latestSongs[songIndex] = listedSong;
+      differences.changedSongs.push(listedSong);
     }
   });
+  await forEachInSlices(latestSongs, (song, songIndex) => {
+    if (song === null) {
+      differences.removedSongs.push(songs[songIndex]);
+    }
+  });
+  return { latestSongs, differences };
+}
 
-  const removedSongs = [];
-  const differences = { addedSongs, changedSongs, removedSongs };
-  if (addedSongs.length === 0 && songs.length === library.songs.length) {
-    const { songIndexById } = library;
-    return { songs: await replaceSongs(library, changedSongs), songIndexById, ...differences };
+async function mergeSongs(library, listedSongs) {
+  const { latestSongs, differences } = await compareSongs(library, listedSongs);
+  const { addedSongs, changedSongs, removedSongs } = differences;
+  if (addedSongs.length === 0 && removedSongs.length === 0) {
+    const songs = changedSongs.length === 0 ? library.songs : latestSongs;
+    return { songs, songIndexById: library.songIndexById, ...differences };
   }
-  const songIndexById = await indexSongIds(songs);
-  await forEachInSlices(library.songs, song => {
-    if (!songIndexById.has(song.id)) {
-      removedSongs.push(song);
-    }
-  });
-  return { songs, songIndexById, ...differences };
+  const songs = latestSongs.filter(Boolean).concat(addedSongs);
+  return { songs, songIndexById: await indexSongIds(songs), ...differences };
+}
+
+/**
+ * Compares a listing with `library`. Known songs keep their order and added ones follow, as in the
+ * cache. Unchanged songs keep their identity, and so does the whole `songs` array when nothing
+ * changed, so work that is cached by identity stays valid.
+ */
+export async function mergeListing(library, listedSongs, listedPlaylists) {
+  const merged = await mergeSongs(library, listedSongs);
+  const playlists = await resolvePlaylists(listedPlaylists, merged);
+  return { ...merged, playlists, previousSongs: library.songs };
 }

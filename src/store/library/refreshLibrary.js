@@ -43,7 +43,7 @@ function applyListing(listedSongs) {
     if (!(await dispatch(checkAuthorization()))) {
       return;
     }
-    const listing = { ...(await mergeListing(selectLibrary(getState()), listedSongs)), playlists };
+    const listing = await mergeListing(selectLibrary(getState()), listedSongs, playlists);
     const library = await buildLibrary(listing);
 
     const saveStep = async createThunk => {

@@ -35,7 +35,7 @@ function repairJournal(damagedPages) {
 export function loadStoredData() {
   return async (dispatch, getState, { keyValueStorage, storage }) => {
     const { journal, libraryCache, recordStorage } = storage;
-    ensureSchemaVersion(keyValueStorage);
+    await ensureSchemaVersion(keyValueStorage, libraryCache);
     dispatch(setSettings(recordStorage.readRecord(SETTINGS_RECORD, isSettingsRecord)));
     await dispatch(loadLaunchSummary());
     dispatch(loadAchievementsRecord());
