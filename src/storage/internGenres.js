@@ -1,11 +1,11 @@
-import { GENRE_SEPARATOR } from '../domain/filters/genres';
+import { joinGenres } from '../domain/filters/genres';
 import { isTextList } from '../domain/typeChecks';
 
 const genresByKey = new Map();
 
 /** Returns one shared array for equal `genres`. A library has few distinct lists, and many songs. */
 export function internGenres(genres) {
-  const key = genres.length === 1 ? genres[0] : genres.join(GENRE_SEPARATOR);
+  const key = joinGenres(genres);
   const knownGenres = genresByKey.get(key);
   if (knownGenres?.length === genres.length) {
     return knownGenres;

@@ -6,6 +6,7 @@ import {
   getValue,
 } from '../shardedMap';
 import { getSongSizeBytes, isSizeEstimated } from '../songSize';
+import { adjustBreakdown, copyBreakdown, EMPTY_BREAKDOWN } from '../stats/breakdown';
 import {
   createDecisionCounts,
   isCatalogOnly,
@@ -30,6 +31,7 @@ export const EMPTY_LEDGER = Object.freeze({
     freedBytes: 0,
     estimatedSizeCount: 0,
   },
+  breakdown: EMPTY_BREAKDOWN,
 });
 
 export function getDecision(ledger, songId) {
@@ -73,16 +75,26 @@ export function createLedgerDraft(ledger) {
     openCounts: { ...ledger.totals.openCounts },
     committedCounts: { ...ledger.totals.committedCounts },
   };
+  let { breakdown } = ledger;
+
+  function countDecision(decision, sign) {
+    adjustTotals(totals, decision, sign);
+    if (decision.state === 'committed' && !isCatalogOnly(decision)) {
+      // Copied on first use, because a swipe commits nothing.
+      breakdown = breakdown === ledger.breakdown ? copyBreakdown(breakdown) : breakdown;
+      adjustBreakdown(breakdown, decision, sign);
+    }
+  }
 
   function addDecision(decision) {
     (decision.state === 'committed' ? committed : open).setValue(decision.songId, decision);
-    adjustTotals(totals, decision, 1);
+    countDecision(decision, 1);
   }
 
   function removeDecision(songId) {
     const decision = open.removeValue(songId) ?? committed.removeValue(songId);
     if (decision) {
-      adjustTotals(totals, decision, -1);
+      countDecision(decision, -1);
     }
     return decision;
   }
@@ -106,7 +118,8 @@ export function createLedgerDraft(ledger) {
         songIds.forEach(songId => applyUpdate(songId, fields));
       });
     },
-    finish: () => Object.freeze({ open: open.finish(), committed: committed.finish(), totals }),
+    finish: () =>
+      Object.freeze({ open: open.finish(), committed: committed.finish(), totals, breakdown }),
   };
 }
 

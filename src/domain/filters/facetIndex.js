@@ -1,9 +1,9 @@
-import { memoize, orderBy, uniq } from 'lodash-es';
 import { getCachedValue } from '../songList/getCachedValue';
 import { forEachInSlices } from '../timeSlicing';
 import { getDecade } from './decades';
-import { GENRE_SEPARATOR, getGenreKey, UNKNOWN_GENRE_KEY } from './genres';
+import { joinGenres } from './genres';
 import { createBracketResolver } from './lastPlayed';
+import { normalizeGenreLists } from './normalizeGenreLists';
 
 /**
  * Dictionary-encodes `getValue(song)`: `values` holds each distinct value once, and
@@ -26,28 +26,11 @@ async function encodeColumn(songs, getValue) {
   return { values: Array.from(indexByValue.keys()), valueIndexes, songCounts };
 }
 
-function pickMostFrequentSpellings(songCountByName, getKey) {
-  const entries = orderBy(Array.from(songCountByName), ([, songCount]) => songCount, 'desc');
-  // A later entry overwrites an earlier one, so the most frequent spelling goes last.
-  return new Map(entries.reverse().map(([name]) => [getKey(name), name.trim()]));
-}
-
 /** A value of the genre column is the list of one song's genre keys. */
 async function encodeGenreColumn(songs) {
-  const column = await encodeColumn(songs, song => song.genres.join(GENRE_SEPARATOR));
-  const getKey = memoize(getGenreKey);
-  const songCountByName = new Map();
-  const values = [];
-  await forEachInSlices(column.values, (joinedNames, valueIndex) => {
-    const names = joinedNames
-      .split(GENRE_SEPARATOR)
-      .filter(name => getKey(name) !== UNKNOWN_GENRE_KEY);
-    names.forEach(name => {
-      songCountByName.set(name, (songCountByName.get(name) ?? 0) + column.songCounts[valueIndex]);
-    });
-    values.push(names.length > 0 ? uniq(names.map(name => getKey(name))) : [UNKNOWN_GENRE_KEY]);
-  });
-  return { ...column, values, nameByKey: pickMostFrequentSpellings(songCountByName, getKey) };
+  const column = await encodeColumn(songs, song => joinGenres(song.genres));
+  const { keyLists, nameByKey } = await normalizeGenreLists(column.values, column.songCounts);
+  return { ...column, values: keyLists, nameByKey };
 }
 
 async function buildFacetIndex(songs, today) {

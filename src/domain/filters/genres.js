@@ -2,8 +2,8 @@ import { foldText } from '../text/foldText';
 
 export const UNKNOWN_GENRE_KEY = '';
 
-/** Joins a song's genres into one key. No genre name contains this control character. */
-export const GENRE_SEPARATOR = '\u0000';
+// No genre name contains this control character.
+const GENRE_SEPARATOR = '\u0000';
 
 // Whitespace, and ASCII, general and CJK punctuation. The letters of every script remain.
 const SEPARATOR_PATTERN = /[\s!-/:-@[-`{-~\u00b7\u2000-\u206f\u3001-\u3003\u3008-\u3011\u30fb]/g;
@@ -14,4 +14,13 @@ const SEPARATOR_PATTERN = /[\s!-/:-@[-`{-~\u00b7\u2000-\u206f\u3001-\u3003\u3008
  */
 export function getGenreKey(name) {
   return foldText(name).replace(SEPARATOR_PATTERN, '');
+}
+
+/** Returns a song's genres as one text, to count by. Most songs have one genre, and `join` is slow. */
+export function joinGenres(genres) {
+  return genres.length === 1 ? genres[0] : genres.join(GENRE_SEPARATOR);
+}
+
+export function splitGenres(joinedGenres) {
+  return joinedGenres.split(GENRE_SEPARATOR);
 }
