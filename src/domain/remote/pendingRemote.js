@@ -16,6 +16,14 @@ export function createPendingRemote({ command, song, arrivedAt, hasProLapsed }) 
   };
 }
 
+/** Returns `pendingRemote` under its song's new id, or the same object when there is none. */
+export function movePendingRemote(pendingRemote, newIdByOldId) {
+  const songId = newIdByOldId.get(pendingRemote.songId);
+  return songId
+    ? { ...pendingRemote, songId, song: { ...pendingRemote.song, id: songId } }
+    : pendingRemote;
+}
+
 export function getRecordedType({ type, hasProLapsed }) {
   return hasProLapsed ? 'bookmark' : type;
 }

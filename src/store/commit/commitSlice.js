@@ -29,6 +29,9 @@ export const commitSlice = createSlice({
         isFinished: false,
       };
     },
+    setConfirmedSongIds(state, action) {
+      state.confirmation.sortOutSongIds = Object.freeze(action.payload);
+    },
     setPlaylistName(state, action) {
       state.playlistName = action.payload;
     },
@@ -41,5 +44,11 @@ export const commitSlice = createSlice({
   extraReducers: builder => builder.addCase(resetLocalData, () => initialState),
 });
 
-export const { beginCommitRun, beginConfirmation, endCommitRun, endConfirmation, setPlaylistName } =
-  commitSlice.actions;
+export const {
+  beginCommitRun,
+  beginConfirmation,
+  endCommitRun,
+  endConfirmation,
+  setConfirmedSongIds,
+  setPlaylistName,
+} = commitSlice.actions;

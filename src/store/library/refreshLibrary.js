@@ -2,14 +2,18 @@ import { noop, partition } from 'lodash-es';
 import { createCodedError } from '../../domain/createCodedError';
 import { buildLibrary, MAX_SONG_COUNT } from '../../domain/library/buildLibrary';
 import { mergeListing } from '../../domain/library/mergeListing';
+import { findSongIdChanges } from '../../domain/library/songIdChanges';
 import { isStorageError } from '../../storage/createStorage';
 import { selectAccessProblem } from '../access/accessSelectors';
 import { checkAuthorization, checkSubscription, handleAccessError } from '../access/accessThunks';
+import { moveConfirmationToNewIds } from '../commit/moveConfirmation';
+import { moveKeptGroupsToNewIds } from '../duplicates/keptGroupThunks';
 import { LIBRARY_LOCK } from '../locks';
+import { moveRemoteRecordToNewIds } from '../remote/remoteRecordThunks';
 import { selectHasLibrary, selectLibrary } from './librarySelectors';
 import { beginRefresh, endRefresh, setRefreshProgress } from './librarySlice';
 import { listPlaylistsWithSongs } from './listPlaylistsWithSongs';
-import { publishLibrary } from './publishLibrary';
+import { publishListing } from './publishListing';
 import {
   markRemainingCopies,
   moveDecisionsToNewIds,
@@ -46,8 +50,9 @@ function applyListing(listedSongs) {
     const listing = await mergeListing(selectLibrary(getState()), listedSongs, playlists);
     const library = await buildLibrary(listing);
 
+    const idChanges = await findSongIdChanges(listing);
     const saveStep = async createThunk => {
-      if (!(await dispatch(createThunk(listing)))) {
+      if (!(await dispatch(createThunk({ ...listing, ...idChanges })))) {
         throw createRefreshError('storage_full', `addedSongCount=${listing.addedSongs.length}`);
       }
     };
@@ -55,14 +60,22 @@ function applyListing(listedSongs) {
     const moveDecisions = selectHasLibrary(getState())
       ? () => saveStep(moveDecisionsToNewIds)
       : noop;
+    // Until the library is published, the user's actions still store the old ids.
+    const prepareState = async () => {
+      await moveDecisions();
+      if (listing.addedSongs.length > 0) {
+        await saveStep(moveRemoteRecordToNewIds);
+        await saveStep(moveKeptGroupsToNewIds);
+        await dispatch(moveConfirmationToNewIds(idChanges));
+      }
+    };
 
     await moveDecisions();
     await saveStep(markRemainingCopies);
     for (const playlist of sortOutPlaylists) {
       await dispatch(restoreSortOuts(playlist, library));
     }
-    // Until the library is published, a swipe still records its decision under the old id.
-    await dispatch(publishLibrary(library, moveDecisions));
+    await dispatch(publishListing({ library, newIdByOldId: idChanges.newIdByOldId, prepareState }));
     await dispatch(resetUnlistedFailures(listing.addedSongs));
     await storage.libraryCache.saveListing(listing);
   };

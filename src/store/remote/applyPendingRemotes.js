@@ -66,11 +66,13 @@ export function applyDueRemotes(pendingRemotes) {
     const dueRemotes = sortBy(pendingRemotes, 'issuedAt').filter(
       pendingRemote => getRemainingDelayMs(pendingRemote, clock.getCurrentTime()) === 0,
     );
-    for (const pendingRemote of dueRemotes) {
+    for (const dueRemote of dueRemotes) {
       await yieldIfSliceElapsed();
-      if (selectPendingRemote(getState(), pendingRemote.commandId)) {
+      // During the yield it can be undone, or its song can get a new id.
+      const pendingRemote = selectPendingRemote(getState(), dueRemote.commandId);
+      if (pendingRemote) {
         dispatch(saveRemoteRecord());
-        const outcome = isOverruled(pendingRemote, dueRemotes)
+        const outcome = isOverruled(dueRemote, dueRemotes)
           ? 'superseded'
           : dispatch(applyPendingRemote(pendingRemote));
         dispatch(settlePendingRemote(pendingRemote, outcome));

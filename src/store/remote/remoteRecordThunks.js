@@ -1,7 +1,7 @@
 import { getRecordedType } from '../../domain/remote/pendingRemote';
 import { getReplyTitle } from '../../domain/remote/replies';
 import { flushRemoteRecord } from '../persistence/persistenceThunks';
-import { selectPendingRemotes, settleCommand } from './remoteSlice';
+import { moveRemoteSongIds, selectPendingRemotes, settleCommand } from './remoteSlice';
 
 /** Throws when the record cannot be written, because no reply or decision may get ahead of it. */
 export function saveRemoteRecord() {
@@ -10,6 +10,14 @@ export function saveRemoteRecord() {
       const pendingCount = selectPendingRemotes(getState()).length;
       throw new Error(`saveRemoteRecord failed: pendingCount=${pendingCount}`);
     }
+  };
+}
+
+/** Returns whether the record is saved. */
+export function moveRemoteRecordToNewIds({ newIdByOldId }) {
+  return dispatch => {
+    dispatch(moveRemoteSongIds(newIdByOldId));
+    return dispatch(flushRemoteRecord());
   };
 }
 

@@ -1,4 +1,6 @@
 import { createSlice, original } from '@reduxjs/toolkit';
+import { createBucketedMap } from '../../domain/bucketedMap';
+import { movePendingRemote } from '../../domain/remote/pendingRemote';
 import { resetLocalData } from '../persistence/persistenceActions';
 
 export const REMOTE_RECORD = 'remote';
@@ -11,6 +13,8 @@ const initialState = {
   handledCommands: [],
   // The record changes here first and is then written, so an undo holds even while storage is full.
   isRecordSaved: true,
+  // The id changes of the latest listing that added songs, for commands that name an earlier id.
+  newIdByOldId: createBucketedMap(),
   previewStoppedAt: null,
   // The result of `remoteChannel.getStatus()`, or null before the first.
   companionStatus: null,
@@ -24,8 +28,20 @@ export const remoteSlice = createSlice({
   reducers: {
     restoreRemoteRecord: (state, action) => ({ ...original(state), ...action.payload }),
     addPendingRemote(state, action) {
-      state.pendingRemotes.push(action.payload);
+      state.pendingRemotes.push(movePendingRemote(action.payload, state.newIdByOldId));
       state.isRecordSaved = false;
+    },
+    moveRemoteSongIds(state, { payload: newIdByOldId }) {
+      const { pendingRemotes, handledCommands } = original(state);
+      state.newIdByOldId = newIdByOldId;
+      if ([...pendingRemotes, ...handledCommands].some(({ songId }) => newIdByOldId.has(songId))) {
+        state.pendingRemotes = pendingRemotes.map(item => movePendingRemote(item, newIdByOldId));
+        state.handledCommands = handledCommands.map(command => ({
+          ...command,
+          songId: newIdByOldId.get(command.songId) ?? command.songId,
+        }));
+        state.isRecordSaved = false;
+      }
     },
     /** Payload: `{ commandId, deliveryId, outcome, type, songId, title }`. Ends its countdown. */
     settleCommand(state, { payload: handledCommand }) {
@@ -66,6 +82,7 @@ export const remoteSlice = createSlice({
 export const {
   addPendingRemote,
   markRecordSaved,
+  moveRemoteSongIds,
   restoreRemoteRecord,
   setCompanionStatus,
   setPairingRequest,
@@ -77,6 +94,8 @@ export const selectPendingRemotes = state => state.remote.pendingRemotes;
 export const selectHandledCommands = state => state.remote.handledCommands;
 export const selectCompanionStatus = state => state.remote.companionStatus;
 export const selectPairingRequest = state => state.remote.pairingRequest;
+
+export const selectNewSongId = (state, songId) => state.remote.newIdByOldId.get(songId);
 
 export const selectPendingRemote = (state, commandId) =>
   selectPendingRemotes(state).find(pendingRemote => pendingRemote.commandId === commandId);

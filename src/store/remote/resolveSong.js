@@ -4,6 +4,7 @@ import { selectLibrary, selectRefreshState, selectSongById } from '../library/li
 import { refreshLibrary } from '../library/refreshLibrary';
 import { selectPreview } from '../preview/previewSlice';
 import { checkLibraryAccess, handleServiceError } from './commandAccess';
+import { selectNewSongId } from './remoteSlice';
 
 const EXTERNAL_ID_PREFIX = 'external:';
 
@@ -59,10 +60,14 @@ function findLibrarySongs(remoteSong) {
     if (remoteSong.id === null) {
       return findMatchingSongs(selectLibrary(getState()).songs, remoteSong);
     }
-    // The current song may have been added since the last refresh.
-    const song =
+    const listedSong =
       selectSongById(getState(), remoteSong.id) ??
-      (await musicLibrary.getCurrentSong().catch(() => null))?.song;
+      selectSongById(getState(), selectNewSongId(getState(), remoteSong.id));
+    if (listedSong) {
+      return [listedSong];
+    }
+    // The current song may have been added since the last refresh.
+    const song = (await musicLibrary.getCurrentSong().catch(() => null))?.song;
     return song?.id === remoteSong.id ? [song] : [];
   };
 }

@@ -14,6 +14,7 @@ const NO_SONG_IDS = [];
 const createSelector = createSelectorCreator({ memoize: lruMemoize, argsMemoize: lruMemoize });
 
 export const selectSwipeSession = state => state.swipeSession.session;
+export const selectSwipeProgress = state => state.swipeSession.progress;
 
 /** Counts the session's songs that still need a decision, skipped ones included. */
 export const selectSwipeableCount = state => selectReviewIndex(state).swipeableCount;
@@ -25,13 +26,7 @@ function selectSessionOrder(state) {
 }
 
 export const selectSwipeContext = createSelector(
-  [
-    selectSessionOrder,
-    state => state.swipeSession.progress,
-    selectLibrary,
-    selectReviewIndex,
-    selectLedger,
-  ],
+  [selectSessionOrder, selectSwipeProgress, selectLibrary, selectReviewIndex, selectLedger],
   (order, progress, library, reviewIndex, ledger) => ({
     order,
     progress,

@@ -23,10 +23,10 @@ export const swipeSessionSlice = createSlice({
   name: 'swipeSession',
   initialState,
   reducers: {
-    /** Payload: `{ session, songIndexes }`, the latter for the review index. */
+    /** Payload: `{ session, songIndexes }`, the latter for the review index, and any `progress`. */
     openSwipeSession: (state, action) => ({
       session: Object.freeze(action.payload.session),
-      progress: INITIAL_PROGRESS,
+      progress: action.payload.progress ?? INITIAL_PROGRESS,
     }),
     reorderSwipeSession(state, action) {
       state.session = Object.freeze(action.payload);

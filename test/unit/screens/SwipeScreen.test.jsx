@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { refreshLibrary } from '../../../src/store/library/refreshLibrary';
 import { updateSettings } from '../../../src/store/settings/settingsThunks';
 import { createSong } from '../../support/createSong';
 import { MARCH_SOURCE } from '../../support/createTestApp';
@@ -108,4 +109,14 @@ test('offers the next month after the last card of a month', async () => {
   await pressElement('next-month-button');
 
   await expectCard('Title c');
+});
+
+test('stays on its card when every song id changes', async () => {
+  const { store, services } = await renderSwipe();
+  await swipeCard('right');
+  services.musicLibrary.replaceSongIds(songId => `new-${songId}`);
+
+  await act(() => store.dispatch(refreshLibrary()));
+
+  await expectCard('Title b');
 });
