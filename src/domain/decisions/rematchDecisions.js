@@ -1,84 +1,86 @@
 import { createBucketedMap } from '../bucketedMap';
+import { filterInSlices } from '../filterInSlices';
+import { indexByKey, MATCH_KEY_GETTERS } from '../library/matchKeys';
+import { findSongIdChanges } from '../library/songIdChanges';
 import { forEachInSlices } from '../timeSlicing';
+import { canReplace } from './decision';
 
-// Tried in order. A null key never matches.
-const MATCH_KEY_GETTERS = [
-  song => song.catalogId,
-  song =>
-    song.title && song.durationMs !== null
-      ? `${song.title}\n${song.artist}\n${song.album}\n${Math.round(song.durationMs / 1000)}`
-      : null,
-];
-
-const AMBIGUOUS = Symbol('ambiguous');
-
-async function indexByKey(items, getKey) {
-  const itemsByKey = createBucketedMap();
-  await forEachInSlices(items, item => {
-    const key = getKey(item);
-    if (key !== null) {
-      itemsByKey.set(key, itemsByKey.has(key) ? AMBIGUOUS : item);
-    }
-  });
-  return itemsByKey;
+/** Resolves to a map from the song ids of `decisions` to `addedSongs`' ids, by their snapshots. */
+async function matchSnapshots(decisions, addedSongs, removedSongs = []) {
+  const oldSongs = removedSongs.slice();
+  await forEachInSlices(decisions, ({ songId, songSnapshot }) =>
+    oldSongs.push({ ...songSnapshot, id: songId }),
+  );
+  return (await findSongIdChanges({ addedSongs, removedSongs: oldSongs })).newIdByOldId;
 }
 
-function isSameSong(decision, addedSong, removedSong) {
-  if (removedSong !== undefined) {
-    return removedSong !== AMBIGUOUS && removedSong.id === decision.songId;
+/** A song in the sort-out playlist is sorted out in any case, so this needs no earlier listing. */
+async function matchPlaylistSongs(decisions, { addedSongs, sortOutPlaylists }) {
+  const isInPlaylistById = createBucketedMap();
+  for (const { songIds } of sortOutPlaylists) {
+    await forEachInSlices(songIds, songId => isInPlaylistById.set(songId, true));
   }
-  // The decision's song left in an earlier refresh. A copy added since the decision is a new choice.
-  return (
-    !decision.hasRemainingCopy &&
-    addedSong.dateAddedAt !== null &&
-    addedSong.dateAddedAt <= decision.createdAt
+  const newIdByOldId = await matchSnapshots(
+    await filterInSlices(decisions, decision => !canReplace(decision)),
+    await filterInSlices(addedSongs, song => isInPlaylistById.has(song.id)),
   );
+  return decision => newIdByOldId.get(decision.songId);
+}
+
+/** Finds the songs that left in an earlier listing and are back. */
+async function matchReturnedSongs(decisions, listing) {
+  const { songs, songIndexById, unmatchedAddedSongs, unmatchedRemovedSongs } = listing;
+  const newIdByOldId = await matchSnapshots(decisions, unmatchedAddedSongs, unmatchedRemovedSongs);
+  return ({ songId, createdAt }) => {
+    const song = songs[songIndexById.get(newIdByOldId.get(songId))];
+    // A song that was added since the decision is a new choice.
+    return song && song.dateAddedAt !== null && song.dateAddedAt <= createdAt ? song.id : undefined;
+  };
 }
 
 /**
- * Finds the new id of each decision in `orphanedDecisions`, whose songs are no longer listed.
- * Only `addedSongs` are candidates, so a decision never moves onto a copy that was already in the
- * library beside the original. Resolves to `[{ decision, songId, isResynced }]`, where
- * `isResynced` means that this very listing replaced the old id.
+ * Finds the new id of each of `orphanedDecisions`, whose songs are not in `listing`. Resolves to
+ * `[{ decision, songId, isResynced }]`; `isResynced` means that this listing replaced the old id.
  */
-export async function rematchDecisions({ orphanedDecisions, addedSongs, removedSongs }) {
+export async function rematchDecisions(orphanedDecisions, listing) {
   const matches = [];
-  const matchedSongs = new Set();
-  const matchedDecisions = new Set();
-  for (const getKey of MATCH_KEY_GETTERS) {
-    const addedSongsByKey = await indexByKey(addedSongs, getKey);
-    const removedSongsByKey = await indexByKey(removedSongs, getKey);
-    await forEachInSlices(orphanedDecisions, decision => {
-      const key = getKey(decision.songSnapshot);
-      const addedSong = addedSongsByKey.get(key);
-      if (
-        addedSong !== undefined &&
-        addedSong !== AMBIGUOUS &&
-        !matchedDecisions.has(decision) &&
-        !matchedSongs.has(addedSong) &&
-        isSameSong(decision, addedSong, removedSongsByKey.get(key))
-      ) {
-        matches.push({ decision, songId: addedSong.id, isResynced: removedSongsByKey.has(key) });
-        matchedSongs.add(addedSong);
-        matchedDecisions.add(decision);
+  const isMatchedById = createBucketedMap();
+
+  /** Resolves to the `decisions` that are left for a match by snapshot. */
+  function addMatches(decisions, findNewId, isResynced = false) {
+    return filterInSlices(decisions, decision => {
+      const songId = findNewId(decision);
+      if (songId === undefined || isMatchedById.has(songId)) {
+        return !decision.hasRemainingCopy;
       }
+      matches.push({ decision, songId, isResynced });
+      isMatchedById.set(songId, true);
+      return false;
     });
+  }
+
+  const findResyncedId = decision => listing.newIdByOldId.get(decision.songId);
+  let decisions = await addMatches(orphanedDecisions, findResyncedId, true);
+  if (decisions.length > 0) {
+    decisions = await addMatches(decisions, await matchPlaylistSongs(decisions, listing));
+  }
+  // Without an earlier listing every song looks new, and a copy could pass for the original.
+  if (decisions.length > 0 && listing.hasEarlierListing) {
+    await addMatches(decisions, await matchReturnedSongs(decisions, listing));
   }
   return matches;
 }
 
-/** Resolves to the `removedSongs` that a later listing could mistake one of `songs` for. */
-export async function findSongsWithCopies(removedSongs, songs) {
-  const songsWithCopies = new Set();
+/** Resolves to the `orphanedDecisions` whose snapshot also fits another song of `removedSongs`. */
+export async function findDecisionsWithCopies(orphanedDecisions, removedSongs) {
+  const keyIndexes = [];
   for (const getKey of MATCH_KEY_GETTERS) {
-    const keysWithoutCopy = await indexByKey(removedSongs, getKey);
-    await forEachInSlices(songs, song => keysWithoutCopy.delete(getKey(song)));
-    await forEachInSlices(removedSongs, song => {
-      const key = getKey(song);
-      if (key !== null && !keysWithoutCopy.has(key)) {
-        songsWithCopies.add(song);
-      }
-    });
+    keyIndexes.push({ getKey, ...(await indexByKey(removedSongs, getKey)) });
   }
-  return Array.from(songsWithCopies);
+  return filterInSlices(orphanedDecisions, ({ songId, songSnapshot }) =>
+    keyIndexes.some(({ getKey, has, getUnique }) => {
+      const key = getKey(songSnapshot);
+      return has(key) && getUnique(key)?.id !== songId;
+    }),
+  );
 }

@@ -8,17 +8,16 @@ import {
   updateDecision,
 } from '../../domain/decisions/decision';
 import { forEachDecisionInSlices, getDecision } from '../../domain/decisions/decisionLedger';
-import { findSongsWithCopies, rematchDecisions } from '../../domain/decisions/rematchDecisions';
+import { findDecisionsWithCopies, rematchDecisions } from '../../domain/decisions/rematchDecisions';
 import { getSongById } from '../../domain/library/buildLibrary';
-import { forEachInSlices } from '../../domain/timeSlicing';
-import { selectDecision, selectFailedCount, selectLedger } from '../decisions/decisionSelectors';
+import { selectFailedCount, selectLedger } from '../decisions/decisionSelectors';
 import { saveChangesInSlices } from '../persistence/saveChangesInSlices';
 
-/** Sets `fields` on each decision of `songs` that passes `isIncluded`. */
-function updateDecisions(songs, isIncluded, fields) {
-  return saveChangesInSlices(songs, (part, ledger) => {
+/** Sets `fields` on the decision of each of `items` that passes `isIncluded`. */
+function updateDecisions(items, { getSongId, isIncluded, fields }) {
+  return saveChangesInSlices(items, (part, ledger) => {
     const songIds = part
-      .map(song => getDecision(ledger, song.id))
+      .map(item => getDecision(ledger, getSongId(item)))
       .filter(decision => decision && isIncluded(decision))
       .map(decision => decision.songId);
     return songIds.length > 0 ? { updates: [{ songIds, fields }] } : null;
@@ -49,50 +48,64 @@ function createMoveChange(matches, ledger) {
   return undoneSongIds.length > 0 ? { undoneSongIds, savedDecisions } : null;
 }
 
+async function listOrphanedDecisions(ledger, { songIndexById }) {
+  const orphanedDecisions = [];
+  await forEachDecisionInSlices(ledger, decision => {
+    if (!songIndexById.has(decision.songId)) {
+      orphanedDecisions.push(decision);
+    }
+  });
+  return orphanedDecisions;
+}
+
 /** Moves decisions to the new ids of their songs. Resolves to whether every move was saved. */
-export function moveDecisionsToNewIds({ songIndexById, addedSongs, removedSongs }) {
+export function moveDecisionsToNewIds(listing) {
   return async (dispatch, getState) => {
-    if (addedSongs.length === 0) {
+    if (listing.addedSongs.length === 0) {
       return true;
     }
-    const orphanedDecisions = [];
-    await forEachDecisionInSlices(selectLedger(getState()), decision => {
-      if (!songIndexById.has(decision.songId)) {
-        orphanedDecisions.push(decision);
-      }
-    });
-    if (orphanedDecisions.length === 0) {
-      return true;
-    }
-    const matches = await rematchDecisions({ orphanedDecisions, addedSongs, removedSongs });
+    const orphanedDecisions = await listOrphanedDecisions(selectLedger(getState()), listing);
+    const matches = await rematchDecisions(orphanedDecisions, listing);
     return dispatch(saveChangesInSlices(matches, createMoveChange));
   };
 }
 
 /**
- * Marks the decisions of removed songs that have a copy in the library, so that they stay off that
- * copy if it is ever listed as new. Resolves to whether every mark was saved.
+ * A song that leaves the library looks new when it returns. This marks each decision that could
+ * then mistake it for its own song; without an earlier listing, that is every orphaned decision.
+ * Resolves to whether every mark was saved.
  */
-export function markRemainingCopies({ songs, removedSongs }) {
+export function markRemainingCopies(listing) {
   return async (dispatch, getState) => {
-    const decidedSongs = [];
-    await forEachInSlices(removedSongs, song => {
-      if (selectDecision(getState(), song.id)) {
-        decidedSongs.push(song);
-      }
-    });
-    const copiedSongs =
-      decidedSongs.length > 0 ? await findSongsWithCopies(decidedSongs, songs) : [];
-    return dispatch(updateDecisions(copiedSongs, () => true, { hasRemainingCopy: true }));
+    const { hasEarlierListing, unmatchedRemovedSongs } = listing;
+    if (hasEarlierListing && unmatchedRemovedSongs.length === 0) {
+      return true;
+    }
+    const orphanedDecisions = await listOrphanedDecisions(selectLedger(getState()), listing);
+    const decisions = hasEarlierListing
+      ? await findDecisionsWithCopies(orphanedDecisions, unmatchedRemovedSongs)
+      : orphanedDecisions;
+    return dispatch(
+      updateDecisions(decisions, {
+        getSongId: decision => decision.songId,
+        isIncluded: decision => !decision.hasRemainingCopy,
+        fields: { hasRemainingCopy: true },
+      }),
+    );
   };
 }
 
 /** Returns to Review each sort-out that failed only because its song had another id. */
 export function resetUnlistedFailures(addedSongs) {
-  const isUnlistedFailure = ({ state, error }) => state === 'failed' && error === NOT_IN_LIBRARY;
   return (dispatch, getState) =>
     selectFailedCount(getState()) > 0 &&
-    dispatch(updateDecisions(addedSongs, isUnlistedFailure, { state: 'pending', error: null }));
+    dispatch(
+      updateDecisions(addedSongs, {
+        getSongId: song => song.id,
+        isIncluded: ({ state, error }) => state === 'failed' && error === NOT_IN_LIBRARY,
+        fields: { state: 'pending', error: null },
+      }),
+    );
 }
 
 function createRestoredSortOut(song, createdAt) {

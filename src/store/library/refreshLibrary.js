@@ -1,4 +1,4 @@
-import { noop, partition } from 'lodash-es';
+import { partition } from 'lodash-es';
 import { createCodedError } from '../../domain/createCodedError';
 import { buildLibrary, MAX_SONG_COUNT } from '../../domain/library/buildLibrary';
 import { mergeListing } from '../../domain/library/mergeListing';
@@ -47,22 +47,21 @@ function applyListing(listedSongs) {
     if (!(await dispatch(checkAuthorization()))) {
       return;
     }
+    const hasEarlierListing = selectHasLibrary(getState());
     const listing = await mergeListing(selectLibrary(getState()), listedSongs, playlists);
     const library = await buildLibrary(listing);
-
     const idChanges = await findSongIdChanges(listing);
+    const comparison = { ...listing, ...idChanges, hasEarlierListing, sortOutPlaylists };
+
     const saveStep = async createThunk => {
-      if (!(await dispatch(createThunk({ ...listing, ...idChanges })))) {
+      if (!(await dispatch(createThunk(comparison)))) {
         throw createRefreshError('storage_full', `addedSongCount=${listing.addedSongs.length}`);
       }
     };
-    // Without an earlier listing every song looks new, and a copy could pass for the original.
-    const moveDecisions = selectHasLibrary(getState())
-      ? () => saveStep(moveDecisionsToNewIds)
-      : noop;
     // Until the library is published, the user's actions still store the old ids.
     const prepareState = async () => {
-      await moveDecisions();
+      await saveStep(moveDecisionsToNewIds);
+      await saveStep(markRemainingCopies);
       if (listing.addedSongs.length > 0) {
         await saveStep(moveRemoteRecordToNewIds);
         await saveStep(moveKeptGroupsToNewIds);
@@ -70,8 +69,7 @@ function applyListing(listedSongs) {
       }
     };
 
-    await moveDecisions();
-    await saveStep(markRemainingCopies);
+    await saveStep(moveDecisionsToNewIds);
     for (const playlist of sortOutPlaylists) {
       await dispatch(restoreSortOuts(playlist, library));
     }
