@@ -1,3 +1,4 @@
+import { identity } from 'lodash-es';
 import { MMKV } from 'react-native-mmkv';
 import { createServiceError } from './serviceErrors';
 
@@ -8,7 +9,8 @@ const SENTINEL_KEY = 'keyValueStorage.sentinel';
 export function createKeyValueStorage() {
   let storage = null;
 
-  function openStorage(methodName, parameters) {
+  /** Opens the store and returns `performCall(storage)`. Any error becomes `storage_unavailable`. */
+  function callStorage(methodName, parameters, performCall) {
     try {
       storage = storage ?? new MMKV({ id: 'tunesift' });
       if (!storage.contains(SENTINEL_KEY)) {
@@ -16,36 +18,36 @@ export function createKeyValueStorage() {
         storage.trim();
         storage.set(SENTINEL_KEY, true);
       }
-      return storage;
+      return performCall(storage);
     } catch {
       throw createServiceError(methodName, parameters, 'storage_unavailable');
     }
   }
 
   return {
-    getItem: key => openStorage('getItem', { key }).getString(key) ?? null,
+    getItem: key => callStorage('getItem', { key }, mmkv => mmkv.getString(key) ?? null),
 
     setItem(key, text) {
-      const openedStorage = openStorage('setItem', { key });
+      const mmkv = callStorage('setItem', { key }, identity);
       try {
-        openedStorage.set(key, text);
+        mmkv.set(key, text);
       } catch {
         throw createServiceError('setItem', { key, length: text.length }, 'storage_full');
       }
     },
 
     removeItem(key) {
-      const openedStorage = openStorage('removeItem', { key });
-      openedStorage.delete(key);
+      const isRemoved = callStorage('removeItem', { key }, mmkv => {
+        mmkv.delete(key);
+        return !mmkv.contains(key);
+      });
       // A deletion appends to the file, and MMKV does not report it when that fails.
-      if (openedStorage.contains(key)) {
+      if (!isRemoved) {
         throw createServiceError('removeItem', { key }, 'storage_full');
       }
     },
 
     listKeys: () =>
-      openStorage('listKeys', {})
-        .getAllKeys()
-        .filter(key => key !== SENTINEL_KEY),
+      callStorage('listKeys', {}, mmkv => mmkv.getAllKeys().filter(key => key !== SENTINEL_KEY)),
   };
 }

@@ -52,18 +52,20 @@ export function createMusicLibrary() {
     const listedSongIds = new Set();
     let loadedCount = 0;
 
-    function appendSong(nativeSong) {
-      if (!listedSongIds.has(nativeSong.id)) {
-        listedSongIds.add(nativeSong.id);
-        songs.push(normalizeSong(nativeSong));
+    function appendSong(song) {
+      if (!listedSongIds.has(song.id)) {
+        listedSongIds.add(song.id);
+        songs.push(song);
       }
     }
 
     onProgress({ loadedCount, totalCount });
     while (loadedCount < totalCount) {
       const progress = { loadedCount, totalCount };
-      const page = await callPlatform('listSongs', progress, () =>
-        TunesiftMusicLibrary.readSongPage(listingId, progress.loadedCount, PAGE_SIZE),
+      const page = await callPlatform('listSongs', progress, async () =>
+        (await TunesiftMusicLibrary.readSongPage(listingId, progress.loadedCount, PAGE_SIZE)).map(
+          normalizeSong,
+        ),
       );
       if (page.length === 0) {
         throw createServiceError('listSongs', progress, 'incomplete_listing');

@@ -1,5 +1,5 @@
 import { createKeyValueStorage } from '../../../src/services/createKeyValueStorage';
-import { disk, resetDisk } from '../../contract/mmkvMock';
+import { disk, MMKV, resetDisk } from '../../contract/mmkvMock';
 
 jest.mock('react-native-mmkv', () => require('../../contract/mmkvMock'));
 
@@ -24,5 +24,20 @@ test('leaves the text out of the setItem error message', () => {
 
   expect(() => storage.setItem('songs', 'Low Tide')).toThrow(
     new Error('setItem failed: key=songs, length=8, code=storage_full'),
+  );
+});
+
+test.each([
+  ['getItem', 'getString'],
+  ['removeItem', 'delete'],
+  ['listKeys', 'getAllKeys'],
+])('throws storage_unavailable from %s when MMKV throws', (methodName, nativeMethodName) => {
+  resetDisk();
+  jest.spyOn(MMKV.prototype, nativeMethodName).mockImplementationOnce(() => {
+    throw new Error('Native call failed');
+  });
+
+  expect(() => createKeyValueStorage()[methodName]('decisions')).toThrow(
+    expect.objectContaining({ code: 'storage_unavailable' }),
   );
 });

@@ -31,6 +31,12 @@ describe('listSongs', () => {
     });
   });
 
+  test('rejects with unknown when a page is malformed', async () => {
+    const { musicLibrary } = setUpAdapter({ pages: [[null]] });
+
+    await expect(musicLibrary.listSongs()).rejects.toMatchObject({ code: 'unknown' });
+  });
+
   test('keeps the first of two songs with the same id', async () => {
     const { musicLibrary } = setUpAdapter({
       pages: [[{ id: 'a', title: 'First' }], [{ id: 'a', title: 'Second' }]],
