@@ -1,4 +1,4 @@
-import { noop } from 'lodash-es';
+import { identity, noop } from 'lodash-es';
 
 /** Orders the store's background work. Each name identifies one lock or one timer. */
 export function createTaskRunner(clock) {
@@ -15,7 +15,8 @@ export function createTaskRunner(clock) {
       }
     });
     lastRunByName.set(name, settledRun);
-    return run;
+    // `settledRun` handles a rejection of `run`. A new promise reports it if the caller does not.
+    return run.then(identity);
   }
 
   /** Like `runExclusive`, but all calls made while one run is in progress share the next run. */

@@ -1,3 +1,4 @@
+import { rethrowProgrammingError } from '../../domain/rethrowProgrammingError';
 import { updateAccess } from './accessSlice';
 
 /** Resolves to whether access is granted. */
@@ -19,7 +20,8 @@ export function checkSubscription() {
       ]);
       dispatch(updateAccess({ hasSubscription, isSyncEnabled }));
       return true;
-    } catch {
+    } catch (error) {
+      rethrowProgrammingError(error);
       return false;
     }
   };

@@ -44,10 +44,14 @@ function confirmAndProcess(isIncluded) {
     );
     const saving = dispatch(confirmDecisions(decisions));
     return tasks.runExclusive('confirmation', async () => {
-      const isSaved = await saving;
-      await dispatch(processCommitQueue());
-      dispatch(endConfirmation({ isSaved }));
-      return isSaved;
+      let isSaved = false;
+      try {
+        isSaved = await saving;
+        await dispatch(processCommitQueue());
+        return isSaved;
+      } finally {
+        dispatch(endConfirmation({ isSaved }));
+      }
     });
   };
 }

@@ -1,3 +1,4 @@
+import { rethrowProgrammingError } from '../../domain/rethrowProgrammingError';
 import { getRetryDelayMs } from '../../domain/retryDelay';
 import { selectAccessProblem } from '../access/accessSelectors';
 import { handleAccessError } from '../access/accessThunks';
@@ -34,6 +35,7 @@ function runCommit() {
       dispatch(handleAccessError(error));
       dispatch(endCommitRun({ hasFailed: true }));
       dispatch(scheduleRetry());
+      rethrowProgrammingError(error);
     }
   };
 }

@@ -1,4 +1,5 @@
 import { chunk, groupBy, partition } from 'lodash-es';
+import { createCodedError } from '../../domain/createCodedError';
 import {
   getCommittedFields,
   getFailedFields,
@@ -33,7 +34,8 @@ function saveUpdates(updates) {
       .map(({ songIds, fields }) => ({ songIds: selectStillQueued(getState(), songIds), fields }))
       .filter(update => update.songIds.length > 0);
     if (applicableUpdates.length > 0 && !dispatch(saveChange({ updates: applicableUpdates }))) {
-      throw new Error(`saveUpdates failed: updateCount=${applicableUpdates.length}`);
+      const message = `saveUpdates failed: updateCount=${applicableUpdates.length}`;
+      throw createCodedError(message, 'storage_full');
     }
   };
 }

@@ -1,5 +1,6 @@
 import { canUndo, createUndoChange, isInSortOutPlaylist } from '../../domain/decisions/decision';
 import { getDecision } from '../../domain/decisions/decisionLedger';
+import { rethrowProgrammingError } from '../../domain/rethrowProgrammingError';
 import { handleAccessError } from '../access/accessThunks';
 import { selectSongById } from '../library/librarySelectors';
 import { listSortOutPlaylists } from '../library/listPlaylistsWithSongs';
@@ -72,6 +73,7 @@ export function reopenDecision(songId) {
         }
       } catch (error) {
         dispatch(handleAccessError(error));
+        rethrowProgrammingError(error);
         return { status: 'unreachable' };
       }
     }

@@ -1,5 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { findComparisonGroups } from '../../domain/duplicates/findComparisonGroups';
+import { rethrowProgrammingError } from '../../domain/rethrowProgrammingError';
 import { forEachInSlices } from '../../domain/timeSlicing';
 import { handleAccessError } from '../access/accessThunks';
 import { selectIsLibraryOffline } from '../app/appSelectors';
@@ -59,7 +60,7 @@ function createScanSteps(dispatch, getState) {
   return { songs, isCurrent, dispatchIfCurrent, trackProgress, findGroups };
 }
 
-/** Resolves to `{ result, isComplete }`, or to null when the scan was stopped. */
+/** Resolves to `{ result, error, isComplete }`, or to null when the scan was stopped. */
 function scanWithCatalog({ songs, isCurrent, dispatchIfCurrent, trackProgress, findGroups }) {
   return async (dispatch, getState, { musicLibrary, tasks }) => {
     const earlierDetails = selectCopyDetails(getState());
@@ -90,7 +91,7 @@ function scanWithCatalog({ songs, isCurrent, dispatchIfCurrent, trackProgress, f
       dispatch(handleAccessError(error));
     }
     // Offline, a request succeeds with only the songs that the device has cached.
-    return { result, isComplete: !error && !selectIsLibraryOffline(getState()) };
+    return { result, error, isComplete: !error && !selectIsLibraryOffline(getState()) };
   };
 }
 
@@ -115,6 +116,9 @@ export function scanForDuplicates() {
     await dispatch(showOrDeferResult(outcome.result));
     const status = outcome.isComplete ? 'complete' : 'incomplete';
     steps.dispatchIfCurrent(updateScan({ status }));
+    if (outcome.error) {
+      rethrowProgrammingError(outcome.error);
+    }
     return { status };
   };
 }

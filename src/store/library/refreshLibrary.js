@@ -3,6 +3,7 @@ import { createCodedError } from '../../domain/createCodedError';
 import { buildLibrary, MAX_SONG_COUNT } from '../../domain/library/buildLibrary';
 import { mergeListing } from '../../domain/library/mergeListing';
 import { findSongIdChanges } from '../../domain/library/songIdChanges';
+import { rethrowProgrammingError } from '../../domain/rethrowProgrammingError';
 import { isStorageError } from '../../storage/createStorage';
 import { selectAccessProblem } from '../access/accessSelectors';
 import { checkAuthorization, checkSubscription, handleAccessError } from '../access/accessThunks';
@@ -108,6 +109,7 @@ export function refreshLibrary() {
       } catch (error) {
         dispatch(handleAccessError(error));
         dispatch(endRefresh(isStorageError(error) ? 'storage_full' : (error.code ?? 'unknown')));
+        rethrowProgrammingError(error);
       }
     });
 }

@@ -1,5 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { noop } from 'lodash-es';
+import { rethrowProgrammingError } from '../../domain/rethrowProgrammingError';
 import { selectIsLibraryOffline } from '../app/appSelectors';
 import { selectSongDetails } from '../songDetails/songDetailsSlice';
 import { loadSongDetails } from '../songDetails/songDetailsThunks';
@@ -49,10 +50,11 @@ export function playPreview(song) {
       dispatch(markPlayerStarted());
       const { id: songId, title, artist } = song;
       await previewPlayer.playPreview({ songId, url, title, artist, artworkUrl });
-    } catch {
+    } catch (error) {
       if (isCurrent()) {
         dispatch(markPreviewUnavailable());
       }
+      rethrowProgrammingError(error);
     }
   };
 }

@@ -1,4 +1,5 @@
 import { sortOffers } from '../../domain/offers';
+import { rethrowProgrammingError } from '../../domain/rethrowProgrammingError';
 import { selectIsPro } from '../entitlement/entitlementSlice';
 import { refreshEntitlement, storeEntitlement } from '../entitlement/entitlementThunks';
 
@@ -29,6 +30,7 @@ export function restorePurchases() {
       await dispatch(storeEntitlement(entitlement));
       return entitlement.isPro ? 'restored' : 'nothingToRestore';
     } catch (error) {
+      rethrowProgrammingError(error);
       return error.code === 'cancelled' ? 'restoreCancelled' : error.code;
     }
   };

@@ -1,4 +1,5 @@
 import { sortBy } from 'lodash-es';
+import { createCodedError } from '../../domain/createCodedError';
 import { isQueued } from '../../domain/decisions/decision';
 import { getConfirmedFields } from '../../domain/decisions/planDecisions';
 import { getRemainingDelayMs } from '../../domain/remote/commandTiming';
@@ -54,7 +55,8 @@ function applyPendingRemote(pendingRemote) {
     }
     const status = dispatch(saveDecision(pendingRemote));
     if (status === 'saveFailed') {
-      throw new Error(`applyPendingRemote failed: commandId=${pendingRemote.commandId}`);
+      const message = `applyPendingRemote failed: commandId=${pendingRemote.commandId}`;
+      throw createCodedError(message, 'storage_full');
     }
     return status === 'limitReached' ? status : getAppliedOutcome(pendingRemote);
   };

@@ -1,3 +1,4 @@
+import { rethrowProgrammingError } from '../../domain/rethrowProgrammingError';
 import { selectAccessProblem } from '../access/accessSelectors';
 import { checkAuthorization, handleAccessError } from '../access/accessThunks';
 import { selectIsPro } from '../entitlement/entitlementSlice';
@@ -12,6 +13,7 @@ const OUTCOME_BY_ERROR_CODE = {
 /** Returns the outcome that reports a failed `musicLibrary` call. */
 export function handleServiceError(error) {
   return dispatch => {
+    rethrowProgrammingError(error);
     dispatch(handleAccessError(error));
     return OUTCOME_BY_ERROR_CODE[error.code] ?? 'serviceFailed';
   };

@@ -1,3 +1,4 @@
+import { createCodedError } from '../../domain/createCodedError';
 import { getRecordedType } from '../../domain/remote/pendingRemote';
 import { getReplyTitle } from '../../domain/remote/replies';
 import { flushRemoteRecord } from '../persistence/persistenceThunks';
@@ -8,7 +9,8 @@ export function saveRemoteRecord() {
   return (dispatch, getState) => {
     if (!dispatch(flushRemoteRecord())) {
       const pendingCount = selectPendingRemotes(getState()).length;
-      throw new Error(`saveRemoteRecord failed: pendingCount=${pendingCount}`);
+      const message = `saveRemoteRecord failed: pendingCount=${pendingCount}`;
+      throw createCodedError(message, 'storage_full');
     }
   };
 }

@@ -2,6 +2,7 @@ import { addListener } from '@reduxjs/toolkit';
 import { min, partition } from 'lodash-es';
 import { getRemainingDelayMs } from '../../domain/remote/commandTiming';
 import { parseCommand } from '../../domain/remote/parseCommand';
+import { rethrowProgrammingError } from '../../domain/rethrowProgrammingError';
 import { getRetryDelayMs } from '../../domain/retryDelay';
 import { applyDueRemotes, settleAppliedRemotes } from './applyPendingRemotes';
 import { handleCommand } from './handleCommand';
@@ -53,10 +54,11 @@ export function startDeliveryQueue() {
           entry.stage = 'waiting';
         }
         scheduleProcessing();
-      } catch {
+      } catch (error) {
         // The delivery is still in the native queue, so nothing is lost.
         entry.stage = 'new';
         scheduleRetry();
+        rethrowProgrammingError(error);
       }
     }
 
@@ -94,8 +96,9 @@ export function startDeliveryQueue() {
           await dispatch(applyDueRemotes(listUnblockedRemotes()));
           retryCount = 0;
           startFireTimer();
-        } catch {
+        } catch (error) {
           scheduleRetry();
+          rethrowProgrammingError(error);
         }
       });
     }

@@ -1,4 +1,5 @@
 import { chunk } from 'lodash-es';
+import { rethrowProgrammingError } from '../../domain/rethrowProgrammingError';
 import { yieldIfSliceElapsed } from '../../domain/timeSlicing';
 import { handleAccessError } from '../access/accessThunks';
 import { mergeSongDetails, selectSongDetails } from './songDetailsSlice';
@@ -28,6 +29,7 @@ export function loadSongDetails(songIds, { reloads = false } = {}) {
       return true;
     } catch (error) {
       dispatch(handleAccessError(error));
+      rethrowProgrammingError(error);
       return false;
     }
   };
@@ -47,6 +49,7 @@ export function loveSong(song) {
     } catch (error) {
       dispatch(mergeSongDetails([{ id: song.id, isLovedInApp: false }]));
       dispatch(handleAccessError(error));
+      rethrowProgrammingError(error);
       return error.code;
     }
   };
