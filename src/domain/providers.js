@@ -12,6 +12,13 @@ export function isAppleMusic({ provider }) {
   return provider === 'appleMusic';
 }
 
+/** False without songs, which say nothing about the provider. */
+export function lacksPlayData(songs) {
+  return (
+    songs.length > 0 && songs.every(song => song.playCount === null && song.lastPlayedAt === null)
+  );
+}
+
 /** Omits the `options` that set `needsPlayData` when the provider has no play data. */
 export function listSupportedOptions(options, { hasPlayData }) {
   return options.filter(option => hasPlayData || !option.needsPlayData);

@@ -1,11 +1,22 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { lacksPlayData } from '../../domain/providers';
 import { selectAccessProblem } from '../access/accessSelectors';
-import { selectHasLibrary } from '../library/librarySelectors';
+import { selectHasLibrary, selectLibrary } from '../library/librarySelectors';
 
 export const selectStartupStatus = state => state.app.startupStatus;
 export const selectToday = state => state.app.today;
-export const selectCapabilities = state => state.app.capabilities;
 export const selectHasSaveFailed = state => state.app.hasSaveFailed;
 export const selectHasUnreadableData = state => state.app.hasUnreadableData;
+
+/** The platform's capabilities, with `hasPlayData` false when it reports none for any song. */
+export const selectCapabilities = createSelector(
+  [state => state.app.capabilities, state => selectLibrary(state).songs],
+  (capabilities, songs) =>
+    capabilities?.hasPlayData && lacksPlayData(songs)
+      ? { ...capabilities, hasPlayData: false }
+      : capabilities,
+  { memoize: lruMemoize, argsMemoize: lruMemoize },
+);
 
 /** True when the device is offline and the library is one that needs the network. */
 export const selectIsLibraryOffline = state =>

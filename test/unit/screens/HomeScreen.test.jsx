@@ -1,0 +1,40 @@
+import { screen } from '@testing-library/react-native';
+import { createSong } from '../../support/createSong';
+import { renderApp } from '../../support/renderApp';
+
+const PLAY_DATA_TEST_IDS = [
+  'smart-filter-neverPlayed',
+  'smart-filter-forgotten',
+  'filter-shortcut-playCount',
+  'filter-shortcut-lastPlayed',
+];
+
+const createSongWithoutPlayData = (id, fields) =>
+  createSong(id, { playCount: null, lastPlayedAt: null, ...fields });
+
+async function listPlayDataEntries({ songs, platform = 'ios' }) {
+  await renderApp({ platform, library: () => ({ songs, playlists: [] }) });
+  await screen.findByTestId('smart-filter-random');
+  return PLAY_DATA_TEST_IDS.filter(testId => screen.queryByTestId(testId));
+}
+
+describe('play data entries', () => {
+  test('are absent on a platform without play data', async () => {
+    expect(await listPlayDataEntries({ songs: [createSong('a')], platform: 'android' })).toEqual(
+      [],
+    );
+  });
+
+  test('are absent when no song has play data', async () => {
+    expect(await listPlayDataEntries({ songs: [createSongWithoutPlayData('a')] })).toEqual([]);
+  });
+
+  test.each([{ playCount: 0 }, { lastPlayedAt: new Date(2024, 0, 1).getTime() }])(
+    'are shown when one song has %j',
+    async fields => {
+      const songs = [createSongWithoutPlayData('a'), createSongWithoutPlayData('b', fields)];
+
+      expect(await listPlayDataEntries({ songs })).toEqual(PLAY_DATA_TEST_IDS);
+    },
+  );
+});
