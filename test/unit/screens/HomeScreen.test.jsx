@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { createSong } from '../../support/createSong';
-import { renderApp } from '../../support/renderApp';
+import { pressElement, renderApp } from '../../support/renderApp';
 
 const PLAY_DATA_TEST_IDS = [
   'smart-filter-neverPlayed',
@@ -37,4 +38,36 @@ describe('play data entries', () => {
       expect(await listPlayDataEntries({ songs })).toEqual(PLAY_DATA_TEST_IDS);
     },
   );
+});
+
+describe('when isPro is false', () => {
+  test('marks a Pro entry', async () => {
+    await renderApp({ scenario: 'home' });
+
+    expect(await screen.findByLabelText(/^Never played, .*needs Pro$/)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['neverPlayed', 'The Never Played filter is part of Pro.'],
+    ['forgotten', 'The Forgotten filter is part of Pro.'],
+    ['random', 'The Random filter is part of Pro.'],
+    ['duplicates', 'Finding duplicates is part of Pro.'],
+  ])('%s opens a Paywall that names it', async (feature, expectedText) => {
+    await renderApp({ scenario: 'home' });
+
+    await pressElement(`smart-filter-${feature}`);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+test('lists a new song on pull to refresh', async () => {
+  const { services } = await renderApp({
+    library: () => ({ songs: [createSong('a')], playlists: [] }),
+  });
+  services.musicLibrary.setSongs([createSong('a'), createSong('b')]);
+
+  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+  expect(screen.getByTestId('unreviewed-count')).toHaveTextContent(/2/);
 });

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { ALL_SONGS_SOURCE } from '../../../src/domain/library/songSources';
 import { refreshLibrary } from '../../../src/store/library/refreshLibrary';
 import { updateSettings } from '../../../src/store/settings/settingsThunks';
 import { createSong } from '../../support/createSong';
@@ -119,4 +120,62 @@ test('stays on its card when every song id changes', async () => {
   await act(() => store.dispatch(refreshLibrary()));
 
   await expectCard('Title b');
+});
+
+describe('card', () => {
+  function renderCard(fields) {
+    return renderSwipe({
+      currentTime: new Date(2026, 5, 15).getTime(),
+      library: () => ({ songs: [createSong('a', fields)], playlists: [] }),
+      routes: [{ name: 'Tabs' }, { name: 'Swipe', params: { source: ALL_SONGS_SOURCE } }],
+    });
+  }
+
+  test('shows the title, artist, album, year, plays, last play and size', async () => {
+    await renderCard({ fileSizeBytes: 8 * 1024 ** 2 });
+
+    expect(screen.getByTestId('swipe-card')).toHaveTextContent(
+      /Title aThe LanternsNight Road· 2020.*3Plays1 mo agoLast played8.0 MBSize/,
+    );
+  });
+
+  test('shows neutral labels for missing values', async () => {
+    await renderCard({
+      artist: '',
+      album: '',
+      releaseYear: null,
+      durationMs: null,
+      dateAddedAt: null,
+      playCount: null,
+      lastPlayedAt: null,
+      fileSizeBytes: null,
+    });
+
+    expect(screen.getByTestId('swipe-card')).toHaveTextContent(
+      /Title aUnknown artistUnknown album0:00UnknownLengthUnknownAddedUnknownSize/,
+    );
+  });
+});
+
+test('does not call the service for a song that is already loved', async () => {
+  const { services } = await renderSwipe();
+  const love = jest.spyOn(services.musicLibrary, 'love');
+  await pressElement('love-button');
+
+  await pressElement('love-button');
+
+  await screen.findByText(/^Already loved/);
+  expect(love).toHaveBeenCalledTimes(1);
+});
+
+test('says that the preview is unavailable offline', async () => {
+  await renderApp({ scenario: 'swipe-offline' });
+
+  expect(await screen.findByText('Preview unavailable offline')).toBeOnTheScreen();
+});
+
+test('says that a source without songs has nothing to sort', async () => {
+  await renderApp({ scenario: 'swipe-nothing-to-sort' });
+
+  expect(await screen.findByText('Nothing to sort here')).toBeOnTheScreen();
 });

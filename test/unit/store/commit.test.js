@@ -147,6 +147,18 @@ describe('queue', () => {
     expect(app.getPlaylistSongIds()).toEqual(['a', 'b']);
   });
 
+  test('writes the queued songs on a return to the foreground', async () => {
+    const app = await createTestApp({ sortOutSongIds: ['a'] });
+    app.musicLibrary.failNextCall('addToPlaylist', 'unreachable');
+    await app.dispatch(commitDecisions());
+    app.appLifecycle.setForeground(false);
+
+    app.appLifecycle.setForeground(true);
+
+    await waitUntil(() => app.select(selectQueuedCount) === 0);
+    expect(app.getPlaylistSongIds()).toEqual(['a']);
+  });
+
   test('leaves a later swipe pending on reconnect', async () => {
     const app = await createOfflineCommit();
     app.decideSongs(['c'], 'sortOut');

@@ -1,8 +1,16 @@
 import { addDays, subDays } from 'date-fns';
+import { commitDecisions } from '../../../src/store/commit/commitDecisions';
 import { selectOpenCount } from '../../../src/store/decisions/decisionSelectors';
-import { selectRemainingActionCount } from '../../../src/store/usage/usageSelectors';
+import { undoDecisions } from '../../../src/store/decisions/editDecisions';
+import { loveSong } from '../../../src/store/songDetails/songDetailsThunks';
+import { startSwipeSession } from '../../../src/store/swipeSession/startSwipeSession';
+import { skipCard } from '../../../src/store/swipeSession/swipeThunks';
+import {
+  selectActionsUsedToday,
+  selectRemainingActionCount,
+} from '../../../src/store/usage/usageSelectors';
 import { createSongs } from '../../support/createSong';
-import { createTestApp } from '../../support/createTestApp';
+import { createTestApp, MARCH_SOURCE } from '../../support/createTestApp';
 
 const SONGS = createSongs(60);
 const SONG_IDS = SONGS.map(song => song.id);
@@ -70,4 +78,39 @@ test('finds the count of an earlier date after travelling back to it', async () 
   app.clock.setCurrentTime(subDays(app.clock.getCurrentTime(), 1).getTime());
 
   expect(app.decideSongs(['s51'], 'keep').status).toBe('limitReached');
+});
+
+describe('at the limit', () => {
+  test('skips a card at no cost', async () => {
+    const app = await createAppWithUsage(25);
+    await app.dispatch(startSwipeSession({ source: MARCH_SOURCE }));
+
+    const isSkipped = app.dispatch(skipCard());
+
+    expect([isSkipped, app.select(selectActionsUsedToday)]).toEqual([true, 25]);
+  });
+
+  test('loves a song at no cost', async () => {
+    const app = await createAppWithUsage(25);
+
+    const errorCode = await app.dispatch(loveSong(SONGS[50]));
+
+    expect([errorCode, app.select(selectActionsUsedToday)]).toEqual([null, 25]);
+  });
+
+  test('undoes a decision', async () => {
+    const app = await createAppWithUsage(25);
+
+    await app.dispatch(undoDecisions({ songIds: ['s0'] }));
+
+    expect(app.getDecision('s0')).toBeUndefined();
+  });
+
+  test('commits a sort-out', async () => {
+    const app = await createAppWithUsage(24, { sortOutSongIds: ['s50'] });
+
+    await app.dispatch(commitDecisions());
+
+    expect(app.getPlaylistSongIds()).toEqual(['s50']);
+  });
 });

@@ -9,6 +9,7 @@ import {
 import { refreshLibrary } from '../../../src/store/library/refreshLibrary';
 import { createSong, createSongs } from '../../support/createSong';
 import { createTestApp } from '../../support/createTestApp';
+import { waitUntil } from '../../support/waiting';
 
 function restartOffline(app) {
   app.networkMonitor.setConnected(false);
@@ -68,6 +69,17 @@ describe('cache', () => {
     app.musicLibrary.emitChange();
     await app.advanceTime(2000);
 
+    expect(app.select(selectSongById, 'a')).toBeUndefined();
+  });
+
+  test('refreshes on a return to the foreground', async () => {
+    const app = await createTestApp();
+    app.appLifecycle.setForeground(false);
+    app.musicLibrary.removeSongs(['a']);
+
+    app.appLifecycle.setForeground(true);
+
+    await waitUntil(() => app.select(selectSongCount) !== 5);
     expect(app.select(selectSongById, 'a')).toBeUndefined();
   });
 

@@ -3,7 +3,11 @@ import { yieldToEventLoop } from '../../../../src/domain/timeSlicing';
 import { selectSongById } from '../../../../src/store/library/librarySelectors';
 import { playPreview } from '../../../../src/store/preview/previewThunks';
 import { undoPendingRemote } from '../../../../src/store/remote/decisionCommands';
-import { createRemoteTestApp, createWatchSong } from '../../../support/createRemoteTestApp';
+import {
+  createMacSong,
+  createRemoteTestApp,
+  createWatchSong,
+} from '../../../support/createRemoteTestApp';
 import { waitUntil } from '../../../support/waiting';
 
 const listStatuses = delivery => delivery.listReplies().map(reply => reply.status);
@@ -31,6 +35,17 @@ describe('the countdown', () => {
     expect(listStatuses(tap)).toEqual(['scheduled', 'done']);
     expect(app.getDecision('a')).toMatchObject({ type, state: 'committed', source: 'watch' });
     expect(app.remoteChannel.getDeliveries()).toEqual([]);
+  });
+
+  test('holds the Mac’s Keep for 7 s too', async () => {
+    const app = await createRemoteTestApp();
+    await app.sendCommand('desktop', 'keep', { song: createMacSong('a') });
+
+    await app.advanceTime(6999);
+    const earlyDecision = app.getDecision('a');
+    await app.advanceTime(1);
+
+    expect([earlyDecision, app.getDecision('a').state]).toEqual([undefined, 'committed']);
   });
 
   test('keeps its song across a track change', async () => {
