@@ -62,6 +62,11 @@ const FLOWS = [
     steps: [{ action: 'clearData' }, { action: 'sendAgain', age: 1 }, UNDO_WINDOW],
   },
   { name: 'a resync', setUpSteps: HISTORY, steps: [{ action: 'resyncLibrary' }, REFRESH] },
+  {
+    name: 'a resync during a countdown',
+    setUpSteps: [{ action: 'tapOnWatch', key: 's4', type: 'sortOut' }],
+    steps: [{ action: 'resyncLibrary' }, REFRESH, UNDO_WINDOW],
+  },
   { name: 'a compaction', setUpSteps: HISTORY, steps: [{ action: 'triggerCompaction' }] },
   { name: 'clearing local data', setUpSteps: HISTORY, steps: [{ action: 'clearData' }] },
   { name: 'a launch', setUpSteps: HISTORY, steps: [{ action: 'restartApp' }] },

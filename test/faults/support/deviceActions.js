@@ -56,10 +56,10 @@ function deleteSong(simulation, { index }) {
   }
 }
 
-/** Gives every song a new id. It runs once, and not while a command names an old id. */
+/** Gives every song a new id. It runs once. */
 function resyncLibrary(simulation) {
-  const { musicLibrary, remoteChannel } = simulation.device;
-  if (simulation.hasResynced || simulation.hasCleared || remoteChannel.getDeliveries().length > 0) {
+  const { musicLibrary } = simulation.device;
+  if (simulation.hasResynced || simulation.hasCleared) {
     return;
   }
   simulation.hasResynced = true;
