@@ -25,6 +25,13 @@ export const homeScenarios = [
     steps: [{ scrollTo: 'month-tile' }],
   },
   { name: 'home-android', platform: 'android' },
+  {
+    name: 'home-no-play-data',
+    library: ({ songs, playlists }) => ({
+      songs: songs.map(song => ({ ...song, playCount: null, lastPlayedAt: null })),
+      playlists,
+    }),
+  },
   { name: 'home-no-artwork', library: removeArtwork },
   { name: 'home-empty-library', library: () => ({ songs: [], playlists: [] }) },
   {
