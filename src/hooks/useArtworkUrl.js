@@ -17,20 +17,22 @@ export function useArtworkUrl(song, sizePx = ARTWORK_SIZES_PX.small) {
       return undefined;
     }
     let isCurrent = true;
-    const finishLoad = hasFailed => isCurrent && setLastLoad({ song, sizePx, hasFailed });
+    const finishLoad = loadedUrl =>
+      isCurrent && setLastLoad({ songId: song.id, sizePx, url: loadedUrl });
     musicLibrary.getArtworkUrl(song.id, sizePx).then(
       loadedUrl => {
         urlsBySong.set(song, { ...urlsBySong.get(song), [sizePx]: loadedUrl });
-        finishLoad(false);
+        finishLoad(loadedUrl);
       },
-      () => finishLoad(true),
+      // A failure is not cached, so the next mount loads the artwork again.
+      () => finishLoad(null),
     );
     return () => {
       isCurrent = false;
     };
   }, [musicLibrary, sizePx, song, url]);
 
-  // A failure is not cached, so the next mount loads the artwork again.
-  const isUnavailable = lastLoad?.hasFailed && lastLoad.song === song && lastLoad.sizePx === sizePx;
-  return isUnavailable ? (url ?? null) : url;
+  // The last result also stands in while a newer object of the same song loads, so nothing blinks.
+  const isSameArtwork = lastLoad?.songId === song?.id && lastLoad?.sizePx === sizePx;
+  return url === undefined && isSameArtwork ? lastLoad.url : url;
 }
