@@ -1,4 +1,5 @@
-import { selectStartupStatus } from '../../src/store/app/appSelectors';
+import { selectIsLoaded } from '../../src/store/app/appSelectors';
+import { selectSettings, setSettings } from '../../src/store/settings/settingsSlice';
 import { updateSettings } from '../../src/store/settings/settingsThunks';
 import { attachCallLog } from '../callLog';
 import { createFakeKeyValueStorage } from '../fakes/createFakeKeyValueStorage';
@@ -24,13 +25,16 @@ function stopRunningSession() {
   }
 }
 
-// Saving a theme before the stored settings have loaded would replace them with the defaults.
-function applyThemeWhenReady(store, themeName) {
+// The theme is saved only after the launch. Earlier, that could replace the stored settings.
+function overrideTheme(store, themeName) {
   const unsubscribe = store.subscribe(applyTheme);
   function applyTheme() {
-    if (selectStartupStatus(store.getState()) === 'ready') {
+    const settings = selectSettings(store.getState());
+    if (selectIsLoaded(store.getState())) {
       unsubscribe();
       store.dispatch(updateSettings({ themeName }));
+    } else if (settings.themeName !== themeName) {
+      store.dispatch(setSettings({ ...settings, themeName }));
     }
   }
   applyTheme();
@@ -44,7 +48,7 @@ function getScenarioFromQuery(query) {
     async afterStart(context) {
       await scenario.afterStart?.(context);
       if (query.has('theme')) {
-        applyThemeWhenReady(context.store, query.get('theme'));
+        overrideTheme(context.store, query.get('theme'));
       }
     },
   };

@@ -1,13 +1,24 @@
 import { startApp } from '../../src/store/app/appThunks';
 import { commitDecisions } from '../../src/store/commit/commitDecisions';
 import { createAppStore } from '../../src/store/createAppStore';
-import { saveLaunchSummary } from '../../src/store/library/launchSummary';
+import { saveLaunchSummary } from '../../src/store/home/launchSummary';
 import { refreshLibrary } from '../../src/store/library/refreshLibrary';
 import { updateSettings } from '../../src/store/settings/settingsThunks';
 import { dropSubscriptions } from '../fakes/createFakeServices';
 import { decideLibrarySongs } from './decideLibrarySongs';
 import { queueOfflineCommit, sortOnPastDays, swipeLatestMonth } from './sortingSetUp';
 import { disconnectNetwork, removeArtwork } from './support/deviceSetUp';
+
+/** Uses the app and quits it. The next launch stops before its last step, with Home on screen. */
+async function suspendSecondLaunch(services) {
+  const store = createAppStore(services);
+  await store.dispatch(startApp());
+  await sortOnPastDays({ store, services }, 5);
+  await swipeLatestMonth({ store, services });
+  store.dispatch(saveLaunchSummary());
+  dropSubscriptions(services);
+  services.musicLibrary.suspendCalls('getCapabilities');
+}
 
 export const homeScenarios = [
   { name: 'home' },
@@ -59,17 +70,12 @@ export const homeScenarios = [
     waitsForStart: false,
     beforeStart: ({ musicLibrary }) => musicLibrary.suspendCalls('getCapabilities'),
   },
+  { name: 'home-from-summary', waitsForStart: false, beforeStart: suspendSecondLaunch },
   {
-    name: 'home-launching-with-counts',
+    name: 'home-from-summary-month-tapped',
     waitsForStart: false,
-    async beforeStart(services) {
-      const store = createAppStore(services);
-      await store.dispatch(startApp());
-      await sortOnPastDays({ store, services }, 2);
-      store.dispatch(saveLaunchSummary());
-      dropSubscriptions(services);
-      services.musicLibrary.suspendCalls('getCapabilities');
-    },
+    beforeStart: suspendSecondLaunch,
+    steps: [{ press: 'month-tile' }, { waitFor: 'loading-screen' }],
   },
   {
     name: 'home-only-bookmarks-left',

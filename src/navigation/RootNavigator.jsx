@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSelector } from 'react-redux';
 import { AchievementNotice } from '../overlays/AchievementNotice';
 import { RemoteOverlays } from '../overlays/RemoteOverlays';
 import { AchievementsScreen } from '../screens/AchievementsScreen';
@@ -16,7 +17,9 @@ import { ReviewScreen } from '../screens/ReviewScreen';
 import { SongListScreen } from '../screens/SongListScreen';
 import { SwipeScreen } from '../screens/SwipeScreen';
 import { TermsScreen } from '../screens/TermsScreen';
+import { selectIsLoaded } from '../store/app/appSelectors';
 import { useTheme } from '../theme';
+import { renderWhenLoaded } from './LoadingGate';
 import { TabNavigator } from './TabNavigator';
 import { useReminderNavigation } from './useReminderNavigation';
 
@@ -42,6 +45,7 @@ function useNavigationTheme() {
 
 export function RootNavigator({ initialState }) {
   const navigationRef = useReminderNavigation();
+  const isLoaded = useSelector(selectIsLoaded);
   const animation = useReducedMotion() ? 'fade' : 'default';
 
   return (
@@ -53,21 +57,23 @@ export function RootNavigator({ initialState }) {
     >
       <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="Swipe" component={SwipeScreen} options={SWIPE_OPTIONS} />
-        <Stack.Screen name="SongList" component={SongListScreen} />
-        <Stack.Screen name="Review" component={ReviewScreen} />
-        <Stack.Screen name="CommitResult" component={CommitResultScreen} />
-        <Stack.Screen name="Duplicates" component={DuplicatesScreen} />
-        <Stack.Screen name="History" component={HistoryScreen} />
-        <Stack.Screen name="Achievements" component={AchievementsScreen} />
-        <Stack.Screen name="Companions" component={CompanionsScreen} />
-        <Stack.Screen name="Paywall" component={PaywallScreen} options={PAYWALL_OPTIONS} />
-        <Stack.Screen name="Privacy" component={PrivacyScreen} />
-        <Stack.Screen name="Terms" component={TermsScreen} />
-        <Stack.Screen name="Licences" component={LicencesScreen} />
+        <Stack.Group screenLayout={renderWhenLoaded}>
+          <Stack.Screen name="Swipe" component={SwipeScreen} options={SWIPE_OPTIONS} />
+          <Stack.Screen name="SongList" component={SongListScreen} />
+          <Stack.Screen name="Review" component={ReviewScreen} />
+          <Stack.Screen name="CommitResult" component={CommitResultScreen} />
+          <Stack.Screen name="Duplicates" component={DuplicatesScreen} />
+          <Stack.Screen name="History" component={HistoryScreen} />
+          <Stack.Screen name="Achievements" component={AchievementsScreen} />
+          <Stack.Screen name="Companions" component={CompanionsScreen} />
+          <Stack.Screen name="Paywall" component={PaywallScreen} options={PAYWALL_OPTIONS} />
+          <Stack.Screen name="Privacy" component={PrivacyScreen} />
+          <Stack.Screen name="Terms" component={TermsScreen} />
+          <Stack.Screen name="Licences" component={LicencesScreen} />
+        </Stack.Group>
       </Stack.Navigator>
-      <AchievementNotice />
-      <RemoteOverlays />
+      {isLoaded && <AchievementNotice />}
+      {isLoaded && <RemoteOverlays />}
     </NavigationContainer>
   );
 }

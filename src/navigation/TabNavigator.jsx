@@ -5,6 +5,7 @@ import { BookmarksScreen } from '../screens/BookmarksScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { StatsScreen } from '../screens/StatsScreen';
+import { renderWhenLoaded } from './LoadingGate';
 
 const Tab = createBottomTabNavigator();
 
@@ -17,9 +18,11 @@ export function TabNavigator() {
     <>
       <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
         <Tab.Screen name="Home" component={HomeScreen} />
-        <Tab.Screen name="Bookmarks" component={BookmarksScreen} />
-        <Tab.Screen name="Stats" component={StatsScreen} />
-        <Tab.Screen name="Settings" component={SettingsScreen} />
+        <Tab.Group screenLayout={renderWhenLoaded}>
+          <Tab.Screen name="Bookmarks" component={BookmarksScreen} />
+          <Tab.Screen name="Stats" component={StatsScreen} />
+          <Tab.Screen name="Settings" component={SettingsScreen} />
+        </Tab.Group>
       </Tab.Navigator>
       <AppHeader />
     </>

@@ -6,17 +6,16 @@ import { useDispatch } from 'react-redux';
 import { EmptyLibrary } from '../components/home/EmptyLibrary';
 import { HomeHeader } from '../components/home/HomeHeader';
 import { MonthGridRow, useMonthColumnCount } from '../components/home/MonthGridRow';
-import { MonthTile } from '../components/home/MonthTile';
 import { useFloatingBarOffsets, useTabScreenPadding } from '../components/navigation';
 import {
   PENDING_BAR_CLEARANCE,
   PendingDecisionsBar,
 } from '../components/review/PendingDecisionsBar';
 import { FIXED_SCROLL_POSITION, Screen } from '../components/ui';
-import { buildMonthGridRows, summarizeMonths } from '../domain/library/libraryOverview';
+import { buildMonthGridRows } from '../domain/library/libraryOverview';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useFocusedSelector } from '../hooks/useFocusedSelector';
-import { selectLibrary, selectReviewIndex } from '../store/library/librarySelectors';
+import { selectHomeContent } from '../store/home/homeSelectors';
 import { synchronizeLibrary } from '../store/library/synchronizeLibrary';
 import { spacing, useTheme } from '../theme';
 
@@ -29,12 +28,11 @@ export function HomeScreen() {
   const { paddingTop, paddingBottom } = useTabScreenPadding();
   const dispatch = useDispatch();
   const refresh = useAsyncAction(() => dispatch(synchronizeLibrary()));
-  const library = useFocusedSelector(selectLibrary);
-  const reviewIndex = useFocusedSelector(selectReviewIndex);
+  const content = useFocusedSelector(selectHomeContent);
   const columnCount = useMonthColumnCount();
   const rows = useMemo(
-    () => buildMonthGridRows(summarizeMonths(library, reviewIndex), columnCount),
-    [columnCount, library, reviewIndex],
+    () => buildMonthGridRows(content.months, columnCount),
+    [columnCount, content.months],
   );
   const listRef = useRef(null);
   useScrollToTop(listRef);
@@ -42,7 +40,7 @@ export function HomeScreen() {
 
   return (
     <Screen edges={[]} testID="home-screen">
-      {library.songs.length === 0 ? (
+      {content.songCount === 0 ? (
         <ScrollView contentContainerStyle={[styles.emptyContent, contentPadding]}>
           <EmptyLibrary isRefreshing={refresh.isRunning} onRefresh={refresh.runAction} />
         </ScrollView>
@@ -52,8 +50,8 @@ export function HomeScreen() {
           data={rows}
           keyExtractor={row => row.key}
           getItemType={row => row.kind}
-          renderItem={({ item }) => <MonthGridRow row={item} Tile={MonthTile} />}
-          ListHeaderComponent={HomeHeader}
+          renderItem={({ item }) => <MonthGridRow row={item} />}
+          ListHeaderComponent={<HomeHeader content={content} />}
           drawDistance={DRAW_DISTANCE}
           maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
           showsVerticalScrollIndicator={false}

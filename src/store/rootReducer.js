@@ -6,6 +6,7 @@ import { commitSlice } from './commit/commitSlice';
 import { decisionsSlice } from './decisions/decisionsSlice';
 import { duplicatesSlice } from './duplicates/duplicatesSlice';
 import { entitlementSlice } from './entitlement/entitlementSlice';
+import { homeSlice } from './home/homeSlice';
 import { librarySlice } from './library/librarySlice';
 import { previewSlice } from './preview/previewSlice';
 import { remoteSlice } from './remote/remoteSlice';
@@ -22,6 +23,7 @@ export const rootReducer = combineSlices(
   decisionsSlice,
   duplicatesSlice,
   entitlementSlice,
+  homeSlice,
   librarySlice,
   previewSlice,
   remoteSlice,

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useSelector } from 'react-redux';
 import { ALL_SONGS_SOURCE } from '../../domain/library/songSources';
 import { listSupportedOptions } from '../../domain/providers';
-import { selectCapabilities } from '../../store/app/appSelectors';
 import { Chip } from '../ui';
 import { HorizontalRow } from './HorizontalRow';
 
@@ -14,13 +12,12 @@ const SHORTCUTS = [
   { facet: 'lastPlayed', label: 'Last played', needsPlayData: true },
 ];
 
-export function FilterShortcuts() {
+export function FilterShortcuts({ hasPlayData }) {
   const navigation = useNavigation();
-  const capabilities = useSelector(selectCapabilities);
 
   return (
     <HorizontalRow>
-      {listSupportedOptions(SHORTCUTS, capabilities).map(({ facet, label, icon }) => (
+      {listSupportedOptions(SHORTCUTS, { hasPlayData }).map(({ facet, label, icon }) => (
         <Chip
           key={facet}
           label={label}

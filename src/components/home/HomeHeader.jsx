@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { selectFreedBytes } from '../../store/decisions/decisionSelectors';
-import { selectSongCount, selectUnreviewedCount } from '../../store/library/librarySelectors';
 import { spacing } from '../../theme';
 import { FilterShortcuts } from './FilterShortcuts';
 import { HomeBanner } from './HomeBanner';
@@ -10,26 +9,24 @@ import { PlaylistCarousel } from './PlaylistCarousel';
 import { ResumeSessionCard } from './ResumeSessionCard';
 import { SmartFilterTiles } from './SmartFilterTiles';
 
-/** Everything above the month grid. */
-export function HomeHeader() {
-  const songCount = useFocusedSelector(selectSongCount);
-  const unreviewedCount = useFocusedSelector(selectUnreviewedCount);
+/** Everything above the month grid. `content` is the result of `selectHomeContent`. */
+export function HomeHeader({ content }) {
   const freedBytes = useFocusedSelector(selectFreedBytes);
 
   return (
     <View style={styles.container}>
       <View style={styles.summary}>
         <HomeGreeting
-          songCount={songCount}
-          unreviewedCount={unreviewedCount}
+          songCount={content.songCount}
+          unreviewedCount={content.unreviewedCount}
           freedBytes={freedBytes}
         />
         <HomeBanner />
-        <ResumeSessionCard />
+        <ResumeSessionCard suggestion={content.suggestion} />
       </View>
-      <FilterShortcuts />
-      <SmartFilterTiles />
-      <PlaylistCarousel />
+      <FilterShortcuts hasPlayData={content.hasPlayData} />
+      <SmartFilterTiles content={content} />
+      <PlaylistCarousel playlists={content.playlists} />
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatUnreviewedCount } from '../../domain/formatting/formatNumbers';
 import { spacing } from '../../theme';
 import { SectionHeader } from '../ui';
+import { MonthTile } from './MonthTile';
 
 const MIN_COLUMN_WIDTH = 118;
 
@@ -12,8 +13,8 @@ export function useMonthColumnCount() {
   return Math.max(2, Math.floor(width / (MIN_COLUMN_WIDTH * Math.max(1, fontScale))));
 }
 
-/** Renders one row of `buildMonthGridRows`, with a `Tile` component for each month. */
-export const MonthGridRow = memo(function MonthGridRow({ row, Tile }) {
+/** Renders one row of `buildMonthGridRows`. */
+export const MonthGridRow = memo(function MonthGridRow({ row }) {
   const columnCount = useMonthColumnCount();
   if (row.kind === 'year') {
     return (
@@ -28,7 +29,7 @@ export const MonthGridRow = memo(function MonthGridRow({ row, Tile }) {
     <View style={styles.row}>
       {range(columnCount).map(column => (
         <View key={column} style={styles.cell}>
-          {row.months[column] && <Tile month={row.months[column]} />}
+          {row.months[column] && <MonthTile month={row.months[column]} />}
         </View>
       ))}
     </View>

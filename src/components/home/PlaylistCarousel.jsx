@@ -7,9 +7,6 @@ import {
   formatUnreviewedCount,
 } from '../../domain/formatting/formatNumbers';
 import { getPlaylistTitle } from '../../domain/formatting/getSourceTitle';
-import { listCoverSongs } from '../../domain/library/libraryOverview';
-import { useFocusedSelector } from '../../hooks/useFocusedSelector';
-import { selectLibrary, selectReviewIndex } from '../../store/library/librarySelectors';
 import { spacing } from '../../theme';
 import { SongArtwork } from '../song/SongArtwork';
 import { AppText, Card, IconBadge, SectionHeader } from '../ui';
@@ -17,16 +14,16 @@ import { useSourcePressHandlers } from './useSourcePressHandlers';
 
 const COVER_SIZE = 46;
 
-function getStatusLabel({ songIndexes, missingSongCount }, unreviewedCount) {
-  const countLabel = songIndexes.length === 0 ? 'No songs' : formatUnreviewedCount(unreviewedCount);
+function getStatusLabel({ songCount, unreviewedCount, missingSongCount }) {
+  const countLabel = songCount === 0 ? 'No songs' : formatUnreviewedCount(unreviewedCount);
   return missingSongCount > 0
     ? `${countLabel} · ${formatInteger(missingSongCount)} not in library`
     : countLabel;
 }
 
-const PlaylistTile = memo(function PlaylistTile({ library, playlist, unreviewedCount }) {
+const PlaylistTile = memo(function PlaylistTile({ playlist }) {
   const pressHandlers = useSourcePressHandlers({ type: 'playlist', key: playlist.id });
-  const [coverSong] = listCoverSongs(library, playlist, 1);
+  const [coverSong] = playlist.coverSongs;
 
   return (
     <Card {...pressHandlers} style={styles.tile} testID="playlist-tile">
@@ -40,17 +37,15 @@ const PlaylistTile = memo(function PlaylistTile({ library, playlist, unreviewedC
           {getPlaylistTitle(playlist)}
         </AppText>
         <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-          {getStatusLabel(playlist, unreviewedCount)}
+          {getStatusLabel(playlist)}
         </AppText>
       </View>
     </Card>
   );
 });
 
-export function PlaylistCarousel() {
-  const library = useFocusedSelector(selectLibrary);
-  const { unreviewedCountByPlaylist } = useFocusedSelector(selectReviewIndex);
-  if (library.playlists.length === 0) {
+export function PlaylistCarousel({ playlists }) {
+  if (playlists.length === 0) {
     return null;
   }
   return (
@@ -58,21 +53,14 @@ export function PlaylistCarousel() {
       <SectionHeader
         title="Playlists"
         variant="block"
-        detail={formatCount(library.playlists.length, 'playlist')}
+        detail={formatCount(playlists.length, 'playlist')}
         style={styles.header}
       />
       <FlashList
         horizontal
-        data={library.playlists}
-
+        data={playlists}
         keyExtractor={playlist => playlist.id}
-        renderItem={({ item, index }) => (
-          <PlaylistTile
-            library={library}
-            playlist={item}
-            unreviewedCount={unreviewedCountByPlaylist[index]}
-          />
-        )}
+        renderItem={({ item }) => <PlaylistTile playlist={item} />}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.content}
       />

@@ -9,14 +9,8 @@ import {
 import { listSupportedOptions } from '../../domain/providers';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useOpenFeature } from '../../hooks/useOpenFeature';
-import { selectCapabilities } from '../../store/app/appSelectors';
 import { selectDuplicateGroupCount } from '../../store/duplicates/duplicateSelectors';
 import { selectIsPro } from '../../store/entitlement/entitlementSlice';
-import {
-  selectForgottenCount,
-  selectNeverPlayedCount,
-  selectUnreviewedCount,
-} from '../../store/library/librarySelectors';
 import { spacing } from '../../theme';
 import { AppText, Card, Icon } from '../ui';
 import { HorizontalRow } from './HorizontalRow';
@@ -29,7 +23,7 @@ const TILES = [
     label: 'Never played',
     icon: 'play',
     route: getSwipeRoute(NEVER_PLAYED_SOURCE),
-    selectCount: selectNeverPlayedCount,
+    countName: 'neverPlayedCount',
     needsPlayData: true,
   },
   {
@@ -37,7 +31,7 @@ const TILES = [
     label: 'Forgotten',
     icon: 'clock',
     route: getSwipeRoute(FORGOTTEN_SOURCE),
-    selectCount: selectForgottenCount,
+    countName: 'forgottenCount',
     needsPlayData: true,
   },
   {
@@ -45,21 +39,20 @@ const TILES = [
     label: 'Duplicates',
     icon: 'copy',
     route: { name: 'Duplicates' },
-    selectCount: selectDuplicateGroupCount,
+    countName: 'duplicateGroupCount',
   },
   {
     feature: 'random',
     label: 'Random',
     icon: 'shuffle',
     route: getSwipeRoute(RANDOM_SOURCE),
-    selectCount: selectUnreviewedCount,
+    countName: 'unreviewedCount',
   },
 ];
 
-function SmartFilterTile({ feature, label, icon, route, selectCount }) {
+function SmartFilterTile({ feature, label, icon, route, count }) {
   const openFeature = useOpenFeature();
   const isPro = useSelector(selectIsPro);
-  const count = useFocusedSelector(selectCount);
   const countText = count === null ? '' : formatInteger(count);
 
   return (
@@ -82,12 +75,12 @@ function SmartFilterTile({ feature, label, icon, route, selectCount }) {
   );
 }
 
-export function SmartFilterTiles() {
-  const capabilities = useSelector(selectCapabilities);
+export function SmartFilterTiles({ content }) {
+  const counts = { ...content, duplicateGroupCount: useFocusedSelector(selectDuplicateGroupCount) };
   return (
     <HorizontalRow>
-      {listSupportedOptions(TILES, capabilities).map(tile => (
-        <SmartFilterTile key={tile.feature} {...tile} />
+      {listSupportedOptions(TILES, content).map(({ countName, ...tile }) => (
+        <SmartFilterTile key={tile.feature} {...tile} count={counts[countName]} />
       ))}
     </HorizontalRow>
   );

@@ -22,7 +22,7 @@ function createSongSnapshot(song) {
 /**
  * `batchId` names the user action that made the decision, and `replacedDecision` is what Undo
  * restores. `isRestored` marks a sort-out that was found in the playlist rather than made here, and
- * `hasRemainingCopy` a decision whose song left the library while a copy of it stayed.
+ * `hasRemainingCopy` a decision without a listed song, which could mistake a copy for that song.
  */
 export function createDecision({ id, song, type, source, batchId, createdAt, replacedDecision }) {
   return {

@@ -1,21 +1,43 @@
-import { chunk, groupBy, mapValues, sumBy, uniqBy } from 'lodash-es';
+import { chunk, groupBy, mapValues, sumBy } from 'lodash-es';
 import { REVIEW_STATUS } from './reviewIndex';
 
 // Enough to pass the tracks of one album without reading a month of 80,000 songs.
 const COVER_SEARCH_LIMIT = 60;
 
+const MONTH_COVER_COUNT = 3;
+
 /** Returns up to `count` songs of a month or playlist, from different albums. */
-export function listCoverSongs(library, group, count) {
-  const songs = group.songIndexes.slice(0, COVER_SEARCH_LIMIT).map(index => library.songs[index]);
-  return uniqBy(songs, song => song.album || song.id).slice(0, count);
+export function listCoverSongs({ songs }, { songIndexes }, count) {
+  const coverSongs = [];
+  const endPosition = Math.min(songIndexes.length, COVER_SEARCH_LIMIT);
+  for (let position = 0; position < endPosition && coverSongs.length < count; position += 1) {
+    const song = songs[songIndexes[position]];
+    if (song.album === '' || coverSongs.every(({ album }) => album !== song.album)) {
+      coverSongs.push(song);
+    }
+  }
+  return coverSongs;
 }
 
-/** Returns `{ key, year, startTime, songCount, unreviewedCount }` for each month, newest first. */
+/** Returns the tile of each month, newest first. */
 export function summarizeMonths(library, reviewIndex) {
-  return library.months.map(({ songIndexes, ...month }, monthIndex) => ({
-    ...month,
-    songCount: songIndexes.length,
+  return library.months.map((month, monthIndex) => ({
+    key: month.key,
+    year: month.year,
+    songCount: month.songIndexes.length,
     unreviewedCount: reviewIndex.unreviewedCountByMonth[monthIndex],
+    coverSongs: listCoverSongs(library, month, MONTH_COVER_COUNT),
+  }));
+}
+
+export function summarizePlaylists(library, reviewIndex) {
+  return library.playlists.map((playlist, playlistIndex) => ({
+    id: playlist.id,
+    name: playlist.name,
+    missingSongCount: playlist.missingSongCount,
+    songCount: playlist.songIndexes.length,
+    unreviewedCount: reviewIndex.unreviewedCountByPlaylist[playlistIndex],
+    coverSongs: listCoverSongs(library, playlist, 1),
   }));
 }
 

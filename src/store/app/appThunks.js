@@ -1,32 +1,44 @@
+import { rethrowProgrammingError } from '../../domain/rethrowProgrammingError';
+import { yieldToEventLoop } from '../../domain/timeSlicing';
 import { checkAuthorization } from '../access/accessThunks';
 import { startAchievementTracking } from '../achievements/startAchievementTracking';
 import { loadCachedEntitlement, refreshEntitlement } from '../entitlement/entitlementThunks';
-import { trackLaunchSummary } from '../library/launchSummary';
+import { trackLaunchSummary } from '../home/launchSummary';
 import { selectHasLibrary } from '../library/librarySelectors';
 import { synchronizeLibrary } from '../library/synchronizeLibrary';
 import { compactJournal } from '../persistence/compactJournal';
-import { loadStoredData } from '../persistence/loadStoredData';
+import { loadLaunchData, loadStoredData } from '../persistence/loadStoredData';
 import { startReminders } from '../reminders/startReminders';
 import { startRemoteCommands } from '../remote/startRemoteCommands';
-import { selectStartupStatus } from './appSelectors';
+import { selectIsLoaded } from './appSelectors';
 import { setCapabilities, setHasUnreadableData, setStartupStatus } from './appSlice';
 import { startSubscriptions } from './startSubscriptions';
 import { updateToday } from './updateToday';
 
+/** Runs `loadThunk`, and tells the user if it set anything aside. */
+function reportUnreadableData(loadThunk) {
+  return async (dispatch, getState, { storage: { quarantine } }) => {
+    const quarantinedCount = quarantine.countItems();
+    await dispatch(loadThunk);
+    if (quarantine.countItems() > quarantinedCount) {
+      dispatch(setHasUnreadableData(true));
+    }
+  };
+}
+
 /** Loads everything that is on the device. Does nothing once that has succeeded. */
 function openApp() {
-  return async (dispatch, getState, { musicLibrary, storage }) => {
-    if (selectStartupStatus(getState()) === 'ready') {
+  return async (dispatch, getState, { musicLibrary }) => {
+    if (selectIsLoaded(getState())) {
       return;
     }
     try {
-      const quarantinedCount = storage.quarantine.countItems();
-      await dispatch(loadStoredData());
-      if (storage.quarantine.countItems() > quarantinedCount) {
-        dispatch(setHasUnreadableData(true));
-      }
-      dispatch(setCapabilities(await musicLibrary.getCapabilities()));
+      await dispatch(reportUnreadableData(loadLaunchData()));
       await Promise.all([dispatch(loadCachedEntitlement()), dispatch(checkAuthorization())]);
+      // Home can render now, from the launch summary.
+      await yieldToEventLoop();
+      await dispatch(reportUnreadableData(loadStoredData()));
+      dispatch(setCapabilities(await musicLibrary.getCapabilities()));
       dispatch(startSubscriptions());
       dispatch(setStartupStatus('ready'));
       dispatch(startAchievementTracking());
@@ -34,10 +46,7 @@ function openApp() {
       dispatch(startReminders());
       dispatch(startRemoteCommands());
     } catch (error) {
-      // An error with a code comes from storage or a service, and another attempt may succeed.
-      if (error.code === undefined) {
-        throw error;
-      }
+      rethrowProgrammingError(error);
       const isNewerSchema = error.code === 'newer_schema';
       dispatch(setStartupStatus(isNewerSchema ? 'newerSchema' : 'storageUnavailable'));
     }
@@ -49,7 +58,7 @@ export function resumeApp() {
   return async (dispatch, getState, { appLifecycle, tasks }) => {
     dispatch(updateToday());
     await tasks.runCoalesced('openApp', () => dispatch(openApp()));
-    if (selectStartupStatus(getState()) !== 'ready') {
+    if (!selectIsLoaded(getState())) {
       return;
     }
     // A background launch for one remote command has no time to relist a large library.

@@ -4,6 +4,7 @@ import {
   applyChange,
   resetLocalData,
   restoreJournalState,
+  restoreLaunchSummary,
 } from '../persistence/persistenceActions';
 
 export const decisionsSlice = createSlice({
@@ -12,6 +13,9 @@ export const decisionsSlice = createSlice({
   reducers: {},
   extraReducers: builder =>
     builder
+      .addCase(restoreLaunchSummary, (ledger, { payload: { totals } }) =>
+        Object.freeze({ ...EMPTY_LEDGER, totals }),
+      )
       .addCase(restoreJournalState, (ledger, action) => action.payload.ledger)
       .addCase(applyChange, (ledger, action) =>
         applyChangeToLedger(original(ledger), action.payload),

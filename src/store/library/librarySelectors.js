@@ -3,7 +3,6 @@ import { REVIEW_STATUS } from '../../domain/library/reviewIndex';
 
 export const selectLibrary = state => state.library.content;
 export const selectReviewIndex = state => state.library.reviewIndex;
-export const selectLaunchSummary = state => state.library.launchSummary;
 export const selectRefreshState = state => state.library.refresh;
 
 /** False until a cached or fresh listing has loaded; true for a library without songs. */
@@ -14,9 +13,6 @@ export const selectSongById = (state, songId) => getSongById(selectLibrary(state
 
 export const selectUnreviewedCount = state =>
   selectReviewIndex(state).songCountByStatus[REVIEW_STATUS.unreviewed];
-
-export const selectNeverPlayedCount = state => selectReviewIndex(state).neverPlayedCount;
-export const selectForgottenCount = state => selectReviewIndex(state).forgottenCount;
 
 /** Returns the unreviewed count of a month or playlist source, and null for any other source. */
 export function selectSourceUnreviewedCount(state, { type, key }) {

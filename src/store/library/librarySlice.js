@@ -16,15 +16,11 @@ export const librarySlice = createSlice({
     content: EMPTY_LIBRARY,
     reviewIndex: EMPTY_REVIEW_INDEX,
     refresh: INITIAL_REFRESH,
-    launchSummary: null,
   },
   reducers: {
     setLibrary(state, action) {
       state.content = action.payload.library;
       state.reviewIndex = action.payload.reviewIndex;
-    },
-    setLaunchSummary(state, action) {
-      state.launchSummary = action.payload;
     },
     beginRefresh(state) {
       state.refresh = INITIAL_REFRESH;
@@ -50,5 +46,4 @@ export const librarySlice = createSlice({
       }),
 });
 
-export const { beginRefresh, endRefresh, setLaunchSummary, setLibrary, setRefreshProgress } =
-  librarySlice.actions;
+export const { beginRefresh, endRefresh, setLibrary, setRefreshProgress } = librarySlice.actions;

@@ -8,7 +8,7 @@ import { ensureSchemaVersion } from '../../storage/schemaVersion';
 import { loadAchievementsRecord } from '../achievements/loadAchievementsRecord';
 import { selectLedger } from '../decisions/decisionSelectors';
 import { loadDuplicatesRecord } from '../duplicates/loadDuplicatesRecord';
-import { loadLaunchSummary } from '../library/launchSummary';
+import { loadLaunchSummary } from '../home/launchSummary';
 import { publishLibrary } from '../library/publishLibrary';
 import { loadRemoteRecord } from '../remote/loadRemoteRecord';
 import { isSettingsRecord, setSettings, SETTINGS_RECORD } from '../settings/settingsSlice';
@@ -31,13 +31,19 @@ function repairJournal(damagedPages) {
   };
 }
 
-/** Reads the user's data and the cached library. Rejects when storage cannot be used. */
-export function loadStoredData() {
+/** Reads what Home needs in order to open. Rejects when storage cannot be used. */
+export function loadLaunchData() {
   return async (dispatch, getState, { keyValueStorage, storage }) => {
+    await ensureSchemaVersion(keyValueStorage, storage.libraryCache);
+    dispatch(setSettings(storage.recordStorage.readRecord(SETTINGS_RECORD, isSettingsRecord)));
+    dispatch(loadLaunchSummary());
+  };
+}
+
+/** Reads the user's other data and the cached library. Rejects when storage cannot be used. */
+export function loadStoredData() {
+  return async (dispatch, getState, { storage }) => {
     const { journal, libraryCache, recordStorage } = storage;
-    await ensureSchemaVersion(keyValueStorage, libraryCache);
-    dispatch(setSettings(recordStorage.readRecord(SETTINGS_RECORD, isSettingsRecord)));
-    await dispatch(loadLaunchSummary());
     dispatch(loadAchievementsRecord());
     dispatch(loadDuplicatesRecord());
     dispatch(loadRemoteRecord());

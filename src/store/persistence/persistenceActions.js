@@ -1,5 +1,8 @@
 import { createAction } from '@reduxjs/toolkit';
 
+/** Payload: `{ home, totals, actionsUsedByDate }`, which stand in until the journal has loaded. */
+export const restoreLaunchSummary = createAction('persistence/restoreLaunchSummary');
+
 /** Payload: `{ ledger, usage, session, progress }`, as read at launch. */
 export const restoreJournalState = createAction('persistence/restoreJournalState');
 

@@ -1,6 +1,6 @@
-import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
 import { getSongById } from '../../domain/library/buildLibrary';
 import { findCardPositions, findUndoableStep } from '../../domain/swipeProgress';
+import { createLatestSelector } from '../createLatestSelector';
 import { selectLedger } from '../decisions/decisionSelectors';
 import { selectLibrary, selectReviewIndex } from '../library/librarySelectors';
 import { selectIsSourceLocked } from '../songList/songListSelectors';
@@ -9,9 +9,6 @@ import { selectIsSourceLocked } from '../songList/songListSelectors';
 const CARD_COUNT = 3;
 
 const NO_SONG_IDS = [];
-
-// These inputs change on every swipe, so only the latest result is worth keeping.
-const createSelector = createSelectorCreator({ memoize: lruMemoize, argsMemoize: lruMemoize });
 
 export const selectSwipeSession = state => state.swipeSession.session;
 export const selectSwipeProgress = state => state.swipeSession.progress;
@@ -25,7 +22,7 @@ function selectSessionOrder(state) {
   return session && !selectIsSourceLocked(state, session.source) ? session.order : NO_SONG_IDS;
 }
 
-export const selectSwipeContext = createSelector(
+export const selectSwipeContext = createLatestSelector(
   [selectSessionOrder, selectSwipeProgress, selectLibrary, selectReviewIndex, selectLedger],
   (order, progress, library, reviewIndex, ledger) => ({
     order,
@@ -37,7 +34,7 @@ export const selectSwipeContext = createSelector(
 );
 
 /** Returns `[{ song, position, isSecondPass }]`, current card first; empty when the session is over. */
-export const selectCards = createSelector([selectSwipeContext], context => {
+export const selectCards = createLatestSelector([selectSwipeContext], context => {
   const { order, library } = context;
   return findCardPositions(context, CARD_COUNT).map(position => ({
     song: getSongById(library, order[position % order.length]),
@@ -48,4 +45,4 @@ export const selectCards = createSelector([selectSwipeContext], context => {
 
 export const selectCurrentSong = state => selectCards(state)[0]?.song ?? null;
 
-export const selectUndoableStep = createSelector([selectSwipeContext], findUndoableStep);
+export const selectUndoableStep = createLatestSelector([selectSwipeContext], findUndoableStep);

@@ -1,9 +1,10 @@
 import { createSlice, original } from '@reduxjs/toolkit';
-import { EMPTY_USAGE, setActionsUsed } from '../../domain/dailyUsage';
+import { createUsage, EMPTY_USAGE, setActionsUsed } from '../../domain/dailyUsage';
 import {
   applyChange,
   resetLocalData,
   restoreJournalState,
+  restoreLaunchSummary,
 } from '../persistence/persistenceActions';
 
 export const usageSlice = createSlice({
@@ -12,6 +13,9 @@ export const usageSlice = createSlice({
   reducers: {},
   extraReducers: builder =>
     builder
+      .addCase(restoreLaunchSummary, (usage, action) =>
+        createUsage(action.payload.actionsUsedByDate),
+      )
       .addCase(restoreJournalState, (usage, action) => action.payload.usage)
       .addCase(applyChange, (usage, { payload: change }) =>
         change.usage ? setActionsUsed(original(usage), change.usage) : usage,

@@ -4,9 +4,7 @@ import { listDecades } from '../../../src/domain/stats/breakdown';
 import { selectDecisionTotals, selectLedger } from '../../../src/store/decisions/decisionSelectors';
 import { selectResolvedDuplicateCount } from '../../../src/store/duplicates/duplicateSelectors';
 import {
-  selectForgottenCount,
   selectLibrary,
-  selectNeverPlayedCount,
   selectReviewIndex,
   selectSourceUnreviewedCount,
   selectUnreviewedCount,
@@ -81,8 +79,8 @@ export function checkCounts(state) {
     breakdown: [sumBy(decades, 'sortOut'), sumBy(decades, 'keep')],
     unreviewed: selectUnreviewedCount(state),
     bookmarks: selectReviewIndex(state).songCountByStatus[REVIEW_STATUS.bookmark],
-    neverPlayed: selectNeverPlayedCount(state),
-    forgotten: selectForgottenCount(state),
+    neverPlayed: selectReviewIndex(state).neverPlayedCount,
+    forgotten: selectReviewIndex(state).forgottenCount,
     groups: groups.map(source => selectSourceUnreviewedCount(state, source)),
     swipeable: selectSwipeableCount(state),
     resolvedDuplicates: selectResolvedDuplicateCount(state),

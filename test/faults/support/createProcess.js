@@ -1,5 +1,6 @@
 import { mapValues } from 'lodash-es';
 import { createFakeError } from '../../../dev/fakes/createFakeError';
+import { SUMMARY_KEY } from '../../../src/storage/storageKeys';
 
 const ASYNCHRONOUS_SERVICE_NAMES = [
   'musicLibrary',
@@ -37,7 +38,7 @@ export function createProcess({ device, eventLoop, faults, onCall, onKill }) {
   }
 
   function wrapWrite(write) {
-    return (...parameters) => {
+    return (key, text) => {
       if (!passKillPoint()) {
         return;
       }
@@ -45,9 +46,10 @@ export function createProcess({ device, eventLoop, faults, onCall, onKill }) {
         if (faults.failedWriteCountdown-- === 0) {
           throw createFakeError('storage_full');
         }
-        write(...parameters);
+        write(key, text);
       } catch (error) {
-        appProcess.failedWriteCount += 1;
+        // The launch summary holds nothing of the user's, so no action depends on writing it.
+        appProcess.failedWriteCount += key === SUMMARY_KEY ? 0 : 1;
         throw error;
       }
     };

@@ -4,6 +4,7 @@ import { listOpenSteps } from '../../../src/domain/swipeProgress';
 import { commitDecisions } from '../../../src/store/commit/commitDecisions';
 import { undoDecisions } from '../../../src/store/decisions/editDecisions';
 import { addKeptGroup } from '../../../src/store/duplicates/keptGroupThunks';
+import { saveLaunchSummary } from '../../../src/store/home/launchSummary';
 import { refreshLibrary } from '../../../src/store/library/refreshLibrary';
 import { clearLocalData } from '../../../src/store/persistence/clearLocalData';
 import { saveChange } from '../../../src/store/persistence/persistenceThunks';
@@ -88,6 +89,7 @@ export async function createUsedDevice() {
   await commitFirstDay(app, songs);
   await app.advanceTime(millisecondsInDay);
   await swipeSecondDay(app);
+  app.dispatch(saveLaunchSummary());
   const playlists = app.musicLibrary.getPlaylists();
   return { currentTime: app.clock.getCurrentTime(), songs, playlists, items: readItems(app) };
 }

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { createSong } from '../../support/createSong';
-import { pressElement, renderApp } from '../../support/renderApp';
+import { pressElement, relaunchApp, renderApp } from '../../support/renderApp';
 
 const PLAY_DATA_TEST_IDS = [
   'smart-filter-neverPlayed',
@@ -70,4 +70,29 @@ test('lists a new song on pull to refresh', async () => {
   await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
 
   expect(screen.getByTestId('unreviewed-count')).toHaveTextContent(/2/);
+});
+
+describe('a tap before the songs have loaded', () => {
+  async function tapDuringLaunch(testId) {
+    const { services } = await renderApp();
+    services.appLifecycle.setForeground(false);
+    let resumeLaunch;
+    await relaunchApp(services, {
+      waitsForStart: false,
+      beforeStart: ({ musicLibrary }) => {
+        resumeLaunch = musicLibrary.suspendCalls('getCapabilities');
+      },
+      steps: [{ press: testId }, { waitFor: 'loading-screen' }],
+    });
+    await act(async () => resumeLaunch());
+  }
+
+  test.each([
+    ['month-tile', 'swipe-card'],
+    ['tab-stats', 'stats-screen'],
+  ])('on %s opens %s once they have', async (testId, expectedTestId) => {
+    await tapDuringLaunch(testId);
+
+    expect(await screen.findByTestId(expectedTestId)).toBeOnTheScreen();
+  });
 });

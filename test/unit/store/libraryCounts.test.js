@@ -1,7 +1,6 @@
+import { selectHomeContent } from '../../../src/store/home/homeSelectors';
 import {
-  selectForgottenCount,
   selectLibrary,
-  selectNeverPlayedCount,
   selectSourceUnreviewedCount,
 } from '../../../src/store/library/librarySelectors';
 import { updateSettings } from '../../../src/store/settings/settingsThunks';
@@ -57,11 +56,11 @@ describe('smart filters', () => {
   ];
 
   test('do not count an unknown play count as never played', async () => {
-    expect((await createTestApp({ songs })).select(selectNeverPlayedCount)).toBe(1);
+    expect((await createTestApp({ songs })).select(selectHomeContent).neverPlayedCount).toBe(1);
   });
 
   test('count as forgotten only songs last played over 12 months ago', async () => {
-    expect((await createTestApp({ songs })).select(selectForgottenCount)).toBe(1);
+    expect((await createTestApp({ songs })).select(selectHomeContent).forgottenCount).toBe(1);
   });
 
   test('recount when forgottenMonths changes', async () => {
@@ -70,6 +69,6 @@ describe('smart filters', () => {
     app.dispatch(updateSettings({ forgottenMonths: 6 }));
     await app.waitUntilIdle();
 
-    expect(app.select(selectForgottenCount)).toBe(2);
+    expect(app.select(selectHomeContent).forgottenCount).toBe(2);
   });
 });
