@@ -120,6 +120,11 @@ export function createUndoChange(decisions) {
     undoneSongIds: decisions.map(decision => decision.songId),
     savedDecisions: decisions
       .filter(decision => decision.replacedDecision !== null)
-      .map(({ songId, replacedDecision }) => ({ ...replacedDecision, songId, confirmedAt: null })),
+      .map(({ songId, hasRemainingCopy, replacedDecision }) => ({
+        ...replacedDecision,
+        songId,
+        hasRemainingCopy,
+        confirmedAt: null,
+      })),
   };
 }

@@ -5,6 +5,7 @@ import {
   selectOpenCount,
   selectUnconfirmedCount,
 } from '../../../src/store/decisions/decisionSelectors';
+import { undoDecisions } from '../../../src/store/decisions/editDecisions';
 import { recordDecisions } from '../../../src/store/decisions/recordDecisions';
 import { refreshLibrary } from '../../../src/store/library/refreshLibrary';
 import { applyChange } from '../../../src/store/persistence/persistenceActions';
@@ -191,6 +192,17 @@ describe('a deleted song’s sort-out stays off its copy', () => {
     await app.replaceSongsAndRefresh([COPY]);
 
     expect(app.getDecision('copy')).toBeUndefined();
+  });
+
+  test('when Undo restores it after both have left the library', async () => {
+    const app = await createAppWithCopy();
+    app.decideSongs(['a'], 'keep');
+    await app.replaceSongsAndRefresh([]);
+    await app.dispatch(undoDecisions({ songIds: ['a'] }));
+
+    await app.replaceSongsAndRefresh([COPY]);
+
+    expect([app.getDecision('a')?.type, app.getDecision('copy')]).toEqual(['sortOut', undefined]);
   });
 
   test('when the cache holds only the copy, whose id then changes', async () => {
