@@ -27,7 +27,7 @@ const GROUP_CHECKS = {
 const isSuggestion = hasFields({
   kind: kind => kind === 'resume' || kind === 'first' || kind === 'next',
   source: hasFields({ type: isText, key: isText }),
-  title: isText,
+  filterJson: isNullableText,
   coverSong: isCoverSong,
   songCount: isCount,
 });

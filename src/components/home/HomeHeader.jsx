@@ -22,7 +22,7 @@ export function HomeHeader({ content }) {
           freedBytes={freedBytes}
         />
         <HomeBanner />
-        <ResumeSessionCard suggestion={content.suggestion} />
+        <ResumeSessionCard content={content} />
       </View>
       <FilterShortcuts hasPlayData={content.hasPlayData} />
       <SmartFilterTiles content={content} />

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { getSessionTitle } from '../../domain/formatting/getSourceTitle';
 import { Card, EmptyState } from '../ui';
 import { SourceHeroCard } from './SourceHeroCard';
 
 const HEADINGS = { resume: 'Continue sorting', first: 'Start here', next: 'Up next' };
 
-/** `suggestion` is the result of `suggestSource`. */
-export function ResumeSessionCard({ suggestion }) {
+export function ResumeSessionCard({ content }) {
+  const { suggestion } = content;
   const navigation = useNavigation();
   if (!suggestion) {
     return (
@@ -21,12 +22,12 @@ export function ResumeSessionCard({ suggestion }) {
     );
   }
 
-  const { kind, source, title, coverSong, songCount } = suggestion;
+  const { kind, source, coverSong, songCount } = suggestion;
   const isResume = kind === 'resume';
   return (
     <SourceHeroCard
       heading={HEADINGS[kind]}
-      title={title}
+      title={getSessionTitle(content, suggestion)}
       song={coverSong}
       songCount={songCount}
       actionLabel={isResume ? 'Resume' : 'Start'}

@@ -25,6 +25,7 @@ export function getPlaylistTitle(playlist) {
   return playlist.name.trim() || 'Untitled playlist';
 }
 
+/** `library` needs only `months` and `playlists`, which Home's content has too. */
 export function getSourceTitle(library, source) {
   if (source.type !== 'month' && source.type !== 'playlist') {
     return TITLES_BY_KEY[source.key];

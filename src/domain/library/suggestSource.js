@@ -1,10 +1,9 @@
-import { getMonthTitle, getSessionTitle, getSourceTitle } from '../formatting/getSourceTitle';
 import { findNextMonth, listCoverSongs } from './libraryOverview';
 import { REVIEW_STATUS } from './reviewIndex';
 import { BOOKMARKS_SOURCE } from './songSources';
 
 /**
- * Returns what to sort next, as `{ kind, source, title, coverSong, songCount }`: the unfinished
+ * Returns what to sort next, as `{ kind, source, filterJson, coverSong, songCount }`: the unfinished
  * session, else the next month, else the bookmarks, else null. `kind` is `resume`, `first` or `next`.
  */
 export function suggestSource({ library, reviewIndex, session, currentSong }) {
@@ -12,7 +11,7 @@ export function suggestSource({ library, reviewIndex, session, currentSong }) {
     return {
       kind: 'resume',
       source: session.source,
-      title: getSessionTitle(library, session),
+      filterJson: session.filterJson,
       coverSong: currentSong,
       songCount: reviewIndex.swipeableCount,
     };
@@ -23,7 +22,7 @@ export function suggestSource({ library, reviewIndex, session, currentSong }) {
     return {
       kind: session ? 'next' : 'first',
       source: { type: 'month', key: next.month.key },
-      title: getMonthTitle(next.month),
+      filterJson: null,
       coverSong: listCoverSongs(library, next.month, 1)[0],
       songCount: next.unreviewedCount,
     };
@@ -34,7 +33,7 @@ export function suggestSource({ library, reviewIndex, session, currentSong }) {
     return {
       kind: 'next',
       source: BOOKMARKS_SOURCE,
-      title: getSourceTitle(library, BOOKMARKS_SOURCE),
+      filterJson: null,
       coverSong: bookmarkedSong,
       songCount: reviewIndex.songCountByStatus[REVIEW_STATUS.bookmark],
     };
