@@ -1,4 +1,4 @@
-import { filterInSlices } from '../songList/filterInSlices';
+import { filterInSlices } from '../filterInSlices';
 import { getCachedValue } from '../songList/getCachedValue';
 import { forEachInSlices } from '../timeSlicing';
 import { findDuplicateGroups } from './findDuplicateGroups';

@@ -1,5 +1,5 @@
 import { castArray } from 'lodash-es';
-import { filterInSlices } from '../songList/filterInSlices';
+import { filterInSlices } from '../filterInSlices';
 import { loadFacetIndex } from './facetIndex';
 import { ANY_TIME, hasPlayCountRange } from './songFilter';
 

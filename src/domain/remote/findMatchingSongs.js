@@ -1,6 +1,5 @@
-import { getCachedValue } from '../songList/getCachedValue';
+import { filterInSlices } from '../filterInSlices';
 import { foldText } from '../text/foldText';
-import { forEachInSlices } from '../timeSlicing';
 
 const DURATION_TOLERANCE_MS = 2000;
 
@@ -14,40 +13,23 @@ function isDurationCompatible(left, right) {
   );
 }
 
-function addSong(songsByKey, key, song) {
-  if (songsByKey.has(key)) {
-    songsByKey.get(key).push(song);
-  } else if (key) {
-    songsByKey.set(key, [song]);
-  }
+async function findByCatalogId(songs, { catalogId }) {
+  return catalogId ? filterInSlices(songs, song => song.catalogId === catalogId) : [];
 }
 
-async function buildMatchIndex(songs) {
-  const songsByCatalogId = new Map();
-  const songsByTitle = new Map();
-  await forEachInSlices(songs, song => {
-    addSong(songsByCatalogId, song.catalogId, song);
-    addSong(songsByTitle, getTextKey(song.title), song);
-  });
-  return { songsByCatalogId, songsByTitle };
+async function findByTags(songs, remoteSong) {
+  const titleKey = getTextKey(remoteSong.title);
+  const artistKey = getTextKey(remoteSong.artist);
+  // The duration goes first, because it spares most songs the slow folding of their text.
+  const isMatch = song =>
+    isDurationCompatible(song, remoteSong) &&
+    getTextKey(song.title) === titleKey &&
+    getTextKey(song.artist) === artistKey;
+  return titleKey ? filterInSlices(songs, isMatch) : [];
 }
 
 /** Resolves to the `songs` that `remoteSong` can be: by catalogId, else by title, artist and duration. */
 export async function findMatchingSongs(songs, remoteSong) {
-  // The Mac asks about every song that it plays, and sends its whole outbox at once.
-  const matchIndex = getCachedValue({ owner: songs, name: 'matchIndex' }, () =>
-    buildMatchIndex(songs),
-  );
-  const { songsByCatalogId, songsByTitle } = await matchIndex;
-  if (songsByCatalogId.has(remoteSong.catalogId)) {
-    return songsByCatalogId.get(remoteSong.catalogId);
-  }
-  const artistKey = getTextKey(remoteSong.artist);
-  const matchingSongs = [];
-  await forEachInSlices(songsByTitle.get(getTextKey(remoteSong.title)) ?? [], song => {
-    if (isDurationCompatible(song, remoteSong) && getTextKey(song.artist) === artistKey) {
-      matchingSongs.push(song);
-    }
-  });
-  return matchingSongs;
+  const catalogSongs = await findByCatalogId(songs, remoteSong);
+  return catalogSongs.length > 0 ? catalogSongs : findByTags(songs, remoteSong);
 }

@@ -3,7 +3,7 @@ import { applyFilter } from '../filters/applyFilter';
 import { countActiveValues } from '../filters/songFilter';
 import { getSwipeableStatus, REVIEW_STATUS } from '../library/reviewIndex';
 import { BOOKMARKS_SOURCE, isSongGroupSource, listSourceSongIndexes } from '../library/songSources';
-import { filterInSlices } from './filterInSlices';
+import { filterInSlices } from '../filterInSlices';
 import { getCachedValue } from './getCachedValue';
 import { searchSongs } from './searchSongs';
 import { orderSongs, sortSongIndexes } from './songOrder';

@@ -1,6 +1,6 @@
 import { foldText } from '../text/foldText';
 import { forEachInSlices } from '../timeSlicing';
-import { filterInSlices } from './filterInSlices';
+import { filterInSlices } from '../filterInSlices';
 import { getCachedValue } from './getCachedValue';
 
 // Without these, "dont" finds "Don’t" and "rem" finds "R.E.M.".

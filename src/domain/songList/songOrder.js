@@ -4,7 +4,7 @@ import { getSongSizeBytes } from '../songSize';
 import { sortInSlices } from '../sortInSlices';
 import { foldText } from '../text/foldText';
 import { forEachInSlices } from '../timeSlicing';
-import { filterInSlices } from './filterInSlices';
+import { filterInSlices } from '../filterInSlices';
 import { getCachedValue } from './getCachedValue';
 
 // An order is `SOURCE_ORDER`, `{ key: 'random', shuffleSeed }` or `{ key, direction }`, where the

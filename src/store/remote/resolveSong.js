@@ -56,9 +56,12 @@ export function findCurrentSong(origin) {
 }
 
 function findLibrarySongs(remoteSong) {
-  return async (dispatch, getState, { musicLibrary }) => {
+  return async (dispatch, getState, { musicLibrary, tasks }) => {
     if (remoteSong.id === null) {
-      return findMatchingSongs(selectLibrary(getState()).songs, remoteSong);
+      // The Mac sends its whole outbox at once, and passes that start together share one task.
+      return tasks.runExclusive('findMatchingSongs', () =>
+        findMatchingSongs(selectLibrary(getState()).songs, remoteSong),
+      );
     }
     const listedSong =
       selectSongById(getState(), remoteSong.id) ??
