@@ -36,9 +36,9 @@ export function getValue(shardedMap, key) {
   return shardedMap[getShardIndex(key)].get(key);
 }
 
-export function listValues(shardedMap, isIncluded = () => true) {
+export function listValues(shardedMap) {
   const values = [];
-  const addValue = value => isIncluded(value) && values.push(value);
+  const addValue = value => values.push(value);
   shardedMap.forEach(shard => shard.forEach(addValue));
   return values;
 }

@@ -1,4 +1,5 @@
-import { createShardedMapDraft, EMPTY_SHARDED_MAP, listValues } from '../shardedMap';
+import { forEachDecisionInSlices } from '../decisions/decisionLedger';
+import { createShardedMapDraft, EMPTY_SHARDED_MAP } from '../shardedMap';
 
 /** Starts the `batchId` of every decision made on the Duplicates screen. */
 export const RESOLUTION_BATCH_PREFIX = 'duplicates-';
@@ -37,9 +38,12 @@ export function applyChangeToResolvedCopies(resolvedCopies, change) {
   return bySongId === resolvedCopies.bySongId ? resolvedCopies : Object.freeze({ bySongId, count });
 }
 
-export function buildResolvedCopies(ledger) {
-  const savedDecisions = [ledger.open, ledger.committed].flatMap(decisions =>
-    listValues(decisions, isResolvedCopy),
-  );
+export async function buildResolvedCopies(ledger) {
+  const savedDecisions = [];
+  await forEachDecisionInSlices(ledger, decision => {
+    if (isResolvedCopy(decision)) {
+      savedDecisions.push(decision);
+    }
+  });
   return applyChangeToResolvedCopies(EMPTY_RESOLVED_COPIES, { savedDecisions });
 }

@@ -1,7 +1,6 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 import {
   applyChangeToResolvedCopies,
-  buildResolvedCopies,
   EMPTY_RESOLVED_COPIES,
 } from '../../domain/duplicates/resolvedCopies';
 import {
@@ -52,7 +51,7 @@ export const duplicatesSlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(restoreJournalState, (state, action) => {
-        state.resolvedCopies = buildResolvedCopies(action.payload.ledger);
+        state.resolvedCopies = action.payload.resolvedCopies;
       })
       .addCase(applyChange, (state, action) => {
         const { resolvedCopies } = original(state);

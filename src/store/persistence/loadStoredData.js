@@ -1,8 +1,7 @@
 import { isQueued } from '../../domain/decisions/decision';
-import { countDecisions } from '../../domain/decisions/decisionLedger';
+import { buildResolvedCopies } from '../../domain/duplicates/resolvedCopies';
 import { buildLibrary } from '../../domain/library/buildLibrary';
 import { listValues } from '../../domain/shardedMap';
-import { yieldBeforeLongStep } from '../../domain/timeSlicing';
 import { readJournalState } from '../../storage/readJournalState';
 import { ensureSchemaVersion } from '../../storage/schemaVersion';
 import { loadAchievementsRecord } from '../achievements/loadAchievementsRecord';
@@ -50,8 +49,8 @@ export function loadStoredData() {
 
     const session = recordStorage.readRecord(SWIPE_SESSION_RECORD, isSwipeSessionRecord);
     const { damagedPages, ...journalState } = await readJournalState(journal, session?.id);
-    await yieldBeforeLongStep(countDecisions(journalState.ledger));
-    dispatch(restoreJournalState({ ...journalState, session }));
+    const resolvedCopies = await buildResolvedCopies(journalState.ledger);
+    dispatch(restoreJournalState({ ...journalState, resolvedCopies, session }));
     if (damagedPages.length > 0) {
       dispatch(repairJournal(damagedPages));
     }

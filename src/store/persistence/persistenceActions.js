@@ -3,7 +3,7 @@ import { createAction } from '@reduxjs/toolkit';
 /** Payload: `{ home, totals, actionsUsedByDate }`, which stand in until the journal has loaded. */
 export const restoreLaunchSummary = createAction('persistence/restoreLaunchSummary');
 
-/** Payload: `{ ledger, usage, session, progress }`, as read at launch. */
+/** Payload: `{ ledger, resolvedCopies, usage, session, progress }`, as read at launch. */
 export const restoreJournalState = createAction('persistence/restoreJournalState');
 
 /** Payload: a journal change that is already durable. Dispatch it through `saveChange`. */
