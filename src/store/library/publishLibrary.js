@@ -25,16 +25,16 @@ function selectIndexInputs(state) {
 
 /**
  * Puts `newLibrary` in the state with its counts. Without one, it recounts the current library.
- * `prepareLedger` runs again after any change, so it has seen every decision at that moment.
+ * `prepareState` runs again after any change, so it has seen every decision at that moment.
  */
-export function publishLibrary(newLibrary, prepareLedger) {
+export function publishLibrary(newLibrary, prepareState) {
   return async (dispatch, getState) => {
     const inputs = selectIndexInputs(getState());
     const library = newLibrary ?? inputs.library;
     if (library === EMPTY_LIBRARY) {
       return;
     }
-    await prepareLedger?.();
+    await prepareState?.();
     const reviewIndex = await buildReviewIndex({ ...inputs, library });
 
     // Counting yields, so a swipe can land in the middle of it.
@@ -42,7 +42,7 @@ export function publishLibrary(newLibrary, prepareLedger) {
     if (Object.keys(inputs).every(name => inputs[name] === latestInputs[name])) {
       dispatch(setLibrary({ library, reviewIndex }));
     } else {
-      await dispatch(publishLibrary(newLibrary, prepareLedger));
+      await dispatch(publishLibrary(newLibrary, prepareState));
     }
   };
 }

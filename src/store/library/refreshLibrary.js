@@ -70,6 +70,7 @@ function applyListing(listedSongs) {
       }
     };
 
+    // A decision must have its new id before `restoreSortOuts` looks for it.
     await saveStep(moveDecisionsToNewIds);
     for (const playlist of sortOutPlaylists) {
       await dispatch(restoreSortOuts(playlist, library));

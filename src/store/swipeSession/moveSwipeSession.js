@@ -1,3 +1,4 @@
+import { createCodedError } from '../../domain/createCodedError';
 import { replaceSongIds } from '../../domain/library/songIdChanges';
 import { listOpenSteps } from '../../domain/swipeProgress';
 import { forEachInSlices } from '../../domain/timeSlicing';
@@ -6,7 +7,10 @@ import { saveChange, saveRecord } from '../persistence/persistenceThunks';
 import { selectSwipeProgress, selectSwipeSession } from './swipeSessionSelectors';
 import { openSwipeSession, SWIPE_SESSION_RECORD } from './swipeSessionSlice';
 
-/** Resolves to the session's `{ order, songIndexes }` in the new `library`; null if it is unchanged. */
+/**
+ * Stores the session with its order in the new `library`, and resolves to `{ session, songIndexes }`.
+ * Resolves to null when there is nothing to move, and rejects when the write fails.
+ */
 export function prepareSessionMove(library, newIdByOldId) {
   return async (dispatch, getState) => {
     const session = selectSwipeSession(getState());
@@ -23,19 +27,17 @@ export function prepareSessionMove(library, newIdByOldId) {
         songIndexes.push(library.songIndexById.get(songId));
       }
     });
-    return { order, songIndexes };
-  };
-}
-
-function saveMovedOrder({ order, songIndexes }) {
-  return (dispatch, getState) => {
-    const session = { ...selectSwipeSession(getState()), order };
-    const isSaved = dispatch(saveRecord(SWIPE_SESSION_RECORD, session));
-    if (isSaved) {
-      const progress = selectSwipeProgress(getState());
-      dispatch(openSwipeSession({ session, songIndexes, progress }));
+    if (selectSwipeSession(getState()) !== session) {
+      return dispatch(prepareSessionMove(library, newIdByOldId));
     }
-    return isSaved;
+    const movedSession = { ...session, order };
+    if (!dispatch(saveRecord(SWIPE_SESSION_RECORD, movedSession))) {
+      throw createCodedError(
+        `prepareSessionMove failed: songCount=${order.length}`,
+        'storage_full',
+      );
+    }
+    return { session: movedSession, songIndexes };
   };
 }
 
@@ -58,16 +60,14 @@ function saveMovedSteps(newIdByOldId) {
   };
 }
 
-/**
- * Gives the session's order and Undo steps their new ids. `sessionMove` is the result of
- * `prepareSessionMove`, and is null after a kill between the two writes.
- */
+/** Gives the session's order and Undo steps their new ids. `sessionMove` is from `prepareSessionMove`. */
 export function moveSwipeSession(sessionMove, newIdByOldId) {
-  return dispatch => {
-    if (
-      newIdByOldId.countEntries() > 0 &&
-      (!sessionMove || dispatch(saveMovedOrder(sessionMove)))
-    ) {
+  return (dispatch, getState) => {
+    if (sessionMove) {
+      dispatch(openSwipeSession({ ...sessionMove, progress: selectSwipeProgress(getState()) }));
+    }
+    // Also without a `sessionMove`: a kill can leave the order moved and the steps not.
+    if (newIdByOldId.countEntries() > 0) {
       dispatch(saveMovedSteps(newIdByOldId));
     }
   };

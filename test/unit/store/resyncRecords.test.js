@@ -171,6 +171,18 @@ describe('swipe session', () => {
     expect(app.select(selectSwipeableCount)).toBe(4);
   });
 
+  test('takes the new ids at the next refresh when the disk was full', async () => {
+    const app = await createTestApp();
+    await app.dispatch(startSwipeSession({ source: MARCH_SOURCE }));
+    app.keyValueStorage.setFailure('storage_full');
+    await resyncLibrary(app);
+    app.keyValueStorage.setFailure(null);
+
+    await app.dispatch(refreshLibrary());
+
+    expect(app.select(selectCurrentSong)?.id).toBe('new-a');
+  });
+
   test('undoes an earlier swipe after a restart', async () => {
     const app = await createResyncedApp(['skip', 'keep']);
 
