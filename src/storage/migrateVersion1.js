@@ -27,10 +27,7 @@ const ROW_FIELDS = [
   'storeUrl',
 ];
 
-async function readListing(keyValueStorage) {
-  const readJson = key => JSON.parse(keyValueStorage.getItem(key));
-  const { firstPageNumber, endPageNumber, playlistIds } = readJson(MANIFEST_KEY);
-
+async function readListing({ firstPageNumber, endPageNumber, playlistIds }, readJson) {
   const songById = new Map();
   const readPage = pageNumber => {
     const { removedSongIds, rows } = readJson(PAGE_PREFIX + pageNumber);
@@ -47,8 +44,13 @@ async function readListing(keyValueStorage) {
 
 /** Rewrites the library cache. One that is unreadable, or does not fit twice, is listed again. */
 export async function migrateVersion1(keyValueStorage, libraryCache) {
+  const readJson = key => JSON.parse(keyValueStorage.getItem(key));
   try {
-    await libraryCache.saveListing(await readListing(keyValueStorage));
+    const manifest = readJson(MANIFEST_KEY);
+    // After a kill, the cache can be rewritten already while the version is still 1.
+    if (!manifest.songPageNumbers) {
+      await libraryCache.saveListing(await readListing(manifest, readJson));
+    }
   } catch {
     libraryCache.clearListing();
   }

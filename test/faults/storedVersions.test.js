@@ -11,7 +11,7 @@ import { selectCurrentSong } from '../../src/store/swipeSession/swipeSessionSele
 import { undoLastStep } from '../../src/store/swipeSession/swipeThunks';
 import { undoDecisions } from '../../src/store/decisions/editDecisions';
 import { observeState } from './support/observeState';
-import { launchOnDevice } from './support/storedData';
+import { launchOnDevice, readItems } from './support/storedData';
 
 // Each fixture is the result of `createUsedDevice` in that version. A fixture is never edited.
 describe.each(range(1, SCHEMA_VERSION + 1))('data of schemaVersion %i', schemaVersion => {
@@ -122,6 +122,15 @@ describe('the migration from schemaVersion 1', () => {
     const listedApp = await launchOnDevice({ ...device, items: {} });
 
     expect(migratedApp.select(selectListing)).toEqual(listedApp.select(selectListing));
+  });
+
+  test('keeps the migrated cache after a kill before the new version is stored', async () => {
+    const migratedApp = await launchOnDevice({ ...device, songs: [] });
+    const items = { ...readItems(migratedApp), schemaVersion: '1' };
+
+    const app = await launchOnDevice({ ...device, songs: [], items });
+
+    expect(app.select(selectListing)).toEqual(migratedApp.select(selectListing));
   });
 
   test('keeps the decisions when the cache is unreadable', async () => {
