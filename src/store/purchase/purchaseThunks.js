@@ -11,7 +11,10 @@ export function loadOffers() {
 /** Resolves to purchased, unconfirmed, cancelled, pending, refused, unreachable or unknown. */
 export function purchaseOffer(offerId) {
   return async (dispatch, getState, { billing }) => {
-    const { status } = await billing.purchase(offerId).catch(error => ({ status: error.code }));
+    const { status } = await billing.purchase(offerId).catch(error => {
+      rethrowProgrammingError(error);
+      return { status: error.code };
+    });
     if (status !== 'purchased') {
       return status;
     }
@@ -41,7 +44,8 @@ export function manageSubscription() {
   return async (dispatch, getState, { billing }) => {
     try {
       await billing.openSubscriptionManagement();
-    } catch {
+    } catch (error) {
+      rethrowProgrammingError(error);
       return false;
     }
     await dispatch(refreshEntitlement());

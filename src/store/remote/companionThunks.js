@@ -1,5 +1,6 @@
 import { isEqual } from 'lodash-es';
 import { isPairingLink, parsePairingLink } from '../../domain/remote/parsePairingLink';
+import { rethrowProgrammingError } from '../../domain/rethrowProgrammingError';
 import { selectCapabilities } from '../app/appSelectors';
 import {
   selectCompanionStatus,
@@ -54,7 +55,8 @@ export function unpairMac(deviceId) {
   return async (dispatch, getState, { remoteChannel }) => {
     try {
       await remoteChannel.unpairDevice(deviceId);
-    } catch {
+    } catch (error) {
+      rethrowProgrammingError(error);
       return false;
     }
     await dispatch(refreshCompanionStatus());
