@@ -1,4 +1,4 @@
-import { startApp } from '../../src/store/app/appThunks';
+import { openStoredHome, startApp } from '../../src/store/app/appThunks';
 import { commitDecisions } from '../../src/store/commit/commitDecisions';
 import { createAppStore } from '../../src/store/createAppStore';
 import { saveLaunchSummary } from '../../src/store/home/launchSummary';
@@ -9,15 +9,13 @@ import { decideLibrarySongs } from './decideLibrarySongs';
 import { queueOfflineCommit, sortOnPastDays, swipeLatestMonth } from './sortingSetUp';
 import { disconnectNetwork, removeArtwork } from './support/deviceSetUp';
 
-/** Uses the app and quits it. The next launch stops before its last step, with Home on screen. */
-async function suspendSecondLaunch(services) {
+async function runPreviousSession(services) {
   const store = createAppStore(services);
   await store.dispatch(startApp());
   await sortOnPastDays({ store, services }, 5);
   await swipeLatestMonth({ store, services });
   store.dispatch(saveLaunchSummary());
   dropSubscriptions(services);
-  services.musicLibrary.suspendCalls('getCapabilities');
 }
 
 export const homeScenarios = [
@@ -70,11 +68,11 @@ export const homeScenarios = [
     waitsForStart: false,
     beforeStart: ({ musicLibrary }) => musicLibrary.suspendCalls('getCapabilities'),
   },
-  { name: 'home-from-summary', waitsForStart: false, beforeStart: suspendSecondLaunch },
+  { name: 'home-from-summary', beforeStart: runPreviousSession, createStartThunk: openStoredHome },
   {
     name: 'home-from-summary-month-tapped',
-    waitsForStart: false,
-    beforeStart: suspendSecondLaunch,
+    beforeStart: runPreviousSession,
+    createStartThunk: openStoredHome,
     steps: [{ press: 'month-tile' }, { waitFor: 'loading-screen' }],
   },
   {

@@ -15,7 +15,7 @@ const SCREENS_BY_STAGE = {
   firstLoad: FirstLoadScreen,
 };
 
-/** Shows the navigator only while the library is usable, so no screen has to check that. */
+/** Shows the navigator only with access and a library. `LoadingGate` covers the time that it loads. */
 export function StageRouter({ initialNavigationState }) {
   const StageScreen = SCREENS_BY_STAGE[useSelector(selectAppStage)];
   return StageScreen ? <StageScreen /> : <RootNavigator initialState={initialNavigationState} />;

@@ -145,6 +145,10 @@ export function createLibraryCache(keyValueStorage) {
       removeKeysExcept(listUsedKeys(stored.manifest));
     },
 
+    /** Returns whether the next launch would load this version of `library`. */
+    hasLibrary: library =>
+      stored?.songs === library.songs && stored.playlists === library.playlists,
+
     clearListing() {
       stored = null;
       removeKeysWithPrefix(keyValueStorage, LIBRARY_PREFIX);

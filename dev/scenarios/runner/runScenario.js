@@ -28,7 +28,12 @@ function runStep(step, driver, context) {
  * the app: through the DOM in the preview, through Testing Library under Jest.
  */
 export async function runScenario(scenario, services, driver) {
-  const { routes = DEFAULT_ROUTES, steps = [], waitsForStart = true } = scenario;
+  const {
+    routes = DEFAULT_ROUTES,
+    steps = [],
+    waitsForStart = true,
+    createStartThunk = startApp,
+  } = scenario;
   if (scenario.isPro) {
     setProEntitlement(services, true);
   }
@@ -36,7 +41,7 @@ export async function runScenario(scenario, services, driver) {
 
   const store = createAppStore(services);
   const context = { store, services };
-  const appStart = store.dispatch(startApp());
+  const appStart = store.dispatch(createStartThunk());
   if (waitsForStart) {
     await appStart;
   }

@@ -11,7 +11,12 @@ import { loadLaunchData, loadStoredData } from '../persistence/loadStoredData';
 import { startReminders } from '../reminders/startReminders';
 import { startRemoteCommands } from '../remote/startRemoteCommands';
 import { selectIsLoaded } from './appSelectors';
-import { setCapabilities, setHasUnreadableData, setStartupStatus } from './appSlice';
+import {
+  setCapabilities,
+  setHasUnreadableData,
+  setIsConnected,
+  setStartupStatus,
+} from './appSlice';
 import { startSubscriptions } from './startSubscriptions';
 import { updateToday } from './updateToday';
 
@@ -26,19 +31,29 @@ function reportUnreadableData(loadThunk) {
   };
 }
 
+/** The first part of a launch, after which Home can render from the launch summary. */
+export function openStoredHome() {
+  return async (dispatch, getState, { musicLibrary, networkMonitor }) => {
+    dispatch(updateToday());
+    await dispatch(reportUnreadableData(loadLaunchData()));
+    await dispatch(loadCachedEntitlement());
+    dispatch(setCapabilities(await musicLibrary.getCapabilities()));
+    dispatch(setIsConnected(networkMonitor.isConnected()));
+    // This goes last, because Home opens as soon as access is known to be granted.
+    await dispatch(checkAuthorization());
+  };
+}
+
 /** Loads everything that is on the device. Does nothing once that has succeeded. */
 function openApp() {
-  return async (dispatch, getState, { musicLibrary }) => {
+  return async (dispatch, getState) => {
     if (selectIsLoaded(getState())) {
       return;
     }
     try {
-      await dispatch(reportUnreadableData(loadLaunchData()));
-      await Promise.all([dispatch(loadCachedEntitlement()), dispatch(checkAuthorization())]);
-      // Home can render now, from the launch summary.
+      await dispatch(openStoredHome());
       await yieldToEventLoop();
       await dispatch(reportUnreadableData(loadStoredData()));
-      dispatch(setCapabilities(await musicLibrary.getCapabilities()));
       dispatch(startSubscriptions());
       dispatch(setStartupStatus('ready'));
       dispatch(startAchievementTracking());
@@ -46,9 +61,9 @@ function openApp() {
       dispatch(startReminders());
       dispatch(startRemoteCommands());
     } catch (error) {
-      rethrowProgrammingError(error);
       const isNewerSchema = error.code === 'newer_schema';
       dispatch(setStartupStatus(isNewerSchema ? 'newerSchema' : 'storageUnavailable'));
+      rethrowProgrammingError(error);
     }
   };
 }

@@ -3,7 +3,7 @@ import { getActionsUsedByDate } from '../../domain/dailyUsage';
 import { isStorageError } from '../../storage/createStorage';
 import { selectDecisionTotals, selectLedger } from '../decisions/decisionSelectors';
 import { selectIsPro } from '../entitlement/entitlementSlice';
-import { selectReviewIndex, selectSongCount } from '../library/librarySelectors';
+import { selectLibrary, selectReviewIndex } from '../library/librarySelectors';
 import { restoreLaunchSummary } from '../persistence/persistenceActions';
 import { selectHomeContent } from './homeSelectors';
 
@@ -46,10 +46,11 @@ function updateSummaryCache(update) {
   };
 }
 
+/** Saves nothing for a library that is not cached, because the next launch would contradict it. */
 export function saveLaunchSummary() {
-  return (dispatch, getState) => {
+  return (dispatch, getState, { storage }) => {
     const state = getState();
-    if (selectSongCount(state) > 0) {
+    if (storage.libraryCache.hasLibrary(selectLibrary(state))) {
       const summary = {
         home: selectHomeContent(state),
         totals: selectDecisionTotals(state),

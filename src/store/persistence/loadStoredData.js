@@ -19,11 +19,12 @@ import { applyChange, restoreJournalState } from './persistenceActions';
  * commits any of them that did reach the playlist.
  */
 function repairJournal(damagedPages) {
-  return (dispatch, getState, { storage: { journal } }) => {
+  return (dispatch, getState, { storage: { journal, summaryCache } }) => {
     const songIds = listValues(selectLedger(getState()).open)
       .filter(isQueued)
       .map(decision => decision.songId);
     const change = { updates: [{ songIds, fields: { confirmedAt: null, writeStartedAt: null } }] };
+    summaryCache.removeSummary();
     journal.appendChange(change);
     dispatch(applyChange(change));
     damagedPages.forEach(journal.repairPage);

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
+import { openStoredHome, startApp } from '../../../src/store/app/appThunks';
 import { createSong } from '../../support/createSong';
 import { pressElement, relaunchApp, renderApp } from '../../support/renderApp';
 
@@ -76,15 +77,11 @@ describe('a tap before the songs have loaded', () => {
   async function tapDuringLaunch(testId) {
     const { services } = await renderApp();
     services.appLifecycle.setForeground(false);
-    let resumeLaunch;
-    await relaunchApp(services, {
-      waitsForStart: false,
-      beforeStart: ({ musicLibrary }) => {
-        resumeLaunch = musicLibrary.suspendCalls('getCapabilities');
-      },
+    const { store } = await relaunchApp(services, {
+      createStartThunk: openStoredHome,
       steps: [{ press: testId }, { waitFor: 'loading-screen' }],
     });
-    await act(async () => resumeLaunch());
+    await act(() => store.dispatch(startApp()));
   }
 
   test.each([

@@ -1,10 +1,12 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { dropSubscriptions } from '../../../dev/fakes/createFakeServices';
-import { selectAppStage } from '../../../src/store/app/appSelectors';
-import { startApp } from '../../../src/store/app/appThunks';
+import { yieldToEventLoop } from '../../../src/domain/timeSlicing';
+import { selectAppStage, selectIsLibraryOffline } from '../../../src/store/app/appSelectors';
+import { openStoredHome, startApp } from '../../../src/store/app/appThunks';
 import { commitDecisions } from '../../../src/store/commit/commitDecisions';
 import { createAppStore } from '../../../src/store/createAppStore';
 import { selectFreedBytes } from '../../../src/store/decisions/decisionSelectors';
+import { selectIsPro } from '../../../src/store/entitlement/entitlementSlice';
 import { selectHomeContent } from '../../../src/store/home/homeSelectors';
 import {
   BACKGROUND_SAVE_DELAY_MS,
@@ -15,20 +17,16 @@ import { clearLocalData } from '../../../src/store/persistence/clearLocalData';
 import { selectRemainingActionCount } from '../../../src/store/usage/usageSelectors';
 import { createTestApp } from '../../support/createTestApp';
 
-/** Launches again, and resolves to the store as it is when the songs and decisions start to load. */
+/** Resolves to the next launch's store, before it loads the songs and decisions. */
 async function startNextLaunch({ services }) {
   dropSubscriptions(services);
   const store = createAppStore(services);
-  store.dispatch(startApp());
-  await new Promise(resolve => {
-    store.subscribe(() => store.getState().access.authorizationStatus && resolve());
-  });
-  const state = store.getState();
-  return { dispatch: store.dispatch, select: selector => selector(state) };
+  await store.dispatch(openStoredHome());
+  return { store, select: selector => selector(store.getState()) };
 }
 
-async function createClosedApp() {
-  const app = await createTestApp({ sortOutSongIds: ['a'] });
+async function createClosedApp(options) {
+  const app = await createTestApp({ sortOutSongIds: ['a'], ...options });
   await app.dispatch(commitDecisions());
   app.appLifecycle.setForeground(false);
   return app;
@@ -67,6 +65,44 @@ describe('before the songs and decisions have loaded', () => {
     expect(select(selectRemainingActionCount)).toBe(expectedCount);
   });
 
+  test('Home is never open to a Pro user without Pro', async () => {
+    const { services } = await createClosedApp({ isPro: true });
+    const { loadEntitlement } = services.entitlementStorage;
+    services.entitlementStorage.loadEntitlement = () => yieldToEventLoop().then(loadEntitlement);
+    const store = createAppStore(services);
+    const isProValues = new Set();
+    store.subscribe(() => {
+      if (selectAppStage(store.getState()) === 'storedHome') {
+        isProValues.add(selectIsPro(store.getState()));
+      }
+    });
+
+    await store.dispatch(openStoredHome());
+
+    expect(isProValues).toEqual(new Set([true]));
+  });
+
+  test('Home knows that the device is offline', async () => {
+    const app = await createClosedApp();
+    app.networkMonitor.setConnected(false);
+
+    const { select } = await startNextLaunch(app);
+
+    expect(select(selectIsLibraryOffline)).toBe(true);
+  });
+
+  test('a bug in the load leads to the screen with a retry', async () => {
+    const app = await createClosedApp();
+    const { store, select } = await startNextLaunch(app);
+    jest.spyOn(app.networkMonitor, 'subscribeToChanges').mockImplementation(() => {
+      throw new TypeError('bug');
+    });
+
+    await expect(store.dispatch(startApp())).rejects.toThrow(TypeError);
+
+    expect(select(selectAppStage)).toBe('storageError');
+  });
+
   test('Home stays closed without access', async () => {
     const app = await createClosedApp();
     app.musicLibrary.setAuthorizationStatus('blocked');
@@ -79,9 +115,9 @@ describe('before the songs and decisions have loaded', () => {
   test('a pull to refresh lists nothing', async () => {
     const app = await createClosedApp();
     const listSongs = jest.spyOn(app.musicLibrary, 'listSongs');
-    const { dispatch } = await startNextLaunch(app);
+    const { store } = await startNextLaunch(app);
 
-    await dispatch(synchronizeLibrary());
+    await store.dispatch(synchronizeLibrary());
 
     expect(listSongs).not.toHaveBeenCalled();
   });
@@ -123,12 +159,21 @@ describe('the summary', () => {
     expect(await readNextContent(app)).toBeNull();
   });
 
-  test('is absent for a library without songs', async () => {
-    const app = await createTestApp({ songs: [] });
+  test('is absent while the songs are not cached', async () => {
+    const app = await createTestApp();
+    app.networkMonitor.setConnected(false);
+    await app.dispatch(clearLocalData());
 
     app.appLifecycle.setForeground(false);
 
     expect(await readNextContent(app)).toBeNull();
+  });
+
+  test('is removed when a damaged journal is repaired', async () => {
+    const app = await createClosedApp();
+    app.keyValueStorage.setItem('journal/0', '{"savedDec');
+
+    expect(await readNextContent(await app.restartApp())).toBeNull();
   });
 
   test('is removed by clearLocalData', async () => {
