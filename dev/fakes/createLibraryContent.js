@@ -10,11 +10,14 @@ export function isInLibrary(song) {
 export function createLibraryContent({ songs, playlists }) {
   const songById = new Map();
   const playlistById = new Map();
+  // Cached until an edit, so that a listing of 100,000 songs does not start with a long copy.
+  let allSongs = null;
   let createdPlaylistCount = 0;
 
   function setSongs(nextSongs) {
     songById.clear();
     nextSongs.forEach(song => songById.set(song.id, song));
+    allSongs = Array.from(songById.values());
   }
 
   function storePlaylist({ id, name, songIds = [], isAppCreated = false }) {
@@ -34,7 +37,7 @@ export function createLibraryContent({ songs, playlists }) {
     playlist.songIds = playlist.songIds.filter(songId => !removedSongIds.has(songId));
   }
 
-  const getAllSongs = () => Array.from(songById.values());
+  const getAllSongs = () => (allSongs ??= Array.from(songById.values()));
   const getAllPlaylists = () => Array.from(playlistById.values());
 
   setSongs(songs);
@@ -47,6 +50,7 @@ export function createLibraryContent({ songs, playlists }) {
     findSong: songId => songById.get(songId.replace(EXTERNAL_ID_PREFIX, '')),
     updateSong(song, changes) {
       songById.set(song.id, { ...song, ...changes });
+      allSongs = null;
     },
     createPlaylist(name) {
       createdPlaylistCount += 1;
@@ -60,6 +64,7 @@ export function createLibraryContent({ songs, playlists }) {
       /** Deletes the songs from the library and, as the music app does, from every playlist. */
       removeSongs(songIds) {
         songIds.forEach(songId => songById.delete(songId));
+        allSongs = null;
         playlistById.forEach(playlist => removeFromPlaylist(playlist.id, songIds));
       },
       /** Gives every song the id `getNewId(id)`, in the library and in every playlist, as a resync does. */
