@@ -5,7 +5,7 @@ import {
   EMPTY_REVIEW_INDEX,
   trackSwipeSession,
 } from '../../domain/library/reviewIndex';
-import { applyChange } from '../persistence/persistenceActions';
+import { applyChange, resetLocalData } from '../persistence/persistenceActions';
 import { openSwipeSession } from '../swipeSession/swipeSessionSlice';
 
 const INITIAL_REFRESH = { loadedCount: 0, totalCount: null, error: null };
@@ -38,6 +38,9 @@ export const librarySlice = createSlice({
       .addCase(applyChange, (state, action) => {
         const { content, reviewIndex } = original(state);
         state.reviewIndex = applyChangeToReviewIndex(reviewIndex, content, action.payload);
+      })
+      .addCase(resetLocalData, (state, action) => {
+        state.reviewIndex = action.payload.reviewIndex;
       })
       .addCase(openSwipeSession, (state, action) => {
         const { songIndexes, session } = action.payload;

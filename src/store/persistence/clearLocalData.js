@@ -1,9 +1,11 @@
 import { pickBy } from 'lodash-es';
 import { createUsage, getActionsUsedByDate } from '../../domain/dailyUsage';
+import { EMPTY_LEDGER } from '../../domain/decisions/decisionLedger';
+import { buildReviewIndex } from '../../domain/library/reviewIndex';
 import { getLocalDate } from '../../domain/localDate';
 import { selectLibrary } from '../library/librarySelectors';
 import { listSortOutPlaylists } from '../library/listPlaylistsWithSongs';
-import { publishLibrary } from '../library/publishLibrary';
+import { publishLibrary, selectForgottenBefore } from '../library/publishLibrary';
 import { restoreSortOuts } from '../library/reconcileDecisions';
 import { refreshLibrary } from '../library/refreshLibrary';
 import { LIBRARY_LOCK } from '../locks';
@@ -12,7 +14,7 @@ import { resetLocalData } from './persistenceActions';
 import { flushRemoteRecord, writeToStorage } from './persistenceThunks';
 
 /** Voids the decisions in one write, so that a kill leaves all of them or none. Returns whether it did. */
-function resetJournal() {
+function resetJournal(reviewIndex) {
   return (dispatch, getState, { clock }) => {
     const today = getLocalDate(clock.getCurrentTime());
     // Later dates exist after travelling west, and must be found again like today's.
@@ -23,7 +25,7 @@ function resetJournal() {
       dispatch(flushRemoteRecord()) &&
       dispatch(writeToStorage(({ journal }) => journal.resetChanges(retained)));
     if (isReset) {
-      dispatch(resetLocalData({ usage: createUsage(retained) }));
+      dispatch(resetLocalData({ usage: createUsage(retained), reviewIndex }));
     }
     return isReset;
   };
@@ -53,10 +55,17 @@ function restorePlaylistSongs() {
 export function clearLocalData() {
   return async (dispatch, getState, { tasks }) => {
     const isCleared = await tasks.runExclusive(LIBRARY_LOCK, async () => {
-      if (!dispatch(resetJournal())) {
+      // Counted beforehand, so that no action sees the old counts beside the empty ledger.
+      const reviewIndex = await buildReviewIndex({
+        library: selectLibrary(getState()),
+        ledger: EMPTY_LEDGER,
+        forgottenBefore: selectForgottenBefore(getState()),
+      });
+      if (!dispatch(resetJournal(reviewIndex))) {
         return false;
       }
       const isRemoved = dispatch(removeVoidedData());
+      // The reset also restores the default Forgotten threshold.
       await dispatch(publishLibrary());
       return isRemoved;
     });

@@ -9,5 +9,5 @@ export const restoreJournalState = createAction('persistence/restoreJournalState
 /** Payload: a journal change that is already durable. Dispatch it through `saveChange`. */
 export const applyChange = createAction('persistence/applyChange');
 
-/** Payload: `{ usage }`, the usage that outlives "Clear local data". */
+/** Payload: `{ usage, reviewIndex }`, as they are after "Clear local data". */
 export const resetLocalData = createAction('persistence/resetLocalData');

@@ -108,3 +108,17 @@ test("keeps today's usage when storage is full", async () => {
 
   expect((await app.restartApp()).select(selectActionsUsedToday)).toBe(1);
 });
+
+test('resets the counts in the same action as the decisions', async () => {
+  const app = await createTestApp({ sortOutSongIds: ['a'] });
+  const countsWithoutDecision = new Set();
+  app.store.subscribe(() => {
+    if (!app.getDecision('a')) {
+      countsWithoutDecision.add(app.select(selectUnreviewedCount));
+    }
+  });
+
+  await app.dispatch(clearLocalData());
+
+  expect(countsWithoutDecision).toEqual(new Set([5]));
+});
