@@ -48,10 +48,16 @@ export function observeState(state) {
 
 /** Returns every part of `state` that a restart must bring back. */
 export function getDurableState(state) {
+  const { session } = state.swipeSession;
   return {
     decisions: Object.fromEntries(listStoredDecisions(state).map(d => [d.songId, d])),
     usage: observeUsage(state),
     keptGroups: state.duplicates.keptGroups,
-    ...pick(state, ['settings', 'swipeSession', 'achievements']),
+    // In a resync the order is stored with its new ids before the state has them.
+    swipeSession: {
+      ...state.swipeSession,
+      session: session && { ...session, order: session.order.map(getSongKey) },
+    },
+    ...pick(state, ['settings', 'achievements']),
   };
 }

@@ -99,12 +99,16 @@ function checkPlaylist({ listPlaylistKeys, model: { decisions }, removedKeys }) 
   }).toEqual({ playlistKeys: uniq(playlistKeys), unexpectedKeys: [], missingKeys: [] });
 }
 
-/** A decision that is left under an old id is as good as lost. */
+/** A decision or a card that is left under an old id is as good as lost. */
 function checkSongIds({ getState, songByKey }) {
   const orphans = Object.entries(observeState(getState()).decisions).filter(
     ([key, { songId }]) => songByKey.has(key) && songByKey.get(key).id !== songId,
   );
   expect(orphans).toEqual([]);
+
+  const sessionSongIds = getState().swipeSession.session?.order ?? [];
+  const isOldId = songId => (songByKey.get(getSongKey(songId))?.id ?? songId) !== songId;
+  expect(sessionSongIds.filter(isOldId)).toEqual([]);
 }
 
 /** Checks what must hold once the faults have ended, and that a restart changes none of it. */
